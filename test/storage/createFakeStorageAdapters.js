@@ -1,0 +1,4 @@
+/** @returns {object} Adapters by port name. */
+export function createFakeStorageAdapters() {
+    return {};
+}
