@@ -14,7 +14,7 @@ function restrictImports(directory, patterns) {
 module.exports = [
     {ignores: ['build/', 'coverage/', 'generated/', 'server/', 'android/', 'ios/']},
     ...reactNativeConfig,
-    {languageOptions: {globals: {TextDecoder: 'readonly', TextEncoder: 'readonly', structuredClone: 'readonly'}}},
+    {languageOptions: {globals: {TextDecoder: 'readonly', TextEncoder: 'readonly', structuredClone: 'readonly'}}, rules: {'no-bitwise': 'off'}},
     restrictImports('src/core', [DEVELOPMENT_CODE, APP_LAYER, INFRA_LAYER, PLATFORM]),
     restrictImports('src/infra', [DEVELOPMENT_CODE, APP_LAYER]),
     restrictImports('src/editor', [DEVELOPMENT_CODE, INFRA_LAYER, PLATFORM]),
