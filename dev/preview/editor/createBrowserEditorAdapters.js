@@ -1,4 +1,6 @@
+import {IframeHtmlView} from './IframeHtmlView';
+
 /** @returns {object} Adapters by port name. */
 export function createBrowserEditorAdapters() {
-    return {};
+    return {HtmlView: IframeHtmlView};
 }

@@ -1,4 +1,6 @@
+import {NativeHtmlView} from './NativeHtmlView';
+
 /** @returns {object} Adapters by port name. */
 export function createNativeEditorAdapters() {
-    return {};
+    return {HtmlView: NativeHtmlView};
 }
