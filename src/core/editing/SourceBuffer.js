@@ -1,0 +1,121 @@
+import {Mutex} from 'async-mutex';
+import {applyTextChanges} from './textChanges';
+
+/** Time from the last edit to its save. */
+export const AUTOSAVE_DELAY_MS = 1000;
+
+/** Time from a failed save to the next attempt. */
+export const RETRY_DELAY_MS = 5000;
+
+/**
+ * @typedef {object} BufferState
+ * @property {'saved' | 'pending' | 'failed'} saveStatus Stays 'failed' until a save succeeds.
+ * @property {number} textVersion Rises each time that the stored source replaces the text.
+ */
+
+/** The app's copy of the text in the editor. It saves edits, retries a failed save, and adopts changes that were stored from elsewhere. */
+export class SourceBuffer {
+    #text;
+    #storedText;
+    #storage;
+    #state = {saveStatus: 'saved', textVersion: 0};
+    #listeners = new Set();
+    #storageMutex = new Mutex();
+    #saveTimeout = null;
+
+    /**
+     * @param {string} text The stored source.
+     * @param {{readText: () => Promise<string>, writeText: (text: string) => Promise<unknown>}} storage
+     */
+    constructor(text, storage) {
+        this.#text = text;
+        this.#storedText = text;
+        this.#storage = storage;
+    }
+
+    /** @returns {string} */
+    getText = () => this.#text;
+
+    /** @returns {BufferState} The same object until the state changes. */
+    getState = () => this.#state;
+
+    /**
+     * @param {() => void} listener Called after each change of the state.
+     * @returns {() => void} Unsubscribes.
+     */
+    subscribe = (listener) => {
+        this.#listeners.add(listener);
+        return () => this.#listeners.delete(listener);
+    };
+
+    /**
+     * @param {import('./textChanges').TextChange[]} changes
+     * @param {number} textVersion The version that the changes were made to. Changes to a replaced text are dropped.
+     */
+    applyChanges(changes, textVersion) {
+        if (textVersion !== this.#state.textVersion) {
+            return;
+        }
+        this.#text = applyTextChanges(this.#text, changes);
+        if (this.#state.saveStatus === 'saved') {
+            this.#setState({saveStatus: 'pending'});
+        }
+        this.#scheduleSave(AUTOSAVE_DELAY_MS);
+    }
+
+    /** @returns {Promise<boolean>} Whether the text is stored. Never rejects: a failure schedules a retry. */
+    saveNow = () => this.#storageMutex.runExclusive(() => this.#writeText());
+
+    /** Reverts to the stored text, which also ends the retries of a failed save. */
+    discardEdits() {
+        clearTimeout(this.#saveTimeout);
+        this.#replaceText(this.#storedText);
+    }
+
+    /**
+     * Adopts the stored source, unless the buffer has unsaved edits, which take precedence.
+     * @returns {Promise<void>} Rejects if `readText` does.
+     */
+    reloadText() {
+        return this.#storageMutex.runExclusive(async () => {
+            const storedText = await this.#storage.readText();
+            const hasEdits = this.#text !== this.#storedText;
+            this.#storedText = storedText;
+            if (!hasEdits && storedText !== this.#text) {
+                this.#replaceText(storedText);
+            }
+        });
+    }
+
+    async #writeText() {
+        clearTimeout(this.#saveTimeout);
+        const text = this.#text;
+        try {
+            if (text !== this.#storedText) {
+                await this.#storage.writeText(text);
+            }
+        } catch {
+            this.#setState({saveStatus: 'failed'});
+            this.#scheduleSave(RETRY_DELAY_MS);
+            return false;
+        }
+        this.#storedText = text;
+        this.#setState({saveStatus: this.#text === text ? 'saved' : 'pending'});
+        return true;
+    }
+
+    #replaceText(text) {
+        this.#text = text;
+        this.#setState({saveStatus: 'saved', textVersion: this.#state.textVersion + 1});
+    }
+
+    #scheduleSave(delayMs) {
+        clearTimeout(this.#saveTimeout);
+        this.#saveTimeout = setTimeout(this.saveNow, delayMs);
+    }
+
+    #setState(patch) {
+        this.#state = {...this.#state, ...patch};
+        this.#listeners.forEach((listener) => listener());
+    }
+}
