@@ -1,4 +1,7 @@
+import {InMemoryFileSystem} from './InMemoryFileSystem';
+import {InMemoryKeyValueStore} from './InMemoryKeyValueStore';
+
 /** @returns {object} Adapters by port name. */
 export function createFakeStorageAdapters() {
-    return {};
+    return {fileSystem: new InMemoryFileSystem(), keyValueStore: new InMemoryKeyValueStore()};
 }

@@ -1,4 +1,7 @@
+import {browserKeyValueStore} from './browserKeyValueStore';
+import {createBrowserFileSystem} from './createBrowserFileSystem';
+
 /** @returns {object} Adapters by port name. */
 export function createBrowserStorageAdapters() {
-    return {};
+    return {fileSystem: createBrowserFileSystem(), keyValueStore: browserKeyValueStore};
 }

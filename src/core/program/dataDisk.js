@@ -1,3 +1,4 @@
+import {areBytesEqual} from './bytes';
 import {ENTRY_COUNT, MAX_COMMENT_LENGTH, MAX_DISK_BYTES} from './limits';
 import {ProgramFileError, ProgramFileErrorCode} from './ProgramFileError';
 import {decodeUtf8, encodeUtf8, truncateText} from './text';
@@ -63,6 +64,24 @@ export function setEntry(disk, {index, comment, bytes}) {
  */
 export function getDiskSize(disk) {
     return disk.reduce((size, entry) => size + entry.bytes.length, 0);
+}
+
+/**
+ * @param {RomEntry} first
+ * @param {RomEntry} second
+ * @returns {boolean}
+ */
+export function areEntriesEqual(first, second) {
+    return first.index === second.index && first.comment === second.comment && areBytesEqual(first.bytes, second.bytes);
+}
+
+/**
+ * @param {DataDisk} first
+ * @param {DataDisk} second
+ * @returns {boolean}
+ */
+export function areDisksEqual(first, second) {
+    return first.length === second.length && first.every((entry, position) => areEntriesEqual(entry, second[position]));
 }
 
 /**

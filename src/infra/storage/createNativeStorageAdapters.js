@@ -1,4 +1,7 @@
+import {createNativeKeyValueStore} from './createNativeKeyValueStore';
+import {nativeFileSystem} from './nativeFileSystem';
+
 /** @returns {object} Adapters by port name. */
 export function createNativeStorageAdapters() {
-    return {};
+    return {fileSystem: nativeFileSystem, keyValueStore: createNativeKeyValueStore()};
 }

@@ -1,0 +1,37 @@
+import {createStore, del, entries, set} from 'idb-keyval';
+import {InMemoryFileSystem} from 'test/storage/InMemoryFileSystem';
+
+/**
+ * Keeps files in IndexedDB, with a copy in memory because `getFileUri` is synchronous.
+ * While `window.shouldFailFileWrites` is true, each write fails as on a full disk.
+ * @returns {import('core/ports/fileSystem').FileSystem}
+ */
+export function createBrowserFileSystem() {
+    const database = createStore('dotcade-files', 'files');
+    const cache = new InMemoryFileSystem();
+    const cacheLoaded = entries(database).then((files) => Promise.all(files.map(([path, bytes]) => cache.writeFile(path, bytes))));
+
+    return {
+        documentsDirectory: cache.documentsDirectory,
+        cachesDirectory: cache.cachesDirectory,
+        readFile: (path) => cacheLoaded.then(() => cache.readFile(path)),
+        listDirectory: (path) => cacheLoaded.then(() => cache.listDirectory(path)),
+        getFileUri: (path) => cache.getFileUri(path),
+
+        async writeFile(path, bytes) {
+            await cacheLoaded;
+            if (window.shouldFailFileWrites) {
+                throw new Error(`ENOSPC: no space left on device, write '${path}'`);
+            }
+            await set(path, new Uint8Array(bytes), database);
+            await cache.writeFile(path, bytes);
+        },
+
+        async removePath(path) {
+            await cacheLoaded;
+            const descendantPaths = IDBKeyRange.bound(`${path}/`, `${path}/\uffff`);
+            await Promise.all([del(path, database), del(descendantPaths, database)]);
+            await cache.removePath(path);
+        },
+    };
+}
