@@ -1,0 +1,15 @@
+/**
+ * @typedef {object} FrameSource
+ * @property {(listener: (frame: Uint8Array) => void) => () => void} subscribeToFrames Calls `listener` with the current indexed frame, if
+ *     there is one, and then with each changed frame. Returns the unsubscribe function.
+ */
+
+/**
+ * Props of the `ConsoleDisplay` port: a component that draws every frame of `frameSource`, unsmoothed and without a React render.
+ * @typedef {object} ConsoleDisplayProps
+ * @property {FrameSource} frameSource
+ * @property {number} width In points.
+ * @property {number} height In points.
+ */
+
+export {};
