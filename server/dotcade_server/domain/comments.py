@@ -3,6 +3,8 @@ from datetime import datetime
 from typing import Protocol
 from uuid import UUID
 
+from dotcade_server.domain.accounts import Account
+
 
 @dataclass(frozen=True)
 class Comment:
@@ -16,7 +18,7 @@ class Comment:
 
 
 class CommentRepository(Protocol):
-    def save_comment(self, comment_id: UUID, item_id: UUID, owner_id: UUID, body: str) -> Comment:
+    def save_comment(self, comment_id: UUID, item_id: UUID, owner: Account, body: str) -> Comment:
         """Insert the comment, or replace its body if `comment_id` exists."""
 
     def find_comment(self, comment_id: UUID) -> Comment | None: ...

@@ -25,7 +25,7 @@ class CommentService:
         """Add a comment. Its id derives from `mutation_id`, so a retry adds no second one."""
         item = self._gallery.get_item(item_id, author)
         comment_id = uuid5(author.id, f"{item.id} {mutation_id}") if mutation_id else uuid4()
-        return self._comments.save_comment(comment_id, item.id, author.id, body)
+        return self._comments.save_comment(comment_id, item.id, author, body)
 
     def delete_comment(self, item_id: UUID, comment_id: UUID, account: Account) -> None:
         item = self._gallery.get_item(item_id, account)

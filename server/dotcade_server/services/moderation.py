@@ -46,8 +46,13 @@ class ModerationService:
         ]
         return sorted(reported_items, key=lambda reported_item: len(reported_item.reports), reverse=True)
 
+    def get_item(self, item_id: UUID) -> Item:
+        """Return the item even if it is hidden."""
+        item = self._items.find_item(item_id)
+        if item is None:
+            raise NotFoundError(f"item {item_id}")
+        return item
+
     def review_item(self, item_id: UUID, status: ItemStatus) -> None:
         """Apply an operator's decision, which later reports do not override."""
-        if self._items.find_item(item_id) is None:
-            raise NotFoundError(f"item {item_id}")
-        self._moderation.review_item(item_id, status)
+        self._moderation.review_item(self.get_item(item_id).id, status)

@@ -27,6 +27,12 @@ class ChangePage:
     has_more: bool
 
 
+def _load_record(transaction: SyncTransaction, program_id: UUID) -> SyncRecord:
+    """A program that was never stored behaves as a tombstone at revision 0."""
+    record = transaction.find_record(program_id)
+    return record or SyncRecord(program_id, revision=0, content_revision=0, program=None, mutations=())
+
+
 def _has_seen_content(stored: SyncRecord, base_revision: int) -> bool:
     """Return whether a device at `base_revision` has the stored content, even if it missed a newer thumbnail."""
     return stored.content_revision <= base_revision <= stored.revision
@@ -62,9 +68,7 @@ class SyncService:
     def put_program(self, owner_id: UUID, upload: Upload) -> int:
         """Store the upload by compare-and-set and return its revision. A repeated mutation changes nothing."""
         with self._repository.begin_transaction(owner_id) as transaction:
-            stored = transaction.find_record(upload.id) or SyncRecord(
-                upload.id, revision=0, content_revision=0, program=None, mutations=()
-            )
+            stored = _load_record(transaction, upload.id)
             for mutation in stored.mutations:
                 if mutation.mutation_id == upload.mutation_id:
                     return mutation.revision
@@ -73,16 +77,17 @@ class SyncService:
             transaction.save_record(record)
             return record.revision
 
-    def delete_program(self, owner_id: UUID, program_id: UUID, base_revision: int) -> None:
-        """Replace the program with a tombstone. Deleting a program that is not stored changes nothing."""
+    def delete_program(self, owner_id: UUID, program_id: UUID, base_revision: int) -> int:
+        """Replace the program with a tombstone and return its revision. Repeating the call changes nothing."""
         with self._repository.begin_transaction(owner_id) as transaction:
-            stored = transaction.find_record(program_id)
-            if stored is None or stored.program is None:
-                return
+            stored = _load_record(transaction, program_id)
+            if stored.program is None:
+                return stored.revision
             if not _has_seen_content(stored, base_revision):
                 raise SyncConflictError(stored)
             revision = stored.revision + 1
             transaction.save_record(replace(stored, revision=revision, content_revision=revision, program=None))
+            return revision
 
     def list_changes(self, owner_id: UUID, cursor: str) -> ChangePage:
         """Return one page of what changed after `cursor`. A program above the page's byte limit gets its own page."""

@@ -38,12 +38,12 @@ def put_program(
     return ProgramRevision(id=program_id, revision=services.sync.put_program(account.id, upload))
 
 
-@router.delete("/programs/{program_id}", status_code=204, responses=CONFLICT_RESPONSE)
+@router.delete("/programs/{program_id}", responses=CONFLICT_RESPONSE)
 def delete_program(
     program_id: UUID,
     base_revision: Annotated[int, Query(alias="baseRevision", ge=0, le=MAX_REVISION)],
     account: CurrentAccount,
     services: AppServices,
-) -> None:
+) -> ProgramRevision:
     """Replace a program with a tombstone, unless its content changed after `baseRevision`. Safe to repeat."""
-    services.sync.delete_program(account.id, program_id, base_revision)
+    return ProgramRevision(id=program_id, revision=services.sync.delete_program(account.id, program_id, base_revision))
