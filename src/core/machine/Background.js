@@ -1,0 +1,130 @@
+import {Attribute, PLANES_START, PLANE_BYTES, PLANE_SIDE} from './registers';
+
+const COORDINATE_MASK = 31;
+const ROW_SHIFT = 6;
+const ROW_BYTES = 1 << ROW_SHIFT;
+const CHARACTER_MASK = 0x00ff;
+const ATTRIBUTES_MASK = 0xff00;
+
+/** Extra cycles for each cell that a command writes. */
+export const CELL_CYCLES = 2;
+
+/** Returns the address of cell (`x`, `y`) of `plane`. Both coordinates wrap. */
+export function getCellAddress(plane, x, y) {
+    return PLANES_START + plane * PLANE_BYTES + ((y & COORDINATE_MASK) << ROW_SHIFT) + ((x & COORDINATE_MASK) << 1);
+}
+
+function getRectangleCycles(x1, y1, x2, y2) {
+    return (x2 - x1 + 1) * (y2 - y1 + 1) * CELL_CYCLES;
+}
+
+/**
+ * The cell commands, with the current plane and the current attributes.
+ * A rectangle includes both corners, and a method that takes one returns its extra cycles.
+ */
+export class Background {
+    /** @param {import('./Memory').Memory} memory */
+    constructor(memory) {
+        this.memory = memory;
+        this.state = {plane: 0, attributes: 0};
+    }
+
+    selectPlane(plane) {
+        this.state.plane = plane;
+    }
+
+    /** Replaces the bits of the current attributes that `mask` selects. */
+    setAttributes(mask, bits) {
+        this.state.attributes = (this.state.attributes & ~mask) | (bits & mask);
+    }
+
+    getCharacter(x, y) {
+        return this.memory.bytes[getCellAddress(this.state.plane, x, y)];
+    }
+
+    getAttributes(x, y) {
+        return this.memory.bytes[getCellAddress(this.state.plane, x, y) + 1];
+    }
+
+    /** Stores the current attributes, and `character` unless it is undefined. */
+    setCell(x, y, character) {
+        const address = getCellAddress(this.state.plane, x, y);
+        this.writeCell(address, character === undefined ? this.memory.bytes[address] : character);
+    }
+
+    /** Replaces the bits of a cell's attributes that `mask` selects, apart from the size field. */
+    tintCell(x, y, mask, bits) {
+        this.memory.writeBits(getCellAddress(this.state.plane, x, y) + 1, mask & ~Attribute.SIZE, bits);
+    }
+
+    /** Applies `setCell` to a rectangle. */
+    fill(x1, y1, x2, y2, character) {
+        return this.fillPlane(this.state.plane, x1, y1, x2, y2, character);
+    }
+
+    /** Applies `tintCell` to a rectangle. */
+    tint(x1, y1, x2, y2, mask, bits) {
+        return this.writeRectangle(this.state.plane, x1, y1, x2, y2, (mask & ~Attribute.SIZE) << 8, bits << 8);
+    }
+
+    /** Moves the cells of a rectangle in place. One row or column stays unchanged on each moving axis. */
+    scroll(x1, y1, x2, y2, deltaX, deltaY) {
+        return this.scrollPlane(this.state.plane, x1, y1, x2, y2, deltaX, deltaY);
+    }
+
+    /** Zeroes a plane and returns the extra cycles. */
+    clearPlane(plane) {
+        this.memory.fill(getCellAddress(plane, 0, 0), PLANE_BYTES, 0);
+        return PLANE_BYTES;
+    }
+
+    /** Stores the low 8 bits of `character` and the current attributes at a cell's address. */
+    writeCell(address, character) {
+        this.memory.cells[address >> 1] = (character & CHARACTER_MASK) | (this.state.attributes << 8);
+        this.memory.dirtyBlocks.add(address);
+    }
+
+    /** Like `fill`, on any plane. */
+    fillPlane(plane, x1, y1, x2, y2, character) {
+        const mask = character === undefined ? ATTRIBUTES_MASK : ATTRIBUTES_MASK | CHARACTER_MASK;
+        return this.writeRectangle(plane, x1, y1, x2, y2, mask, (character ?? 0) | (this.state.attributes << 8));
+    }
+
+    /** Like `scroll`, on any plane. */
+    scrollPlane(plane, x1, y1, x2, y2, deltaX, deltaY) {
+        const {cells, dirtyBlocks} = this.memory;
+        const columnCount = x2 - x1 + (deltaX === 0 ? 1 : 0);
+        const rowCount = y2 - y1 + (deltaY === 0 ? 1 : 0);
+        for (let row = 0; row < rowCount; row++) {
+            const y = deltaY > 0 ? y2 - row : y1 + row;
+            const rowAddress = getCellAddress(plane, 0, y);
+            const destinationRow = rowAddress >> 1;
+            const sourceRow = getCellAddress(plane, 0, y - deltaY) >> 1;
+            for (let column = 0; column < columnCount; column++) {
+                const x = deltaX > 0 ? x2 - column : x1 + column;
+                cells[destinationRow + (x & COORDINATE_MASK)] = cells[sourceRow + ((x - deltaX) & COORDINATE_MASK)];
+            }
+            dirtyBlocks.addRange(rowAddress, rowAddress + ROW_BYTES);
+        }
+        return getRectangleCycles(x1, y1, x2, y2);
+    }
+
+    /** Replaces the bits that `mask` selects in each cell. Coordinates wrap, so no cell is visited twice, whatever the rectangle's size. */
+    writeRectangle(plane, x1, y1, x2, y2, mask, bits) {
+        const {cells, dirtyBlocks} = this.memory;
+        const columnCount = Math.min(x2 - x1 + 1, PLANE_SIDE);
+        const rowCount = Math.min(y2 - y1 + 1, PLANE_SIDE);
+        const keptMask = ~mask;
+        const newBits = bits & mask;
+        for (let row = 0; row < rowCount; row++) {
+            const rowAddress = getCellAddress(plane, 0, y1 + row);
+            const rowIndex = rowAddress >> 1;
+            for (let column = 0; column < columnCount; column++) {
+                const index = rowIndex + ((x1 + column) & COORDINATE_MASK);
+                cells[index] = (cells[index] & keptMask) | newBits;
+            }
+            dirtyBlocks.addRange(rowAddress, rowAddress + ROW_BYTES);
+        }
+        return getRectangleCycles(x1, y1, x2, y2);
+    }
+}

@@ -1,0 +1,100 @@
+import {CELL_CYCLES, getCellAddress} from './Background';
+import {PLANE_SIDE} from './registers';
+import {EntryIndex} from './Rom';
+
+const WIDTH_OFFSET = 2;
+const HEIGHT_OFFSET = 3;
+const HEADER_BYTES = 4;
+const CELL_BYTES = 2;
+const OUTSIDE_MAP = -1;
+
+/** The tile map in memory that BG SOURCE selects, and that BG COPY and MCELL use. */
+export class TileMap {
+    /**
+     * @param {import('./Memory').Memory} memory
+     * @param {import('./Rom').Rom} rom
+     * @param {import('./Background').Background} background
+     */
+    constructor(memory, rom, background) {
+        this.memory = memory;
+        this.rom = rom;
+        this.background = background;
+        this.state = {hasSource: false, address: 0, width: 0, height: 0};
+        if (rom.isMapped(EntryIndex.BACKGROUND)) {
+            this.selectDefaultSource();
+        }
+    }
+
+    /** Selects the cells at `address`. If `width` is undefined, a header with the size precedes them. */
+    setSource(address, width, height = 0) {
+        const {state, memory} = this;
+        const hasHeader = width === undefined;
+        state.hasSource = true;
+        state.address = hasHeader ? address + HEADER_BYTES : address;
+        state.width = hasHeader ? (memory.bytes[address + WIDTH_OFFSET] ?? 0) : width;
+        state.height = hasHeader ? (memory.bytes[address + HEIGHT_OFFSET] ?? 0) : height;
+    }
+
+    getWidth() {
+        return this.getSource().width;
+    }
+
+    getHeight() {
+        return this.getSource().height;
+    }
+
+    /** Returns the character of a cell, or -1 outside the map. */
+    getCharacter(x, y) {
+        return this.readCellByte(x, y, 0);
+    }
+
+    /** Returns the attributes of a cell, or -1 outside the map. */
+    getAttributes(x, y) {
+        return this.readCellByte(x, y, 1);
+    }
+
+    /** Stores the current attributes, and `character` unless it is undefined. */
+    setCell(x, y, character) {
+        const {address, width} = this.getSource();
+        const cellAddress = address + (y * width + x) * CELL_BYTES;
+        if (character !== undefined) {
+            this.memory.writeByte(cellAddress, character);
+        }
+        this.memory.writeByte(cellAddress + 1, this.background.state.attributes);
+    }
+
+    /** Copies cells to the current plane and returns the extra cycles. Nothing is clipped to the map, and a byte past the end of memory is 0. */
+    copyToPlane(x, y, columnCount, rowCount, planeX, planeY) {
+        const {address, width} = this.getSource();
+        const {bytes, cells, dirtyBlocks} = this.memory;
+        const columnMask = PLANE_SIDE - 1;
+        for (let row = 0; row < rowCount; row++) {
+            const rowAddress = getCellAddress(this.background.state.plane, 0, planeY + row);
+            const rowIndex = rowAddress >> 1;
+            let source = address + ((y + row) * width + x) * CELL_BYTES;
+            for (let column = 0; column < columnCount; column++, source += CELL_BYTES) {
+                cells[rowIndex + ((planeX + column) & columnMask)] = bytes[source] | (bytes[source + 1] << 8);
+            }
+            dirtyBlocks.addRange(rowAddress, rowAddress + PLANE_SIDE * CELL_BYTES);
+        }
+        return columnCount * rowCount * CELL_CYCLES;
+    }
+
+    readCellByte(x, y, offset) {
+        const {address, width, height} = this.getSource();
+        const isInside = x >= 0 && x < width && y >= 0 && y < height;
+        return isInside ? (this.memory.bytes[address + (y * width + x) * CELL_BYTES + offset] ?? OUTSIDE_MAP) : OUTSIDE_MAP;
+    }
+
+    /** @throws {BasicError} ENTRY_NOT_IN_ROM if the program has selected no source and the default one is not mapped. */
+    getSource() {
+        if (!this.state.hasSource) {
+            this.selectDefaultSource();
+        }
+        return this.state;
+    }
+
+    selectDefaultSource() {
+        this.setSource(this.rom.getAddress(EntryIndex.BACKGROUND));
+    }
+}

@@ -1,0 +1,153 @@
+import {LfoFlag, VoiceRegister, VoiceShape, VoiceStatus} from '../registers';
+import {EnvelopeStage, advanceEnvelope, isEnvelopeSteady} from './envelope';
+import {advanceLfo} from './lfo';
+import {Oscillator} from './Oscillator';
+import {SAMPLES_PER_FRAME} from './sampleRate';
+import {SHIFT_REGISTER_SEED} from './shiftRegister';
+
+const {FREQUENCY, STATUS, PEAK, SHAPE, LENGTH, ATTACK_DECAY, SUSTAIN_RELEASE, LFO_FLAGS, LFO_RATE_FREQUENCY, LFO_VOLUME_WIDTH} = VoiceRegister;
+// A moving envelope or LFO is sampled once for each block, which lasts 0.7 ms.
+const BLOCK_SAMPLES = 32;
+const MAX_FREQUENCY = 65535;
+const MAX_PULSE_THRESHOLD = 254;
+const FREQUENCY_DEPTHS = [0, 1, 2, 4, 6, 9, 12, 17, 24, 34, 48, 67, 93, 131, 183, 256];
+
+/**
+ * @typedef {object} VoiceState
+ * @property {number} phase The oscillator's phase, from 0 up to 65536.
+ * @property {number} noise The oscillator's shift register.
+ * @property {number} stage An `EnvelopeStage`.
+ * @property {number} level The envelope's level, from 0 to 255.
+ * @property {number} remainingFrames Frames until the timeout closes the gate.
+ * @property {number} lfoPhase From 0 up to 256.
+ * @property {number} lfoNoise The LFO's shift register.
+ * @property {boolean} isLfoFinished Whether a one-shot LFO has reached its end.
+ */
+
+function clamp(value, min, max) {
+    if (value < min) {
+        return min;
+    }
+    return value > max ? max : value;
+}
+
+/** One of the four voices: an oscillator that an envelope and an LFO modulate. */
+export class Voice {
+    /** @param {Uint8Array} registers A view of the voice's 12 bytes in memory. */
+    constructor(registers) {
+        this.registers = registers;
+        /** @type {VoiceState} */
+        this.state = {
+            phase: 0,
+            noise: SHIFT_REGISTER_SEED,
+            stage: EnvelopeStage.ATTACK,
+            level: 0,
+            remainingFrames: 0,
+            lfoPhase: 0,
+            lfoNoise: SHIFT_REGISTER_SEED,
+            isLfoFinished: false,
+        };
+        this.oscillator = new Oscillator(this.state);
+    }
+
+    /** Returns whether the voice is routed to exactly one channel. */
+    isPanned() {
+        const mix = this.registers[STATUS] & VoiceStatus.MIX;
+        return mix === VoiceStatus.LEFT || mix === VoiceStatus.RIGHT;
+    }
+
+    /**
+     * Adds one frame of sound to the channels that the voice is routed to, clears its init bit and writes its peak meter.
+     * @param {import('./Channel').Channel} leftChannel
+     * @param {import('./Channel').Channel | null} rightChannel Null if the caller copies the left channel.
+     */
+    renderFrame(leftChannel, rightChannel) {
+        const {registers} = this;
+        const status = registers[STATUS];
+        const frequency = registers[FREQUENCY] | (registers[FREQUENCY + 1] << 8);
+        if (status & VoiceStatus.INIT) {
+            registers[STATUS] = status & ~VoiceStatus.INIT;
+            this.startNote();
+        }
+        if (frequency === 0) {
+            return;
+        }
+        if (this.advanceTimeout() || !(status & VoiceStatus.GATE)) {
+            this.state.stage = EnvelopeStage.RELEASE;
+        }
+        const waveform = (registers[SHAPE] & VoiceShape.WAVEFORM) >> 4;
+        this.oscillator.beginFrame(waveform, status & VoiceStatus.LEFT ? leftChannel : null, status & VoiceStatus.RIGHT ? rightChannel : null);
+        registers[PEAK] = this.renderBlocks(frequency, (status & VoiceStatus.VOLUME) * 16, (registers[SHAPE] & VoiceShape.PULSE_WIDTH) * 16);
+    }
+
+    startNote() {
+        const {state, registers} = this;
+        state.stage = EnvelopeStage.ATTACK;
+        state.remainingFrames = registers[LENGTH];
+        state.isLfoFinished = false;
+        if (registers[LFO_FLAGS] & (LfoFlag.ONE_SHOT | LfoFlag.RETRIGGER)) {
+            state.lfoPhase = 0;
+        }
+    }
+
+    /** Counts one frame towards an enabled timeout, and returns whether it had expired before. */
+    advanceTimeout() {
+        if (!(this.registers[SHAPE] & VoiceShape.TIMEOUT)) {
+            return false;
+        }
+        if (this.state.remainingFrames === 0) {
+            return true;
+        }
+        this.state.remainingFrames--;
+        return false;
+    }
+
+    /** Modulates the three values block by block, and returns the amplitude of the last block. */
+    renderBlocks(frequency, gain, pulseThreshold) {
+        const {state, registers, oscillator} = this;
+        const attackDecay = registers[ATTACK_DECAY];
+        const sustainRelease = registers[SUSTAIN_RELEASE];
+        const isSteady = isEnvelopeSteady(state, sustainRelease);
+        const isSilent = gain === 0 || (isSteady && state.level < 1);
+        const isModulated = !isSilent && (registers[LFO_RATE_FREQUENCY] > 0x0f || registers[LFO_VOLUME_WIDTH] > 0);
+        const frameEnd = SAMPLES_PER_FRAME;
+        const blockSamples = isSteady && !isModulated ? frameEnd : BLOCK_SAMPLES;
+
+        let amplitude = 0;
+        for (let start = 0; start < frameEnd; start += blockSamples) {
+            const end = start + blockSamples < frameEnd ? start + blockSamples : frameEnd;
+            if (!isSteady) {
+                advanceEnvelope(state, attackDecay, sustainRelease, end - start);
+            }
+            if (isModulated) {
+                amplitude = this.renderModulatedBlock(start, end, frequency, gain, pulseThreshold);
+            } else {
+                amplitude = (gain * (state.level | 0)) >> 8;
+                oscillator.renderBlock(start, end, frequency, amplitude, pulseThreshold);
+            }
+        }
+        if (!isModulated) {
+            advanceLfo(state, registers[LFO_FLAGS], registers[LFO_RATE_FREQUENCY] & 0x0f, frameEnd);
+        }
+        return amplitude;
+    }
+
+    /** Applies the LFO to one block and returns the block's amplitude. */
+    renderModulatedBlock(start, end, frequency, gain, pulseThreshold) {
+        const {state, registers} = this;
+        const flags = registers[LFO_FLAGS];
+        const rateAndFrequencyDepth = registers[LFO_RATE_FREQUENCY];
+        const volumeAndWidthDepths = registers[LFO_VOLUME_WIDTH];
+        const lfo = advanceLfo(state, flags, rateAndFrequencyDepth & 0x0f, end - start);
+        const isInverted = (flags & LfoFlag.INVERT) !== 0;
+        const sign = isInverted ? -1 : 1;
+
+        const frequencyChange = sign * ((frequency * lfo * FREQUENCY_DEPTHS[rateAndFrequencyDepth >> 4]) >> 16);
+        const thresholdChange = sign * ((lfo * (volumeAndWidthDepths >> 4)) >> 4);
+        const gainReduction = (gain * (isInverted ? lfo : 255 - lfo) * (volumeAndWidthDepths & 0x0f)) >> 12;
+        const amplitude = ((gain - gainReduction) * (state.level | 0)) >> 8;
+        const modulatedThreshold = clamp(pulseThreshold + thresholdChange, 0, MAX_PULSE_THRESHOLD);
+        this.oscillator.renderBlock(start, end, clamp(frequency + frequencyChange, 1, MAX_FREQUENCY), amplitude, modulatedThreshold);
+        return amplitude;
+    }
+}

@@ -1,0 +1,124 @@
+import {Attribute, CHARACTERS_START, CHARACTER_BYTES} from '../registers';
+import {REVERSED_BYTES} from '../reversedBytes';
+import {Bitmap, EACH_PIXEL, OPAQUE_PIXEL, PIXEL_MASK} from './pixels';
+
+const {PALETTE, FLIP_X, FLIP_Y, PRIORITY} = Attribute;
+const TILE_SIDE = 8;
+const CHARACTERS_PER_ROW = 16;
+const VARIANT_COUNT = 32;
+const COLOR_BITS = 0x03;
+
+/** Number of characters that can be shown. As in LowRes NX, a 32 × 32 sprite of character 255 reads on into BG 0. */
+export const REACHABLE_CHARACTER_COUNT = 256 + 3 * CHARACTERS_PER_ROW + 3;
+
+/** Returns four pixels for their low bits in the low nibble and their high bits in the high nibble. An opaque pixel has all other bits set. */
+function expandNibbles(nibbles) {
+    let word = 0;
+    for (let bit = 0; bit < 4; bit++) {
+        const color = ((nibbles >> bit) & 1) | ((nibbles >> (bit + 3)) & 2);
+        word = (word << 8) | (color === 0 ? 0 : (PIXEL_MASK & ~COLOR_BITS) | color);
+    }
+    return word;
+}
+
+const EXPANDED_NIBBLES = Int32Array.from({length: 256}, (_, nibbles) => expandNibbles(nibbles));
+
+/** Characters decoded to pixels on demand. A tile is a character in one variant: a palette, a horizontal flip and a priority. */
+export class TileCache {
+    /** @param {Uint8Array} memoryBytes */
+    constructor(memoryBytes) {
+        this.memoryBytes = memoryBytes;
+        this.tiles = new Bitmap(TILE_SIDE, REACHABLE_CHARACTER_COUNT * VARIANT_COUNT * TILE_SIDE);
+        this.decodedVariantMasks = new Int32Array(REACHABLE_CHARACTER_COUNT);
+        /** Rises whenever a character changes that has been drawn since its previous change. */
+        this.version = 0;
+        this.characterVersions = new Float64Array(REACHABLE_CHARACTER_COUNT);
+    }
+
+    /** Discards the tiles of a character. Returns false if it had none, in which case no drawing depends on it. */
+    invalidateCharacter(character) {
+        if (this.decodedVariantMasks[character] === 0) {
+            return false;
+        }
+        this.decodedVariantMasks[character] = 0;
+        this.characterVersions[character] = ++this.version;
+        return true;
+    }
+
+    /** Returns whether any character of an image of `tileCount` × `tileCount` tiles has changed after `version`. */
+    hasImageChanged(character, tileCount, version) {
+        for (let row = 0; row < tileCount; row++) {
+            for (let column = 0; column < tileCount; column++) {
+                if (this.characterVersions[character + row * CHARACTERS_PER_ROW + column] > version) {
+                    return true;
+                }
+            }
+        }
+        return false;
+    }
+
+    /**
+     * Overwrites a square of `target` with an image of `tileCount` × `tileCount` tiles.
+     * @param {Bitmap} target
+     * @param {number} offset Byte offset of the top-left pixel, a multiple of 8.
+     * @returns {boolean} Whether any pixel is opaque.
+     */
+    drawImage(target, offset, character, attributes, tileCount) {
+        if (tileCount === 1) {
+            return this.drawTile(target, offset, character, attributes);
+        }
+        let isOpaque = false;
+        for (let row = 0; row < tileCount; row++) {
+            const rowCharacter = character + (attributes & FLIP_Y ? tileCount - 1 - row : row) * CHARACTERS_PER_ROW;
+            for (let column = 0; column < tileCount; column++) {
+                const tileOffset = offset + (row * target.stride + column) * TILE_SIDE;
+                isOpaque = this.drawTile(target, tileOffset, rowCharacter + (attributes & FLIP_X ? tileCount - 1 - column : column), attributes) || isOpaque;
+            }
+        }
+        return isOpaque;
+    }
+
+    drawTile(target, offset, character, attributes) {
+        const variant = (attributes & (PALETTE | FLIP_X)) | ((attributes & PRIORITY) >> 1);
+        const firstRow = (character * VARIANT_COUNT + variant) * TILE_SIDE;
+        if ((this.decodedVariantMasks[character] & (1 << variant)) === 0) {
+            this.decodedVariantMasks[character] |= 1 << variant;
+            this.decodeTile(firstRow, character, attributes);
+        }
+        const tileRows = this.tiles.octets;
+        const targetOctets = target.octets;
+        let step = target.stride >> 3;
+        let index = offset >> 3;
+        if (attributes & FLIP_Y) {
+            index += (TILE_SIDE - 1) * step;
+            step = -step;
+        }
+        let isOpaque = false;
+        for (let row = firstRow, end = firstRow + TILE_SIDE; row < end; row++, index += step) {
+            const octet = tileRows[row];
+            targetOctets[index] = octet;
+            if (octet !== 0) {
+                isOpaque = true;
+            }
+        }
+        return isOpaque;
+    }
+
+    decodeTile(firstRow, character, attributes) {
+        const {memoryBytes} = this;
+        const {words} = this.tiles;
+        const keptBits = (OPAQUE_PIXEL | (attributes & PRIORITY) | ((attributes & PALETTE) << 2) | COLOR_BITS) * EACH_PIXEL;
+        const isFlipped = (attributes & FLIP_X) !== 0;
+        const start = CHARACTERS_START + character * CHARACTER_BYTES;
+        for (let address = start, end = start + TILE_SIDE, index = firstRow * 2; address < end; address++, index += 2) {
+            let lowBits = memoryBytes[address];
+            let highBits = memoryBytes[address + TILE_SIDE];
+            if (isFlipped) {
+                lowBits = REVERSED_BYTES[lowBits];
+                highBits = REVERSED_BYTES[highBits];
+            }
+            words[index] = EXPANDED_NIBBLES[(lowBits >> 4) | (highBits & 0xf0)] & keptBits;
+            words[index + 1] = EXPANDED_NIBBLES[(lowBits & 0x0f) | ((highBits & 0x0f) << 4)] & keptBits;
+        }
+    }
+}
