@@ -1,4 +1,4 @@
-import {areBytesEqual, computeChecksum} from 'core/program/bytes';
+import {computeChecksum} from 'core/program/bytes';
 import {hasSameContent} from 'core/program/program';
 import {decodeDiskBase64, encodeDiskBase64} from './base64';
 import {getGenerationFileName, getThumbnailFileName, parseGenerationFiles, selectObsoleteFileNames} from './generationFiles';
@@ -69,7 +69,7 @@ export class ProgramFiles {
         await this.#removeDamagedFiles(program.id, current);
         const isAmendment = current !== null && hasSameContent(current.program, program);
         const file = isAmendment ? {...current.file, amendment: current.file.amendment + 1} : this.#describeFile((current?.file.generation ?? 0) + 1, reason);
-        await this.#writeProgram(program, file, current);
+        await this.#writeProgram(program, file);
     }
 
     /**
@@ -79,8 +79,8 @@ export class ProgramFiles {
      */
     async insertVersion(program, current) {
         await this.#removeDamagedFiles(program.id, current);
-        await this.#writeProgram(current.program, this.#describeFile(current.file.generation + 2, 'conflict'), current);
-        await this.#writeProgram(program, this.#describeFile(current.file.generation + 1, 'sync'), current);
+        await this.#writeProgram(current.program, this.#describeFile(current.file.generation + 2, 'conflict'));
+        await this.#writeProgram(program, this.#describeFile(current.file.generation + 1, 'sync'));
     }
 
     /** Thins the history. */
@@ -140,9 +140,9 @@ export class ProgramFiles {
         return bytes && computeChecksum(bytes) === checksum ? bytes : null;
     }
 
-    async #writeProgram({thumbnail, ...record}, file, current) {
+    async #writeProgram({thumbnail, ...record}, file) {
         const thumbnailChecksum = thumbnail && computeChecksum(thumbnail);
-        if (thumbnail && !areBytesEqual(thumbnail, current?.program.thumbnail ?? null)) {
+        if (thumbnail && !(await this.#readThumbnail(record.id, thumbnailChecksum))) {
             await this.#fileSystem.writeFile(this.#getPath(record.id, getThumbnailFileName(thumbnailChecksum)), thumbnail);
         }
         const path = this.#getPath(record.id, getGenerationFileName({...file, thumbnailChecksum}));
