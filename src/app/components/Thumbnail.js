@@ -1,0 +1,22 @@
+import {StyleSheet, View} from 'react-native';
+import {createStyleHook} from 'app/theme';
+import {PixelImage} from './PixelImage';
+import {PlaceholderThumbnail} from './PlaceholderThumbnail';
+
+/**
+ * A program's picture in the proportions of the console's screen. It fills the width that `style` or its parent gives it.
+ * @param {object} props
+ * @param {string | null} [props.uri] Without one, a placeholder is drawn.
+ * @param {'game' | 'tool' | 'asset'} [props.kind] Selects the placeholder.
+ * @param {string} [props.label] The accessibility label.
+ */
+export function Thumbnail({uri, kind = 'game', label, style}) {
+    const styles = useStyles();
+    const placeholder = <PlaceholderThumbnail kind={kind} />;
+
+    return <View style={[styles.frame, style]}>{uri ? <PixelImage uri={uri} label={label} fallback={placeholder} style={StyleSheet.absoluteFill} /> : placeholder}</View>;
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+    frame: {aspectRatio: 160 / 128, borderRadius: 6, overflow: 'hidden', backgroundColor: colors.control},
+}));

@@ -1,0 +1,58 @@
+import {CircleAlert, CircleCheck} from 'lucide-react-native';
+import {Animated} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTransitionValue} from 'app/hooks/useTransitionValue';
+import {createStyleHook, RADIUS, TOUCH_TARGET, useTheme} from 'app/theme';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+const HEADER_CLEARANCE = 60;
+
+/**
+ * A short message under the header, where neither the keyboard nor a sheet covers it. Show one with `useToast`.
+ * @param {{message: string, tone: 'success' | 'error', action?: {label: string, onPress: () => void}}} props
+ */
+export function Toast({message, tone, action}) {
+    const styles = useStyles();
+    const {colors} = useTheme();
+    const insets = useSafeAreaInsets();
+    const opacity = useTransitionValue(1, {initialValue: 0});
+    const Icon = tone === 'error' ? CircleAlert : CircleCheck;
+
+    return (
+        <Animated.View role="alert" style={[styles.toast, !action && styles.passive, {top: insets.top + HEADER_CLEARANCE, opacity}]}>
+            <Icon color={colors[tone]} size={20} style={styles.icon} />
+            <Text variant="smallLabel" style={styles.message}>
+                {message}
+            </Text>
+            {action && (
+                <Touchable style={styles.action} onPress={action.onPress}>
+                    <Text variant="smallLabel" color="accent">
+                        {action.label}
+                    </Text>
+                </Touchable>
+            )}
+        </Animated.View>
+    );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+    toast: {
+        position: 'absolute',
+        alignSelf: 'center',
+        maxWidth: '90%',
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 10,
+        paddingHorizontal: 16,
+        borderRadius: RADIUS.sheet,
+        borderWidth: 1,
+        borderColor: colors.outline,
+        backgroundColor: colors.panel,
+        boxShadow: '0 8px 24px #00000047',
+    },
+    passive: {pointerEvents: 'none'},
+    icon: {flexShrink: 0},
+    message: {flexShrink: 1, paddingVertical: 13},
+    action: {minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center'},
+}));
