@@ -20,5 +20,6 @@ module.exports = [
     restrictImports('src/editor', [DEVELOPMENT_CODE, INFRA_LAYER, PLATFORM]),
     restrictImports('src/app', [DEVELOPMENT_CODE]),
     {files: ['*.js', 'scripts/**', 'dev/**', 'test/**', 'e2e/**', ...TEST_FILES], languageOptions: {globals: globals.node}},
+    {files: ['test/**'], languageOptions: {globals: globals.jest}},
     {files: ['src/editor/**', 'dev/preview/**', 'e2e/**'], languageOptions: {globals: globals.browser}},
 ];

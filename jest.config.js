@@ -4,7 +4,7 @@ const ES_MODULE_PACKAGES = [
     '@react-navigation',
     '@sayem314',
     '@shopify',
-    'lucide-react-native',
+    'quick-lru',
     'standard-navigation',
     'uuid',
     'fast-png',
@@ -30,6 +30,8 @@ function defineReactNativeProject(displayName, directory) {
         displayName,
         preset: '@react-native/jest-preset',
         testMatch: [`<rootDir>/${directory}/**/*.test.js`],
+        // The package's CommonJS build, which spares Babel its 1,800 icon modules.
+        moduleNameMapper: {'^lucide-react-native$': require.resolve('lucide-react-native')},
         setupFiles: ['react-native-gesture-handler/jestSetup'],
         setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
     };

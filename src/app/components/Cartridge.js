@@ -58,7 +58,14 @@ export function Cartridge({title, caption, badge, thumbnailUri, kind, style, tit
 }
 
 const useStyles = createStyleHook(({colors}) => ({
-    shell: {padding: 6, borderWidth: 1, borderColor: colors.outline, borderRadius: RADIUS.control, borderTopRightRadius: RADIUS.sheet, backgroundColor: colors.panel},
+    shell: {
+        padding: 6,
+        borderWidth: 1,
+        borderColor: colors.outline,
+        borderRadius: RADIUS.control,
+        borderTopRightRadius: RADIUS.sheet,
+        backgroundColor: colors.panel,
+    },
     ridges: {marginLeft: 4, marginBottom: 6},
     details: {gap: 2, paddingHorizontal: 4, paddingTop: 8, paddingBottom: 4},
     captionRow: {flexDirection: 'row', alignItems: 'center', gap: 6},

@@ -19,7 +19,11 @@ export function Chip({label, icon: Icon, isSelected, isCode = false, style, ...t
     const radioProps = isSelected === undefined ? {} : {role: 'radio', 'aria-checked': isSelected};
 
     return (
-        <Touchable hitSlop={(TOUCH_TARGET - CHIP_HEIGHT) / 2} style={[styles.chip, isSelected && styles.selectedChip, style]} {...radioProps} {...touchableProps}>
+        <Touchable
+            hitSlop={(TOUCH_TARGET - CHIP_HEIGHT) / 2}
+            style={[styles.chip, isSelected && styles.selectedChip, style]}
+            {...radioProps}
+            {...touchableProps}>
             {Icon && <Icon color={colors[color]} size={15} />}
             <Text variant={isCode ? 'codeBold' : 'smallLabel'} color={color} numberOfLines={1}>
                 {label}
@@ -29,6 +33,14 @@ export function Chip({label, icon: Icon, isSelected, isCode = false, style, ...t
 }
 
 const useStyles = createStyleHook(({colors}) => ({
-    chip: {flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: CHIP_HEIGHT, paddingHorizontal: 14, borderRadius: RADIUS.pill, backgroundColor: colors.control},
+    chip: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 6,
+        minHeight: CHIP_HEIGHT,
+        paddingHorizontal: 14,
+        borderRadius: RADIUS.pill,
+        backgroundColor: colors.control,
+    },
     selectedChip: {backgroundColor: colors.textPrimary},
 }));

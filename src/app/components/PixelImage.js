@@ -32,7 +32,10 @@ export function PixelImage({uri, label, resizeMode = 'contain', fallback, style}
     const accessibilityProps = label ? {accessible: true, role: 'img', 'aria-label': label} : {'aria-hidden': true};
 
     return (
-        <View style={[styles.box, style]} onLayout={({nativeEvent}) => setPixelWidth(PixelRatio.getPixelSizeForLayoutSize(nativeEvent.layout.width))} {...accessibilityProps}>
+        <View
+            style={[styles.box, style]}
+            onLayout={({nativeEvent}) => setPixelWidth(PixelRatio.getPixelSizeForLayoutSize(nativeEvent.layout.width))}
+            {...accessibilityProps}>
             {result.enlargedUri && <Image source={{uri: result.enlargedUri}} resizeMode={resizeMode} fadeDuration={0} style={StyleSheet.absoluteFill} />}
             {result.error && fallback}
         </View>

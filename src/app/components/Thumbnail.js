@@ -14,7 +14,11 @@ export function Thumbnail({uri, kind = 'game', label, style}) {
     const styles = useStyles();
     const placeholder = <PlaceholderThumbnail kind={kind} />;
 
-    return <View style={[styles.frame, style]}>{uri ? <PixelImage uri={uri} label={label} fallback={placeholder} style={StyleSheet.absoluteFill} /> : placeholder}</View>;
+    return (
+        <View style={[styles.frame, style]}>
+            {uri ? <PixelImage uri={uri} label={label} fallback={placeholder} style={StyleSheet.absoluteFill} /> : placeholder}
+        </View>
+    );
 }
 
 const useStyles = createStyleHook(({colors}) => ({

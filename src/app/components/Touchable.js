@@ -6,7 +6,12 @@ import {Pressable, StyleSheet} from 'react-native';
  */
 export function Touchable({style, disabled = false, ...pressableProps}) {
     return (
-        <Pressable role="button" disabled={disabled} style={({pressed}) => [style, pressed && styles.pressed, disabled && styles.disabled]} {...pressableProps} />
+        <Pressable
+            role="button"
+            disabled={disabled}
+            style={({pressed}) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+            {...pressableProps}
+        />
     );
 }
 

@@ -1,0 +1,18 @@
+import {createBrowserApiAdapters} from './api/createBrowserApiAdapters';
+import {createBrowserConsoleAdapters} from './console/createBrowserConsoleAdapters';
+import {createBrowserEditorAdapters} from './editor/createBrowserEditorAdapters';
+import {createBrowserSharingAdapters} from './sharing/createBrowserSharingAdapters';
+import {createBrowserStorageAdapters} from './storage/createBrowserStorageAdapters';
+import {createSkiaImageScaler} from 'infra/images/skiaImageScaler';
+
+/** @returns {object} The preview's adapters by port name. */
+export function createBrowserAdapters() {
+    return {
+        ...createBrowserApiAdapters(),
+        ...createBrowserConsoleAdapters(),
+        ...createBrowserEditorAdapters(),
+        ...createBrowserSharingAdapters(),
+        ...createBrowserStorageAdapters(),
+        imageScaler: createSkiaImageScaler(),
+    };
+}

@@ -1,0 +1,14 @@
+import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web';
+import {AppRegistry} from 'react-native';
+import {App} from 'app/App';
+import './page.css';
+
+async function startPreview() {
+    await LoadSkiaWeb({locateFile: (fileName) => `/${fileName}`});
+    // Skia reads the global CanvasKit when it is imported, so the adapters are imported only now.
+    const {createBrowserAdapters} = await import('./createBrowserAdapters');
+    AppRegistry.registerComponent('Preview', () => App);
+    AppRegistry.runApplication('Preview', {rootTag: document.getElementById('root'), initialProps: {adapters: createBrowserAdapters()}});
+}
+
+startPreview();

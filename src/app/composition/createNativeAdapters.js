@@ -1,0 +1,18 @@
+import {createNativeApiAdapters} from 'infra/api/createNativeApiAdapters';
+import {createNativeConsoleAdapters} from 'infra/console/createNativeConsoleAdapters';
+import {createNativeEditorAdapters} from 'infra/editor/createNativeEditorAdapters';
+import {createNativeSharingAdapters} from 'infra/sharing/createNativeSharingAdapters';
+import {createNativeStorageAdapters} from 'infra/storage/createNativeStorageAdapters';
+import {createSkiaImageScaler} from 'infra/images/skiaImageScaler';
+
+/** @returns {object} The phone's adapters by port name. */
+export function createNativeAdapters() {
+    return {
+        ...createNativeApiAdapters(),
+        ...createNativeConsoleAdapters(),
+        ...createNativeEditorAdapters(),
+        ...createNativeSharingAdapters(),
+        ...createNativeStorageAdapters(),
+        imageScaler: createSkiaImageScaler(),
+    };
+}

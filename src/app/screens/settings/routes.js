@@ -1,0 +1,2 @@
+/** Screens of this feature, as props of `Stack.Screen`. */
+export const settingsRoutes = [];

@@ -1,0 +1,14 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import {nativeFilePicker} from './nativeFilePicker';
+import {nativeFileSharer} from './nativeFileSharer';
+import {createNativeIncomingLinks} from './nativeIncomingLinks';
+
+/** @returns {object} The adapters of core/ports/Sharing by port name. */
+export function createNativeSharingAdapters() {
+    return {
+        filePicker: nativeFilePicker,
+        fileSharer: nativeFileSharer,
+        incomingLinks: createNativeIncomingLinks(),
+        clipboard: {readText: () => Clipboard.getString(), writeText: async (text) => Clipboard.setString(text)},
+    };
+}

@@ -1,0 +1,26 @@
+import {fromByteArray} from 'base64-js';
+import RNFS from 'react-native-fs';
+import Share from 'react-native-share';
+
+// Path separators, the characters that Windows reserves and those that have a meaning in a URI.
+const UNSAFE_FILE_NAME_CHARACTERS = /[/\\:*?"<>|#%]|^\./g;
+
+/** @type {import('core/ports/Sharing').FileSharer} */
+export const nativeFileSharer = {
+    async shareFile({fileName, mimeType, bytes}) {
+        // react-native-share's Android provider exposes the caches directory, but not the documents directory.
+        const directory = `${RNFS.CachesDirectoryPath}/outgoing`;
+        const filePath = `${directory}/${fileName.replace(UNSAFE_FILE_NAME_CHARACTERS, '_')}`;
+        await RNFS.mkdir(directory);
+        if (await RNFS.exists(filePath)) {
+            // From Android 10, writeFile does not truncate an existing file.
+            await RNFS.unlink(filePath);
+        }
+        await RNFS.writeFile(filePath, fromByteArray(bytes), 'base64');
+        await Share.open({url: `file://${encodeURI(filePath)}`, type: mimeType, failOnCancel: false});
+    },
+
+    async shareLink(url) {
+        await Share.open({message: url, failOnCancel: false});
+    },
+};
