@@ -2,6 +2,7 @@ const ES_MODULE_PACKAGES = [
     '@react-native',
     'react-native',
     '@react-navigation',
+    '@exodus',
     '@sayem314',
     '@shopify',
     'quick-lru',

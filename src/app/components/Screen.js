@@ -22,14 +22,14 @@ export function Screen({style, children, ...viewProps}) {
 
 /**
  * A scrolling, padded column of limited width.
- * @param {import('react-native').ScrollViewProps} props
+ * @param {import('react-native').ScrollViewProps & {as?: import('react').ElementType}} props Pass `as={FlatList}` for a long list.
  */
-export function ScrollContent({contentContainerStyle, ...scrollViewProps}) {
+export function ScrollContent({as: Scroller = ScrollView, contentContainerStyle, ...scrollViewProps}) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
 
     return (
-        <ScrollView
+        <Scroller
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.column, styles.content, {paddingBottom: insets.bottom + SCREEN_PADDING}, contentContainerStyle]}
             {...scrollViewProps}

@@ -7,6 +7,7 @@ export * from './CartridgeGrid';
 export * from './Checkbox';
 export * from './Chip';
 export * from './CodeBlock';
+export * from './DiffLines';
 export * from './Header';
 export * from './IconButton';
 export * from './ListRow';

@@ -1,0 +1,49 @@
+import {useNavigation} from '@react-navigation/native';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {findUnusedName} from 'core/library/findUnusedName';
+import {useStorageAction} from 'app/hooks/useStorageAction';
+import {useServices} from 'app/providers/ServicesProvider';
+
+/**
+ * The Library's actions on programs. Each takes a `ProgramSummary`, except `createProgram`, which takes a kind.
+ * @returns {{createProgram: Function, openProgram: Function, playProgram: Function, duplicateProgram: Function}}
+ */
+export function useProgramActions() {
+    const {t} = useTranslation('library');
+    const navigation = useNavigation();
+    const {programStore} = useServices();
+    const runStorageAction = useStorageAction();
+    const isCreatingRef = useRef(false);
+
+    function getUnusedName(baseName) {
+        return findUnusedName(baseName, new Set(programStore.getSummaries().map(({name}) => name)));
+    }
+
+    function openProgram({id, kind}) {
+        if (kind === 'asset') {
+            navigation.navigate('ProgramData', {programId: id});
+        } else {
+            navigation.navigate('Editor', {programRef: {source: 'library', id}});
+        }
+    }
+
+    function playProgram({id}) {
+        navigation.navigate('Console', {programRef: {source: 'library', id}});
+    }
+
+    async function createProgram(kind) {
+        // A double tap must not create two programs.
+        if (!isCreatingRef.current) {
+            isCreatingRef.current = true;
+            await runStorageAction(async () => openProgram(await programStore.createProgram({name: getUnusedName(t(`defaultName.${kind}`)), kind})));
+            isCreatingRef.current = false;
+        }
+    }
+
+    function duplicateProgram({id, name}) {
+        return runStorageAction(() => programStore.duplicateProgram(id, getUnusedName(name)));
+    }
+
+    return {createProgram, openProgram, playProgram, duplicateProgram};
+}

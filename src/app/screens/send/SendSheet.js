@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import {FileArchive, FileCode, Globe, Link} from 'lucide-react-native';
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {encodeArchive} from 'core/program/archive';
+import {formatNxText} from 'core/program/nxFormat';
+import {encodeProgramLink} from 'core/program/programLink';
+import {encodeUtf8} from 'core/program/text';
+import {ActionSheet} from 'app/components';
+import {useAsyncResult} from 'app/hooks/useAsyncResult';
+import {useServices} from 'app/providers/ServicesProvider';
+import {useToast} from 'app/providers/ToastProvider';
+
+// With a generic type, messaging apps keep the file's own extension.
+const MIME_TYPE = 'application/octet-stream';
+
+/**
+ * Sends a program of the Library as a file or a link through the system's share sheet.
+ * @param {{programId: string, visible: boolean, onClose: () => void}} props
+ */
+export function SendSheet({programId, visible, onClose}) {
+    const {t} = useTranslation('files');
+    const navigation = useNavigation();
+    const {programStore, fileSharer} = useServices();
+    const {showToast} = useToast();
+    const checkLinkSize = useCallback(
+        async () => visible && encodeProgramLink(await programStore.loadProgram(programId)) === null,
+        [programId, programStore, visible],
+    );
+    const isTooLargeForLink = useAsyncResult(checkLinkSize).value;
+
+    const shareArchive = (program) => fileSharer.shareFile({fileName: `${program.name}.dotcade`, mimeType: MIME_TYPE, bytes: encodeArchive(program)});
+    const shareNxFile = (program) => fileSharer.shareFile({fileName: `${program.name}.nx`, mimeType: MIME_TYPE, bytes: encodeUtf8(formatNxText(program))});
+    const shareLink = (program) => fileSharer.shareLink(encodeProgramLink(program));
+
+    async function sendProgram(shareProgram) {
+        try {
+            await shareProgram(await programStore.loadProgram(programId));
+        } catch {
+            showToast(t('send.failed'), {tone: 'error'});
+        }
+    }
+
+    const actions = [
+        {icon: FileArchive, label: t('send.file'), description: t('send.fileHint'), onPress: () => sendProgram(shareArchive)},
+        {
+            icon: Link,
+            label: t('send.link'),
+            description: t(isTooLargeForLink ? 'send.linkTooLarge' : 'send.linkHint'),
+            disabled: isTooLargeForLink,
+            onPress: () => sendProgram(shareLink),
+        },
+        {icon: FileCode, label: t('send.nx'), description: t('send.nxHint'), onPress: () => sendProgram(shareNxFile)},
+        {icon: Globe, label: t('send.publish'), description: t('send.publishHint'), onPress: () => navigation.navigate('Publish', {programId})},
+    ];
+
+    return <ActionSheet title={t('send.title')} visible={visible} actions={actions} onClose={onClose} />;
+}
