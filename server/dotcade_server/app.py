@@ -1,4 +1,7 @@
+from collections.abc import Sequence
+
 from fastapi import FastAPI
+from fastapi.middleware import Middleware
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
@@ -11,13 +14,14 @@ from dotcade_server.services.container import Services
 from dotcade_server.settings import Settings
 
 
-def create_api() -> FastAPI:
+def create_api(middleware: Sequence[Middleware] = ()) -> FastAPI:
     """Return an app with the API routes but no services, which is enough to generate the OpenAPI document."""
     app = FastAPI(
         title="Dotcade API",
         version="1.0.0",
         docs_url=None,
         redoc_url=None,
+        middleware=middleware,
         generate_unique_id_function=lambda route: route.name,
     )
     for resource in (accounts, items, likes, comments, reports, sync, health):
@@ -26,8 +30,9 @@ def create_api() -> FastAPI:
     return app
 
 
-def create_app(settings: Settings, repositories: Repositories) -> FastAPI:
-    app = create_api()
+def create_app(settings: Settings, repositories: Repositories, middleware: Sequence[Middleware] = ()) -> FastAPI:
+    """Return the complete server. `middleware` runs innermost, just before the routes."""
+    app = create_api(middleware)
     app.state.services = Services(settings, repositories)
 
     # The middleware that is added last sees a request first.

@@ -12,11 +12,17 @@ from sqlalchemy import URL, Connection, NullPool, create_engine, text
 from dotcade_server.database.connection import Database, parse_database_url
 from dotcade_server.settings import DatabaseSettings
 
-PROJECT_FILE = Path(__file__).parents[2] / "pyproject.toml"
+SERVER_DIRECTORY = Path(__file__).parents[2]
+DEFAULTS_FILE = SERVER_DIRECTORY.parent / "dev" / "server" / "defaults.env"
+
+
+def get_database_url() -> str:
+    """Return DATABASE_URL, or else the development default."""
+    return DatabaseSettings(_env_file=DEFAULTS_FILE).database_url.get_secret_value()
 
 
 def create_alembic_config(database: Database) -> Config:
-    return Config(toml_file=PROJECT_FILE, attributes={"database": database})
+    return Config(toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"database": database})
 
 
 def _connect_to_maintenance_database(url: URL) -> Connection:
@@ -36,9 +42,9 @@ def prepare_database(database_url: str) -> Database:
 
 
 @contextmanager
-def create_temporary_database(database_url: str) -> Iterator[Database]:
-    """Yield a new, migrated database with a unique name. The database that `database_url` names is not touched."""
-    url = parse_database_url(database_url).set(database=f"dotcade_test_{uuid4().hex}")
+def create_temporary_database() -> Iterator[Database]:
+    """Yield a new, migrated database with a unique name. The database that DATABASE_URL names is not touched."""
+    url = parse_database_url(get_database_url()).set(database=f"dotcade_test_{uuid4().hex}")
     try:
         database = prepare_database(url.render_as_string(hide_password=False))
         yield database
