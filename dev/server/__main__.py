@@ -52,7 +52,7 @@ def cli() -> None:
 @cli.command("develop")
 @fake_option
 @seed_option
-@click.option("--host", default=LOOPBACK_HOST)
+@click.option("--host", default=LOOPBACK_HOST, envvar="API_HOST", help="0.0.0.0 admits a phone on the same network.")
 @click.option("--port", default=8000)
 def run_development_server(is_fake: bool, seed_directory: Path | None, host: str, port: int) -> None:
     """Create, migrate and serve the development database."""
