@@ -4,6 +4,7 @@ from fastapi import FastAPI
 from fastapi.middleware import Middleware
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
+from fastapi.staticfiles import StaticFiles
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from dotcade_server.api.error_responses import add_error_handlers, declare_errors
@@ -12,6 +13,8 @@ from dotcade_server.api.routers import accounts, comments, health, items, likes,
 from dotcade_server.domain.repositories import Repositories
 from dotcade_server.services.container import Services
 from dotcade_server.settings import Settings
+from dotcade_server.web import associations, files, pages
+from dotcade_server.web.rendering import STATIC_DIRECTORY
 
 
 def create_api(middleware: Sequence[Middleware] = ()) -> FastAPI:
@@ -34,6 +37,9 @@ def create_app(settings: Settings, repositories: Repositories, middleware: Seque
     """Return the complete server. `middleware` runs innermost, just before the routes."""
     app = create_api(middleware)
     app.state.services = Services(settings, repositories)
+    for resource in (pages, files, associations):
+        app.include_router(resource.router)
+    app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
 
     # The middleware that is added last sees a request first.
     app.add_middleware(BodyLimitMiddleware, max_bytes=settings.max_body_bytes)

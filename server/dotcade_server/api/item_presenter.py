@@ -13,7 +13,7 @@ class ItemPresenter:
     """Converts items to response schemas, which hold absolute URLs."""
 
     def __init__(self, base_url: str, gallery: GalleryService) -> None:
-        self._base_url = base_url.rstrip("/")
+        self.base_url = base_url.rstrip("/")
         self._gallery = gallery
 
     def build_summary(self, item: Item) -> ItemSummary:
@@ -26,7 +26,7 @@ class ItemPresenter:
             status=item.status,
             likes=item.like_count,
             screenshot_url=self._build_screenshot_url(item),
-            web_url=f"{self._base_url}/gallery/{item.id}",
+            web_url=f"{self.base_url}/gallery/{item.id}",
             created_at=item.created_at,
             updated_at=item.updated_at,
         )
@@ -48,7 +48,7 @@ class ItemPresenter:
         )
 
     def _build_screenshot_url(self, item: Item) -> str:
-        url = f"{self._base_url}/items/{item.id}/screenshot.png?v={item.screenshot_digest}"
+        url = f"{self.base_url}/items/{item.id}/screenshot.png?v={item.screenshot_digest}"
         if item.status is ItemStatus.HIDDEN:
             return f"{url}&signature={self._gallery.sign_screenshot(item.id)}"
         return url
