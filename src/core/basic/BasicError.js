@@ -32,17 +32,22 @@ export const ErrorCode = Object.freeze({
     UNDEFINED_SUB: 'UNDEFINED_SUB',
     UNMATCHED_BLOCK_END: 'UNMATCHED_BLOCK_END',
     UNCLOSED_BLOCK: 'UNCLOSED_BLOCK',
+    INNER_BLOCK_OPEN: 'INNER_BLOCK_OPEN',
+    EMPTY_BRANCH: 'EMPTY_BRANCH',
+    DUPLICATE_ELSE: 'DUPLICATE_ELSE',
+    STATEMENT_AFTER_ELSE: 'STATEMENT_AFTER_ELSE',
     NEXT_VARIABLE_MISMATCH: 'NEXT_VARIABLE_MISMATCH',
     BLOCKS_TOO_DEEP: 'BLOCKS_TOO_DEEP',
     NESTED_SUB: 'NESTED_SUB',
     GLOBAL_INSIDE_SUB: 'GLOBAL_INSIDE_SUB',
     EXIT_OUTSIDE_LOOP: 'EXIT_OUTSIDE_LOOP',
     EXIT_OUTSIDE_SUB: 'EXIT_OUTSIDE_SUB',
-    PROGRAM_TOO_COMPLEX: 'PROGRAM_TOO_COMPLEX',
 
     // Runtime
     UNDEFINED_VARIABLE: 'UNDEFINED_VARIABLE',
     UNDEFINED_ARRAY: 'UNDEFINED_ARRAY',
+    VARIABLE_NOT_GLOBAL: 'VARIABLE_NOT_GLOBAL',
+    ARRAY_NOT_GLOBAL: 'ARRAY_NOT_GLOBAL',
     ARRAY_WITHOUT_INDEX: 'ARRAY_WITHOUT_INDEX',
     ARRAY_ALREADY_DEFINED: 'ARRAY_ALREADY_DEFINED',
     VARIABLE_ALREADY_DEFINED: 'VARIABLE_ALREADY_DEFINED',
@@ -61,7 +66,9 @@ export const ErrorCode = Object.freeze({
     STACK_OVERFLOW: 'STACK_OVERFLOW',
     NOT_ALLOWED_IN_HANDLER: 'NOT_ALLOWED_IN_HANDLER',
     HANDLER_TOO_SLOW: 'HANDLER_TOO_SLOW',
+    HANDLER_HAS_PARAMETERS: 'HANDLER_HAS_PARAMETERS',
     OUT_OF_MEMORY: 'OUT_OF_MEMORY',
+    STATEMENT_TOO_SLOW: 'STATEMENT_TOO_SLOW',
 
     // Machine
     ILLEGAL_ADDRESS: 'ILLEGAL_ADDRESS',
@@ -74,7 +81,7 @@ export const ErrorCode = Object.freeze({
 export class BasicError extends Error {
     /**
      * @param {ErrorCode} code
-     * @param {Object<string, string | number>} [parameters] The values that the message names.
+     * @param {Object<string, string | number | string[]>} [parameters] The values that the message names.
      * @param {object} [details]
      * @param {number | null} [details.line] 1-based. A run-time error without one gets the position of the running statement.
      * @param {number | null} [details.column] 1-based, in UTF-16 code units.

@@ -1,0 +1,66 @@
+import {BasicError, ErrorCode} from '../BasicError';
+import {formatNumber} from '../runtime/numbers';
+
+const {fround, floor} = Math;
+const RANDOM_MODULUS = 2 ** 24;
+const RANDOM_MULTIPLIER = 16598013;
+const RANDOM_INCREMENT = 12820163;
+const PI = fround(Math.PI);
+
+function rejectArgument(name, value, context) {
+    throw new BasicError(ErrorCode.INVALID_ARGUMENT, {name, value: formatNumber(value), context});
+}
+
+function generateRandom({state}, max = -1) {
+    state.randomState = (Math.imul(state.randomState, RANDOM_MULTIPLIER) + RANDOM_INCREMENT) & (RANDOM_MODULUS - 1);
+    const fraction = state.randomState / RANDOM_MODULUS;
+    return max < 0 ? fraction : floor(fround(fraction * fround(max + 1)));
+}
+
+function seedRandom({state}, seed) {
+    state.randomState = seed & (RANDOM_MODULUS - 1);
+}
+
+// The closure calls `compute` directly, which saves the call that `run` would add.
+function defineFunction(name, compute) {
+    const compile = (compiler, node) => {
+        const evaluate = compiler.compileValue(node);
+        return () => fround(compute(evaluate()));
+    };
+    return {syntax: `${name}(x)`, compile};
+}
+
+function defineExactFunction(name, compute) {
+    const compile = (compiler, node) => {
+        const evaluate = compiler.compileValue(node);
+        return () => compute(evaluate());
+    };
+    return {syntax: `${name}(x)`, compile};
+}
+
+/** @type {import('.').CommandGroup} */
+export const MATH_COMMANDS = {
+    topic: 'math',
+    statements: [{syntax: 'RANDOMIZE seed:trunc', run: seedRandom}],
+    functions: [
+        {syntax: 'PI', run: () => PI},
+        {syntax: 'RND[(max:trunc)]', run: generateRandom},
+        {syntax: 'SGN(x)', isInteger: true, run: (_, x) => (x > 0) - (x < 0)},
+        {syntax: 'MIN(a, b)', run: (_, a, b) => (a < b ? a : b)},
+        {syntax: 'MAX(a, b)', run: (_, a, b) => (a > b ? a : b)},
+        defineExactFunction('ABS', Math.abs),
+        defineExactFunction('INT', floor),
+        defineFunction('SQR', (x) => (x < 0 ? rejectArgument('SQR', x, 'negative') : Math.sqrt(x))),
+        defineFunction('EXP', Math.exp),
+        defineFunction('LOG', (x) => (x <= 0 ? rejectArgument('LOG', x, 'notPositive') : Math.log(x))),
+        defineFunction('SIN', Math.sin),
+        defineFunction('COS', Math.cos),
+        defineFunction('TAN', Math.tan),
+        defineFunction('ASIN', (x) => (x < -1 || x > 1 ? rejectArgument('ASIN', x, 'outsideUnitRange') : Math.asin(x))),
+        defineFunction('ACOS', (x) => (x < -1 || x > 1 ? rejectArgument('ACOS', x, 'outsideUnitRange') : Math.acos(x))),
+        defineFunction('ATAN', Math.atan),
+        defineFunction('HSIN', Math.sinh),
+        defineFunction('HCOS', Math.cosh),
+        defineFunction('HTAN', Math.tanh),
+    ],
+};

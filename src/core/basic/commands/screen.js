@@ -1,0 +1,58 @@
+import {DisplayFlag} from 'core/machine/registers';
+import {compileHandler} from '../compiler/calls';
+import {defineBitFieldStatement, WHOLE_BYTE} from './bitFields';
+
+const {SPRITES, BG0, BG1, BG0_LARGE_CELLS, BG1_LARGE_CELLS} = DisplayFlag;
+
+function defineViewStatements(keyword, bits) {
+    return [
+        {syntax: `SPRITE VIEW ${keyword}`, name: 'SPRITE VIEW', run: ({machine}) => machine.display.setFlags(SPRITES, bits)},
+        {syntax: `BG VIEW ${keyword} bg:0..1`, name: 'BG VIEW', run: ({machine}, plane) => machine.display.setFlags(BG0 << plane, bits)},
+    ];
+}
+
+function defineInterruptStatements(name, stateField) {
+    const compile = (compiler, subName) => {
+        const {state} = compiler.runtime;
+        const handler = subName === undefined ? null : compileHandler(compiler, subName);
+        return () => {
+            state[stateField] = handler;
+        };
+    };
+    return [
+        {syntax: `${name} CALL name:sub`, name, compile},
+        {syntax: `${name} OFF`, name, compile},
+    ];
+}
+
+/** @type {import('.').CommandGroup} */
+export const SCREEN_COMMANDS = {
+    topic: 'screen',
+    statements: [
+        {
+            syntax: 'PALETTE palette:0..7, c0?:0..63, c1?:0..63, c2?:0..63, c3?:0..63',
+            run: ({machine}, palette, color0, color1, color2, color3) => machine.display.setPalette(palette, color0, color1, color2, color3),
+        },
+        {syntax: 'SCROLL bg:0..1, x:trunc, y:trunc', run: ({machine}, plane, x, y) => machine.display.setScroll(plane, x, y)},
+        ...defineViewStatements('ON', WHOLE_BYTE),
+        ...defineViewStatements('OFF', 0),
+        {syntax: 'CELL SIZE bg:0..1, size:0..1', run: ({machine}, plane, size) => machine.display.setFlags(BG0_LARGE_CELLS << plane, size * WHOLE_BYTE)},
+        ...[
+            {syntax: 'DISPLAY flags:0..255', masks: [WHOLE_BYTE]},
+            {
+                syntax: 'DISPLAY (sprites?:-1..1[, bg0?:-1..1[, bg1?:-1..1[, size0?:-1..1[, size1?:-1..1]]]])',
+                masks: [SPRITES, BG0, BG1, BG0_LARGE_CELLS, BG1_LARGE_CELLS],
+            },
+        ].map((definition) => defineBitFieldStatement({...definition, write: ({machine}, mask, bits) => machine.display.setFlags(mask, bits)})),
+        ...defineInterruptStatements('ON VBL', 'vblHandler'),
+        ...defineInterruptStatements('ON RASTER', 'rasterHandler'),
+    ],
+    functions: [
+        {syntax: 'COLOR(palette:0..7, index:0..3)', isInteger: true, run: ({machine}, palette, index) => machine.display.getColor(palette, index)},
+        {syntax: 'SCROLL.X(bg:0..1)', isInteger: true, run: ({machine}, plane) => machine.display.getScrollX(plane)},
+        {syntax: 'SCROLL.Y(bg:0..1)', isInteger: true, run: ({machine}, plane) => machine.display.getScrollY(plane)},
+        {syntax: 'DISPLAY', isInteger: true, run: ({machine}) => machine.display.getFlags()},
+        {syntax: 'RASTER', isInteger: true, run: ({machine}) => machine.display.getRasterLine()},
+        {syntax: 'TIMER', isInteger: true, run: ({state}) => state.timer},
+    ],
+};

@@ -1,0 +1,52 @@
+const getFirstPosition = () => 1;
+const getUnlimitedCount = () => Infinity;
+
+// LowRes NX converts these arguments to an unsigned integer without checking them.
+function toUnsigned(value) {
+    return value > -1 ? Math.trunc(value) : Infinity;
+}
+
+function compileOverwrite(compiler, {targetNode, positionNode, countNode, replacementNode, isRightAligned = false}) {
+    const {meter, quota} = compiler.runtime;
+    const {variable, locate} = compiler.compileTarget(targetNode);
+    const getPosition = positionNode ? compiler.compileValue(positionNode) : getFirstPosition;
+    const getCount = countNode ? compiler.compileValue(countNode) : getUnlimitedCount;
+    const getReplacement = compiler.compileValue(replacementNode);
+    return () => {
+        const index = locate();
+        const offset = toUnsigned(Math.fround(getPosition() - 1));
+        const count = toUnsigned(getCount());
+        const replacement = getReplacement();
+        const text = variable.values[index];
+        const length = Math.min(count, replacement.length, text.length - offset);
+        if (length > 0) {
+            quota.allocate(text.length);
+            meter.charge(length);
+            meter.chargeWork(text.length);
+            variable.values[index] = isRightAligned
+                ? text.slice(0, -length) + replacement.slice(-length)
+                : text.slice(0, offset) + replacement.slice(0, length) + text.slice(offset + length);
+        }
+    };
+}
+
+/**
+ * The statements that overwrite a part of a string without changing its length.
+ * @type {import('.').CommandDefinition[]}
+ */
+export const SUBSTRING_ASSIGNMENTS = [
+    {
+        syntax: 'LEFT$(variable$:stringTarget[, count]) = replacement$',
+        compile: (compiler, targetNode, countNode, replacementNode) => compileOverwrite(compiler, {targetNode, countNode, replacementNode}),
+    },
+    {
+        syntax: 'RIGHT$(variable$:stringTarget[, count]) = replacement$',
+        compile: (compiler, targetNode, countNode, replacementNode) =>
+            compileOverwrite(compiler, {targetNode, countNode, replacementNode, isRightAligned: true}),
+    },
+    {
+        syntax: 'MID$(variable$:stringTarget, position[, count]) = replacement$',
+        compile: (compiler, targetNode, positionNode, countNode, replacementNode) =>
+            compileOverwrite(compiler, {targetNode, positionNode, countNode, replacementNode}),
+    },
+];

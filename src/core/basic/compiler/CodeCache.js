@@ -1,0 +1,62 @@
+import {StatementCompiler} from './StatementCompiler';
+
+/**
+ * A statement as it runs in one scope.
+ * @typedef {object} Instruction
+ * @property {() => Instruction | undefined} execute Returns the target of a jump.
+ * @property {number} cycles
+ * @property {Instruction | null} next
+ * @property {import('../parser/nodes').Statement} statement
+ * @property {import('../runtime/Scope').Scope} scope
+ * @property {number} definedLocals The `localBit` of each local that exists on every path that has reached this instruction so far.
+ */
+
+/**
+ * Compiles each statement when it first runs in a scope. The closure may then rely on what can no longer change: which names are global,
+ * which variables of the main program exist, and the storage of its arrays. Whatever breaks such an assumption discards the closure.
+ */
+export class CodeCache {
+    /** @param {import('../runtime/Runtime').Runtime} runtime */
+    constructor(runtime) {
+        this.runtime = runtime;
+        this.compiledInstructions = new Set();
+    }
+
+    /**
+     * @param {import('../runtime/Scope').Scope} scope
+     * @param {number} statementIndex
+     * @param {number} definedLocals The locals that exist whenever the caller jumps there.
+     * @returns {Instruction}
+     */
+    getInstruction(scope, statementIndex, definedLocals) {
+        const instruction = scope.instructions.get(statementIndex) ?? this.createInstruction(scope, statementIndex, definedLocals);
+        if ((instruction.definedLocals & ~definedLocals) !== 0) {
+            instruction.definedLocals &= definedLocals;
+            this.deferCompilation(instruction);
+        }
+        return instruction;
+    }
+
+    /** Makes every statement compile again when it next runs. */
+    discardCode() {
+        this.compiledInstructions.forEach((instruction) => this.deferCompilation(instruction));
+        this.compiledInstructions.clear();
+    }
+
+    createInstruction(scope, statementIndex, definedLocals) {
+        const statement = this.runtime.program.statements[statementIndex];
+        this.runtime.quota.addCodeUnits(statement.cycles);
+        const instruction = {execute: null, cycles: statement.command.staticCycles ?? statement.cycles, next: null, statement, scope, definedLocals};
+        this.deferCompilation(instruction);
+        scope.instructions.set(statementIndex, instruction);
+        return instruction;
+    }
+
+    deferCompilation(instruction) {
+        instruction.execute = () => {
+            new StatementCompiler(this, instruction).compileInstruction();
+            this.compiledInstructions.add(instruction);
+            return instruction.execute();
+        };
+    }
+}

@@ -1,0 +1,93 @@
+import {BasicError} from '../BasicError';
+import {createConstant, createOperand} from './operand';
+import {compileLeadingTarget} from './scalars';
+
+/** @typedef {import('../parser/nodes').Expression} Expression */
+/** @typedef {import('./StatementCompiler').StatementCompiler} StatementCompiler */
+
+const DEFAULT_STEP = createConstant(1);
+
+function isFinished(counter, limit, step) {
+    return step > 0 ? counter > limit : step < 0 && counter < limit;
+}
+
+// NEXT evaluates the limit and the step again, but an error in them belongs to the FOR line.
+function compileForOperand(compiler, node) {
+    const operand = compiler.compileOperand(node);
+    const {constant, cell, evaluate} = operand;
+    if (constant !== undefined || cell) {
+        return operand;
+    }
+    return createOperand(() => {
+        try {
+            return evaluate();
+        } catch (error) {
+            throw error instanceof BasicError ? Object.assign(error, {line: node.line, column: error.column ?? node.column}) : error;
+        }
+    });
+}
+
+function compileAscendingNext(counter, {constant: limit, evaluate: getLimit}, step, body, exit) {
+    if (limit !== undefined) {
+        return () => {
+            counter[0] += step;
+            return counter[0] > limit ? exit : body;
+        };
+    }
+    return () => {
+        const currentLimit = getLimit();
+        counter[0] += step;
+        return counter[0] > currentLimit ? exit : body;
+    };
+}
+
+/**
+ * @param {StatementCompiler} compiler
+ * @param {Expression} counterNode
+ * @param {Expression} startNode
+ * @param {Expression} limitNode
+ * @param {Expression} [stepNode]
+ * @returns {Function} The closure of FOR.
+ */
+export function compileFor(compiler, counterNode, startNode, limitNode, stepNode) {
+    const {variable, locate} = compileLeadingTarget(compiler, counterNode);
+    const getStart = compiler.compileValue(startNode);
+    const getLimit = compiler.compileValue(limitNode);
+    const getStep = stepNode ? compiler.compileValue(stepNode) : DEFAULT_STEP.evaluate;
+    const exit = compiler.linkTarget();
+    return () => {
+        const index = locate();
+        const start = getStart();
+        const isSkipped = isFinished(start, getLimit(), getStep());
+        variable.values[index] = start;
+        return isSkipped ? exit : undefined;
+    };
+}
+
+/**
+ * @param {StatementCompiler} compiler
+ * @param {Expression} [counterNode] Defaults to the counter of the FOR.
+ * @returns {Function} The closure of NEXT.
+ */
+export function compileNext(compiler, counterNode) {
+    const forStatement = compiler.runtime.program.statements[compiler.statement.targetIndex - 1];
+    const [forCounterNode, , limitNode, stepNode] = forStatement.args;
+    const {variable, cell, locate} = compileLeadingTarget(compiler, counterNode ?? forCounterNode);
+    const limit = compileForOperand(compiler, limitNode);
+    const step = stepNode ? compileForOperand(compiler, stepNode) : DEFAULT_STEP;
+    const body = compiler.linkTarget();
+    const exit = compiler.linkNext();
+    if (cell && step.constant > 0) {
+        return compileAscendingNext(cell, limit, step.constant, body, exit);
+    }
+    const getLimit = limit.evaluate;
+    const getStep = step.evaluate;
+    return () => {
+        const index = locate();
+        const currentLimit = getLimit();
+        const currentStep = getStep();
+        const {values} = variable;
+        values[index] += currentStep;
+        return isFinished(values[index], currentLimit, currentStep) ? exit : body;
+    };
+}

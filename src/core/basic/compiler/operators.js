@@ -1,0 +1,146 @@
+import {ErrorCode} from '../BasicError';
+import {createErrorAt} from '../lexer/token';
+import {compileComparison, isComparison} from './comparisons';
+import {createConstant, createOperand, shouldExchange, specialize, truncateOperand} from './operand';
+
+/** @typedef {import('./operand').Operand} Operand */
+
+const {fround} = Math;
+
+/** @type {Object<string, import('./operand').Shapes>} */
+const SHAPES = {
+    '+': {
+        cellConstant: (a, b) => () => fround(a[0] + b),
+        cellCell: (a, b) => () => fround(a[0] + b[0]),
+        anyConstant: (a, b) => () => fround(a() + b),
+        anyCell: (a, b) => () => fround(a() + b[0]),
+        anyAny: (a, b) => () => fround(a() + b()),
+    },
+    '-': {
+        cellConstant: (a, b) => () => fround(a[0] - b),
+        cellCell: (a, b) => () => fround(a[0] - b[0]),
+        cellAny: (a, b) => () => fround(a[0] - b()),
+        anyConstant: (a, b) => () => fround(a() - b),
+        anyCell: (a, b) => () => fround(a() - b[0]),
+        anyAny: (a, b) => () => fround(a() - b()),
+    },
+    '*': {
+        cellConstant: (a, b) => () => fround(a[0] * b),
+        cellCell: (a, b) => () => fround(a[0] * b[0]),
+        anyConstant: (a, b) => () => fround(a() * b),
+        anyCell: (a, b) => () => fround(a() * b[0]),
+        anyAny: (a, b) => () => fround(a() * b()),
+    },
+    '/': {
+        cellConstant: (a, b) => () => fround(a[0] / b),
+        anyConstant: (a, b) => () => fround(a() / b),
+        anyAny: (a, b) => () => fround(a() / b()),
+    },
+    '^': {anyAny: (a, b) => () => fround(raiseToPower(a(), b()))},
+    '\\': {anyConstant: (a, b) => () => fround((a() / b) | 0), anyAny: (a, b) => () => fround((a() / b()) | 0)},
+    // The remainder and the conjunction of two float32 integers need no rounding.
+    MOD: {anyConstant: (a, b) => () => (a() % b) | 0, anyAny: (a, b) => () => (a() % b()) | 0},
+    AND: {anyConstant: (a, b) => () => a() & b, anyAny: (a, b) => () => a() & b()},
+    OR: {anyConstant: (a, b) => () => a() | b, anyAny: (a, b) => () => a() | b()},
+    XOR: {anyConstant: (a, b) => () => a() ^ b, anyAny: (a, b) => () => a() ^ b()},
+};
+
+// C's pow is 1 in these cases, where JavaScript's is NaN.
+function raiseToPower(base, exponent) {
+    return base === 1 || (base === -1 && Math.abs(exponent) === Infinity) ? 1 : base ** exponent;
+}
+
+function checkDivisor(divisor, node) {
+    const {constant, evaluate} = divisor;
+    if (constant) {
+        return divisor;
+    }
+    return createOperand(() => {
+        const value = evaluate();
+        if (value === 0) {
+            throw createErrorAt(node, ErrorCode.DIVISION_BY_ZERO);
+        }
+        return value;
+    }, divisor.isInteger);
+}
+
+function specializeCommutative(shapes, left, right) {
+    return shouldExchange(left, right) ? specialize(shapes, right, left) : specialize(shapes, left, right);
+}
+
+function compileBitwise(operator, left, right) {
+    const evaluate = specializeCommutative(SHAPES[operator], left, right);
+    const isInteger = left.isInteger && right.isInteger;
+    if (operator === 'AND') {
+        return createOperand(evaluate, isInteger || (right.isInteger && right.constant >= 0));
+    }
+    return createOperand(isInteger ? evaluate : () => fround(evaluate()), isInteger);
+}
+
+function compileConcatenation({meter, quota}, getLeft, getRight) {
+    return createOperand(() => {
+        const left = getLeft();
+        const right = getRight();
+        const length = left.length + right.length;
+        quota.allocate(length);
+        meter.charge(length);
+        return left + right;
+    });
+}
+
+function compileArithmetic(node, left, right) {
+    const operator = node.value;
+    const shapes = SHAPES[operator];
+    switch (operator) {
+        case '+':
+        case '*':
+            return createOperand(specializeCommutative(shapes, left, right));
+        case '-':
+        case '^':
+            return createOperand(specialize(shapes, left, right));
+        case '/':
+            return createOperand(specialize(shapes, left, checkDivisor(right, node.operands[1])));
+        case '\\':
+        case 'MOD': {
+            const evaluate = specialize(shapes, truncateOperand(left), checkDivisor(truncateOperand(right), node.operands[1]));
+            return createOperand(evaluate, left.isInteger || (operator === 'MOD' && right.isInteger));
+        }
+        default:
+            return compileBitwise(operator, truncateOperand(left), truncateOperand(right));
+    }
+}
+
+/**
+ * @param {import('../runtime/Runtime').Runtime} runtime
+ * @param {import('../parser/nodes').Expression} node
+ * @param {Operand} left
+ * @param {Operand} right
+ * @returns {Operand}
+ */
+export function compileBinary(runtime, node, left, right) {
+    if (isComparison(node)) {
+        return createOperand(compileComparison(runtime, node, left, right, -1, 0), true);
+    }
+    if (node.isString) {
+        return compileConcatenation(runtime, left.evaluate, right.evaluate);
+    }
+    const result = compileArithmetic(node, left, right);
+    const isFoldable = left.constant !== undefined && Math.abs(right.constant) >= 1;
+    return isFoldable ? createConstant(result.evaluate()) : result;
+}
+
+/**
+ * @param {'+' | '-' | 'NOT'} operator
+ * @param {Operand} operand
+ * @returns {Operand}
+ */
+export function compileUnary(operator, operand) {
+    if (operator === 'NOT') {
+        return compileBitwise('XOR', truncateOperand(operand), createConstant(-1));
+    }
+    if (operator === '+') {
+        return operand;
+    }
+    const {constant, evaluate} = operand;
+    return constant === undefined ? createOperand(() => -evaluate()) : createConstant(-constant);
+}

@@ -1,0 +1,41 @@
+import {ErrorCode} from '../BasicError';
+import {createErrorAt} from '../lexer/token';
+import {suggestName, suggestReplacement} from '../suggestions';
+
+/** @typedef {import('../parser/nodes').Expression} Expression */
+/** @typedef {import('./StatementCompiler').StatementCompiler} StatementCompiler */
+
+/**
+ * @param {StatementCompiler} compiler
+ * @param {string} name
+ * @param {boolean} isArray
+ * @returns {boolean} Whether such a variable is visible in the compiler's scope at this moment.
+ */
+export function isVisible({runtime, scope}, name, isArray) {
+    return runtime.findVariable(scope, name, isArray)?.isDefined === true;
+}
+
+/**
+ * @param {StatementCompiler} compiler
+ * @param {Expression} node A use of a variable that does not exist.
+ * @param {boolean} isArray
+ * @returns {import('../BasicError').BasicError} The error that best explains why.
+ */
+export function createMissingVariableError(compiler, node, isArray) {
+    const {runtime, scope} = compiler;
+    const name = node.value;
+    if (!isArray && isVisible(compiler, name, true)) {
+        return createErrorAt(node, ErrorCode.ARRAY_WITHOUT_INDEX, {name});
+    }
+    if (runtime.mainScope.findVariable(name, isArray)?.isDefined) {
+        return createErrorAt(node, isArray ? ErrorCode.ARRAY_NOT_GLOBAL : ErrorCode.VARIABLE_NOT_GLOBAL, {name});
+    }
+    const variableNames = [...scope.variables, ...runtime.mainScope.variables].map((variable) => variable.name);
+    const candidates = [...variableNames.filter((candidate) => isVisible(compiler, candidate, isArray)), ...runtime.program.functionNames];
+    return createErrorAt(
+        node,
+        isArray ? ErrorCode.UNDEFINED_ARRAY : ErrorCode.UNDEFINED_VARIABLE,
+        {name},
+        suggestReplacement(name) ?? suggestName(name, candidates),
+    );
+}

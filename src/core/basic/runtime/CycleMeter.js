@@ -1,0 +1,49 @@
+import {BasicError, ErrorCode} from '../BasicError';
+import {BYTES_PER_WORK_UNIT, MAX_WORK_PER_FRAME} from '../limits';
+
+/** The cost of clearing the screen before frame 0. */
+const INITIAL_CYCLES = 4096;
+const MAX_WORK_PER_CHARGE = MAX_WORK_PER_FRAME / 2;
+const FATAL_WORK = MAX_WORK_PER_FRAME * 4;
+
+/** Counts the cycles and the work of the main program, or of the handler that interrupts it. */
+export class CycleMeter {
+    constructor() {
+        this.cycles = INITIAL_CYCLES;
+        this.work = 0;
+        /** The dispatch loop runs until it has started this many static cycles. Lowering it makes the loop check the budgets sooner. */
+        this.sliceLimit = 0;
+    }
+
+    /**
+     * Adds an extra cost. The counter wraps at 32 bits, as it does in LowRes NX.
+     * @param {number} cycles May be negative.
+     * @param {number} [byteCount] How many bytes the host processed, if not one for each cycle.
+     */
+    charge(cycles, byteCount) {
+        this.cycles = (this.cycles + cycles) | 0;
+        if (cycles > 0) {
+            this.sliceLimit -= cycles;
+            if (cycles >= BYTES_PER_WORK_UNIT) {
+                this.chargeWork(byteCount ?? cycles);
+            }
+        } else if (cycles < 0) {
+            this.sliceLimit = 0;
+        }
+    }
+
+    /**
+     * Adds host work that has no cycle cost.
+     * @param {number} byteCount
+     * @throws {BasicError} STATEMENT_TOO_SLOW if the running statement alone has done the work of several frames.
+     */
+    chargeWork(byteCount) {
+        const exactUnits = byteCount / BYTES_PER_WORK_UNIT;
+        const units = exactUnits < MAX_WORK_PER_CHARGE ? exactUnits | 0 : MAX_WORK_PER_CHARGE;
+        this.work += units;
+        this.sliceLimit -= units;
+        if (this.work > FATAL_WORK) {
+            throw new BasicError(ErrorCode.STATEMENT_TOO_SLOW);
+        }
+    }
+}

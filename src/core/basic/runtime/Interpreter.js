@@ -1,0 +1,165 @@
+import {BasicError, ErrorCode} from '../BasicError';
+import {CodeCache} from '../compiler/CodeCache';
+import {CYCLES_PER_FRAME, MAX_WORK_PER_FRAME} from '../limits';
+import {Runtime} from './Runtime';
+
+const TIMER_PERIOD = 5184000;
+
+/**
+ * @typedef {object} StatementObserver
+ * @property {(statement: import('../parser/nodes').Statement, callDepth: number) => boolean} shouldSuspend
+ *   Called before each statement. It is not called again when that statement resumes.
+ * @property {(statement: import('../parser/nodes').Statement, cycles: number) => void} recordCycles Called after each statement, with its full cost.
+ */
+
+/** Runs the main program and its handlers within their cycle budgets. A program's fault ends it and is kept in `state.error`. */
+export class Interpreter {
+    /**
+     * @param {import('../parser/parseProgram').ParsedProgram} program
+     * @param {import('core/machine/Machine').Machine} machine
+     * @param {{timerStart: number, onTrace: ((text: string, line: number) => void) | null}} options
+     */
+    constructor(program, machine, {timerStart, onTrace}) {
+        this.runtime = new Runtime(program, machine, {timerStart: timerStart % TIMER_PERIOD, onTrace});
+        this.state = this.runtime.state;
+        this.meter = this.runtime.meter;
+        this.codeCache = new CodeCache(this.runtime);
+        /** @type {StatementObserver | null} */
+        this.observer = null;
+        /** The cost of the latest finished handler invocation. */
+        this.handlerCycles = 0;
+        this.state.instruction = this.codeCache.getInstruction(this.runtime.mainScope, 0, 0);
+    }
+
+    /** Runs or resumes the main program's part of a frame. `state.isSuspended` tells whether it is unfinished. */
+    runMain() {
+        const {state} = this;
+        try {
+            if (state.isSuspended) {
+                this.runStatements();
+            } else if (!state.hasEnded && !state.isPaused) {
+                this.startMain();
+            }
+        } catch (error) {
+            this.recordError(error);
+        }
+    }
+
+    /**
+     * Runs or resumes a handler. Unless `state.isSuspended` is then set, `handlerCycles` holds its cost.
+     * @param {import('./CallStack').CallSite} handler Ignored when resuming.
+     * @param {number} initialCycles What the interrupt has cost before the handler.
+     */
+    runHandler(handler, initialCycles) {
+        const {state, meter} = this;
+        try {
+            if (!state.isSuspended) {
+                this.enterHandler(handler, initialCycles);
+            }
+            this.runStatements();
+            if (state.isSuspended) {
+                return;
+            }
+            if (!state.hasYielded || meter.cycles >= CYCLES_PER_FRAME) {
+                throw new BasicError(ErrorCode.HANDLER_TOO_SLOW, {max: CYCLES_PER_FRAME});
+            }
+            state.instruction = state.interruptedInstruction;
+            state.interruptedInstruction = null;
+        } catch (error) {
+            this.recordError(error);
+        }
+        this.handlerCycles = meter.cycles;
+        meter.cycles += state.interruptedCycles;
+        state.handlerWork += meter.work;
+    }
+
+    /** Advances TIMER and grants the next frame's cycles. Excess cycles carry over; unused ones are lost. */
+    finishFrame() {
+        const {state, meter} = this;
+        state.timer = (state.timer + 1) % TIMER_PERIOD;
+        state.handlerWork = 0;
+        meter.cycles = Math.max(0, meter.cycles - CYCLES_PER_FRAME);
+    }
+
+    startMain() {
+        const {state} = this;
+        state.hasYielded = false;
+        this.meter.work = 0;
+        if (state.isReadingInput) {
+            this.runSlice(0);
+        } else if (state.waitFrameCount > 0) {
+            state.waitFrameCount--;
+        } else {
+            this.runStatements();
+        }
+    }
+
+    enterHandler(handler, initialCycles) {
+        const {state, meter} = this;
+        state.interruptedInstruction = state.instruction;
+        state.interruptedCycles = meter.cycles;
+        state.hasYielded = false;
+        meter.cycles = initialCycles;
+        meter.work = 0;
+        this.runtime.callStack.push(handler);
+        handler.scope.prepareCall();
+        handler.scope.enterCall();
+        state.instruction = handler.entry;
+    }
+
+    // A statement costs at least a cycle, so a slice of n static cycles exceeds neither n cycles nor n units of work before its last statement.
+    runStatements() {
+        const {state, meter, observer} = this;
+        let isResuming = state.isSuspended;
+        state.isSuspended = false;
+        while (!state.hasYielded && meter.cycles < CYCLES_PER_FRAME && meter.work < MAX_WORK_PER_FRAME) {
+            if (observer === null) {
+                const freeCycles = CYCLES_PER_FRAME - meter.cycles;
+                const freeWork = MAX_WORK_PER_FRAME - meter.work;
+                this.runSlice(freeCycles < freeWork ? freeCycles : freeWork);
+            } else if (!isResuming && observer.shouldSuspend(state.instruction.statement, this.runtime.callStack.depth)) {
+                state.isSuspended = true;
+                return;
+            } else {
+                isResuming = false;
+                this.runObservedStatement(observer);
+            }
+        }
+    }
+
+    runObservedStatement(observer) {
+        const {statement} = this.state.instruction;
+        const previousCycles = this.meter.cycles;
+        this.runSlice(0);
+        observer.recordCycles(statement, this.meter.cycles - previousCycles);
+    }
+
+    // The dispatch loop. It runs at least one instruction, and counts in locals because Hermes keeps those in registers.
+    runSlice(sliceLimit) {
+        const {state, meter} = this;
+        let {instruction} = state;
+        let cycles = 0;
+        let statementCount = 0;
+        meter.sliceLimit = sliceLimit;
+        try {
+            do {
+                cycles += instruction.cycles;
+                statementCount++;
+                instruction = instruction.execute() || instruction.next;
+            } while (cycles < meter.sliceLimit);
+        } finally {
+            state.instruction = instruction;
+            meter.cycles += cycles;
+            meter.work += statementCount;
+        }
+    }
+
+    recordError(error) {
+        if (!(error instanceof BasicError)) {
+            throw error;
+        }
+        const {line, column} = this.state.instruction.statement;
+        this.state.error = error.line === null ? Object.assign(error, {line, column}) : error;
+        this.state.hasEnded = true;
+    }
+}

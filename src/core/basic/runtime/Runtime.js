@@ -1,0 +1,114 @@
+import {NodeKind} from '../parser/nodes';
+import {CallStack} from './CallStack';
+import {CycleMeter} from './CycleMeter';
+import {MemoryQuota} from './MemoryQuota';
+import {Scope} from './Scope';
+
+function createState(timerStart) {
+    return {
+        /** @type {import('../compiler/CodeCache').Instruction} The instruction that runs next, or the one that failed. */
+        instruction: null,
+        /** Whether the running code has given up the rest of its frame, or has returned from its handler. */
+        hasYielded: false,
+        /** Whether an observer has stopped the program before `instruction`. */
+        isSuspended: false,
+        hasEnded: false,
+        /** @type {import('../BasicError').BasicError | null} */
+        error: null,
+        isPaused: false,
+        isAutomaticPauseEnabled: true,
+        needsStartButton: false,
+        isReadingInput: false,
+        /** Frames in which the main program does not run. */
+        waitFrameCount: 0,
+        /** @type {import('./CallStack').CallSite | null} */
+        vblHandler: null,
+        /** @type {import('./CallStack').CallSite | null} */
+        rasterHandler: null,
+        /** While a handler is active, the main program's next instruction; otherwise null. */
+        interruptedInstruction: null,
+        interruptedCycles: 0,
+        /** The work of this frame's finished handlers. */
+        handlerWork: 0,
+        timer: timerStart,
+        randomState: 0,
+        dataIndex: 0,
+    };
+}
+
+/** All that a running program can change. Commands receive it; the Interpreter drives it. */
+export class Runtime {
+    /**
+     * @param {import('../parser/parseProgram').ParsedProgram} program
+     * @param {import('core/machine/Machine').Machine} machine
+     * @param {{timerStart: number, onTrace: ((text: string, line: number) => void) | null}} options
+     */
+    constructor(program, machine, {timerStart, onTrace}) {
+        this.program = program;
+        this.machine = machine;
+        this.onTrace = onTrace;
+        this.state = createState(timerStart);
+        this.meter = new CycleMeter();
+        this.callStack = new CallStack();
+        this.quota = new MemoryQuota(this.meter, () => this.scopes.flatMap((scope) => scope.listLiveVariables()));
+        /** Holds the globals too: GLOBAL only marks a variable of the main program. */
+        this.mainScope = new Scope(null, this.quota);
+        /** The scope of a call that is nested MAX_CALL_DEPTH deep, in which no scalar can be read. */
+        this.overflowScope = new Scope('', this.quota);
+        this.scopes = [this.mainScope, this.overflowScope];
+        this.scopesBySubName = new Map();
+    }
+
+    /**
+     * @param {string} subName
+     * @returns {Scope}
+     */
+    getSubScope(subName) {
+        if (!this.scopesBySubName.has(subName)) {
+            const scope = new Scope(subName, this.quota);
+            this.getParameters(subName).forEach((node) => scope.addVariable(node.value, {isArray: node.kind === NodeKind.ARRAY, isParameter: true}));
+            this.scopes.push(scope);
+            this.scopesBySubName.set(subName, scope);
+        }
+        return this.scopesBySubName.get(subName);
+    }
+
+    /**
+     * @param {string} subName
+     * @returns {import('../parser/nodes').Expression[]}
+     */
+    getParameters(subName) {
+        return this.program.subs.get(subName).args[1] ?? [];
+    }
+
+    /**
+     * A parameter shadows a global, which in turn replaces any other local.
+     * @param {Scope} scope
+     * @param {string} name
+     * @param {boolean} isArray
+     * @returns {import('./Variable').Variable | undefined} The record that `name` means in `scope`. It need not be defined.
+     */
+    findVariable(scope, name, isArray) {
+        const local = scope.findVariable(name, isArray);
+        const mainVariable = this.mainScope.findVariable(name, isArray);
+        return mainVariable?.isGlobal && !local?.isParameter ? mainVariable : local;
+    }
+
+    /** Stops the main program or the handler after the running statement. */
+    yieldControl() {
+        this.state.hasYielded = true;
+        this.meter.sliceLimit = 0;
+    }
+
+    /** @param {number} frameCount The main program continues this many frames later. */
+    waitFrames(frameCount) {
+        this.state.waitFrameCount = frameCount - 1;
+        this.yieldControl();
+    }
+
+    /** Stops the program and its handlers for good. */
+    endProgram() {
+        this.state.hasEnded = true;
+        this.yieldControl();
+    }
+}
