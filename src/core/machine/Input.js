@@ -153,12 +153,13 @@ export class Input {
         this.state.keyboardRequestCount += mode === 'on' ? 1 : 0;
     }
 
-    /** @returns {'off' | 'on' | 'optional'} */
+    /** @returns {'off' | 'on' | 'optional'} An implicit keyboard is optional if the program has another input device. */
     getKeyboardMode() {
         if (!this.isKeyboardEnabled()) {
             return 'off';
         }
-        return this.state.isKeyboardOptional ? 'optional' : 'on';
+        const hasOtherDevice = this.getGamepadCount() > 0 || this.isTouchEnabled();
+        return this.state.isKeyboardOptional || (this.state.isKeyboardImplicit && hasOtherDevice) ? 'optional' : 'on';
     }
 
     /** Returns whether a key that is latched now reaches the program, and overwrites no unread key. */
