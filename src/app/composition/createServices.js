@@ -1,4 +1,6 @@
+import {AppState} from 'react-native';
 import {createStores} from 'infra/storage/createStores';
+import {createCloudServices} from 'infra/sync/createCloudServices';
 
 /**
  * The composition root: builds the stores and clients that sit on top of the platform's adapters.
@@ -6,5 +8,15 @@ import {createStores} from 'infra/storage/createStores';
  * @returns {Promise<object>} The adapters and the services, as returned by `useServices`.
  */
 export async function createServices(adapters) {
-    return {...adapters, ...(await createStores(adapters))};
+    const stores = await createStores(adapters);
+    const cloudServices = await createCloudServices({...adapters, ...stores});
+
+    AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') {
+            cloudServices.session.checkExpiry();
+            cloudServices.syncEngine.syncNow();
+        }
+    });
+
+    return {...adapters, ...stores, ...cloudServices};
 }

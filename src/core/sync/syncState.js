@@ -8,14 +8,18 @@ export function hasLocalChanges(program) {
     return program.revision > program.baseRevision;
 }
 
+// A program without an account joins the account that is syncing, unless it is already deleted.
+function belongsToAccount(program, accountId) {
+    return program.accountId === null ? program.deletedAt === null : program.accountId === accountId;
+}
+
 /**
- * A program without an account joins the account that is syncing, unless it is already deleted.
  * @param {SyncMetadata} program
  * @param {string} accountId
- * @returns {boolean}
+ * @returns {boolean} Whether the account lacks a save or a deletion of the program.
  */
-export function belongsToAccount(program, accountId) {
-    return program.accountId === null ? program.deletedAt === null : program.accountId === accountId;
+export function isUploadDue(program, accountId) {
+    return belongsToAccount(program, accountId) && hasLocalChanges(program);
 }
 
 /**

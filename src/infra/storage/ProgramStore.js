@@ -161,8 +161,10 @@ export class ProgramStore extends Observable {
 
     /** @param {string | null} accountId For sync: the account to which each `syncState` is relative. */
     setSyncAccountId(accountId) {
-        this.#summaries.setAccountId(accountId);
-        this.notifyListeners();
+        if (accountId !== this.#summaries.getAccountId()) {
+            this.#summaries.setAccountId(accountId);
+            this.notifyListeners();
+        }
     }
 
     /**

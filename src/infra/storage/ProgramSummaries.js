@@ -29,7 +29,12 @@ export class ProgramSummaries {
         this.#lists = null;
     }
 
-    /** @param {string | null} accountId The account to which `syncState` is relative. */
+    /** @returns {string | null} The account to which `syncState` is relative. */
+    getAccountId() {
+        return this.#accountId;
+    }
+
+    /** @param {string | null} accountId */
     setAccountId(accountId) {
         this.#accountId = accountId;
         this.#summaryByEntry = new WeakMap();
