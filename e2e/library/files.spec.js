@@ -77,7 +77,7 @@ test.describe('Import @library', () => {
     });
 
     test('refuses a link that was cut short', async ({page}) => {
-        await receiveUrl(page, encodeProgramLink(MAZE).slice(0, -40));
+        await receiveUrl(page, encodeProgramLink(MAZE).slice(0, 200));
 
         await expect(page.getByRole('dialog', {name: 'Not a valid program file'})).toContainText('Part of the link is missing');
     });
