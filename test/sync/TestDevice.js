@@ -48,6 +48,18 @@ export class TestDevice {
         return this.syncWith(dropResponse);
     }
 
+    /** Saves a patch and runs a pass. */
+    async saveAndSync(id, patch) {
+        await this.programStore.updateProgram(id, patch);
+        await this.syncEngine.syncNow();
+    }
+
+    /** Deletes a program and runs a pass. */
+    async deleteAndSync(id) {
+        await this.programStore.deleteProgram(id);
+        await this.syncEngine.syncNow();
+    }
+
     /** @returns {string | undefined} */
     getSyncState(id) {
         return this.programStore.getSummaries().find((summary) => summary.id === id)?.syncState;

@@ -77,8 +77,10 @@ export class SyncEngine extends Observable {
         return this.#queuePass();
     };
 
-    /** @returns {number} How many of the library's programs belong to another account than the one that is syncing. */
-    countForeignPrograms = () => (this.#accountSync ? this.#accountSwitch.listForeignPrograms(this.#accountSync.accountId).length : 0);
+    /** @returns {import('infra/storage/ProgramSummaries').ProgramSummary[]} The programs from another account than the one that is syncing. */
+    listForeignPrograms() {
+        return this.#accountSync ? this.#accountSwitch.listForeignPrograms(this.#accountSync.accountId) : [];
+    }
 
     /** @param {boolean} includesPrograms The user's answer to whether the foreign programs sync to the signed-in account. */
     async confirmAccount(includesPrograms) {
@@ -109,9 +111,9 @@ export class SyncEngine extends Observable {
         // While sign-in is expired, the cards still show what is waiting to upload.
         programStore.setSyncAccountId(syncEnabled && knownUser ? knownUser.id : null);
         if (!syncEnabled || user === null) {
-            const pausedState = syncEnabled ? 'expired' : 'off';
+            const signedOutState = knownUser ? 'expired' : 'signedOut';
             this.#closeAccount();
-            this.#setStatus(knownUser ? pausedState : 'signedOut');
+            this.#setStatus(syncEnabled ? signedOutState : 'off');
         } else if (user.id !== this.#accountSync?.accountId) {
             this.#closeAccount();
             this.#accountSync = new AccountSync(user.id, this.#dependencies);

@@ -1,0 +1,30 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useServices} from 'app/providers/ServicesProvider';
+import {useToast} from 'app/providers/ToastProvider';
+import {describeSyncError} from './describeSyncStatus';
+import {useSyncStatus} from './useSyncStatus';
+
+const REFRESHABLE_STATES = ['idle', 'syncing', 'offline', 'failed'];
+
+/** @returns {{refreshing?: boolean, onRefresh?: () => void}} The pull-to-refresh props of a list; none while sync is off or paused. */
+export function useSyncRefresh() {
+    const {t} = useTranslation('sync');
+    const {syncEngine} = useServices();
+    const {showToast} = useToast();
+    const {state} = useSyncStatus();
+    const [isRefreshing, setIsRefreshing] = useState(false);
+
+    async function refreshLibrary() {
+        setIsRefreshing(true);
+        await syncEngine.syncNow();
+        setIsRefreshing(false);
+        const status = syncEngine.getStatus();
+        const errorKind = status.state === 'offline' ? 'unreachable' : status.errorKind;
+        if (errorKind) {
+            showToast(describeSyncError(errorKind, t), {tone: 'error'});
+        }
+    }
+
+    return REFRESHABLE_STATES.includes(state) ? {refreshing: isRefreshing, onRefresh: refreshLibrary} : {};
+}
