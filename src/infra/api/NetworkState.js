@@ -1,4 +1,4 @@
-import {Observable} from 'infra/storage/Observable';
+import {Observable} from 'core/Observable';
 
 /** The `Network` port, for a platform that reports its connectivity through events. */
 export class NetworkState extends Observable {

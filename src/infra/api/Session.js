@@ -1,6 +1,6 @@
 import {Mutex} from 'async-mutex';
 import {jwtDecode} from 'jwt-decode';
-import {Observable} from 'infra/storage/Observable';
+import {Observable} from 'core/Observable';
 import {createApiClient, formatBearerToken} from './createApiClient';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */

@@ -1,8 +1,8 @@
 import {Mutex} from 'async-mutex';
 import {v4 as createUuid} from 'uuid';
+import {Observable} from 'core/Observable';
 import {applyProgramPatch, buildProgram, pickProgramFields, setDeletedAt, validateProgramFields} from 'core/program/program';
 import {getDaysUntilPurge} from 'core/program/retention';
-import {Observable} from './Observable';
 import {ProgramFiles} from './ProgramFiles';
 import {ProgramIndex} from './ProgramIndex';
 import {ProgramRepository} from './ProgramRepository';

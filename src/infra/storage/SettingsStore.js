@@ -1,7 +1,7 @@
 import {Mutex} from 'async-mutex';
+import {Observable} from 'core/Observable';
 import {parseSettings} from 'core/settings/settings';
 import {readDoubleBufferedFile, writeDoubleBufferedFile} from './doubleBufferedFile';
-import {Observable} from './Observable';
 
 /** @typedef {import('core/settings/settings').Settings} Settings */
 

@@ -1,6 +1,6 @@
 import {Mutex} from 'async-mutex';
+import {Observable} from 'core/Observable';
 import {getRetryDelay} from 'core/sync/retryDelay';
-import {Observable} from 'infra/storage/Observable';
 import {AccountSwitch} from './AccountSwitch';
 import {AccountSync} from './AccountSync';
 
