@@ -38,6 +38,7 @@ class ProgramUpload(ProgramFields):
     revision: Revision
     base_revision: Revision = Field(description="The last revision received from the server, or 0.")
     mutation_id: MutationId
+    has_edits: bool = Field(default=True, description="False if the content is unchanged since `baseRevision`.")
 
     def to_program(self) -> Program:
         return Program(**self.model_dump(include=set(ProgramFields.model_fields)))

@@ -17,6 +17,7 @@ class AccountService:
         self._settings = settings
         self._accounts = accounts
         self._rate_limiters = rate_limiters
+        self._token_key = jwt.Key.load(settings.token_secret.get_secret_value(), TOKEN_ALGORITHM)
         # Plain bcrypt ignores everything after byte 72 of a password; bcrypt_sha256 does not.
         self._passwords = CryptContext(schemes=["bcrypt_sha256"], bcrypt_sha256__rounds=settings.bcrypt_rounds)
 
@@ -40,12 +41,11 @@ class AccountService:
 
     def issue_token(self, session: LoginSession) -> str:
         claims = {"sub": str(session.account.id), "jti": str(session.id), "exp": session.expires_at}
-        return jwt.encode(claims, self._settings.token_secret.get_secret_value(), TOKEN_ALGORITHM)
+        return jwt.encode(claims, self._token_key, TOKEN_ALGORITHM)
 
     def authenticate_token(self, token: str) -> LoginSession:
-        secret = self._settings.token_secret.get_secret_value()
         try:
-            claims = jwt.decode(token, secret, [TOKEN_ALGORITHM], options={"require": ["exp", "jti"]})
+            claims = jwt.decode(token, self._token_key, [TOKEN_ALGORITHM], options={"require": ["exp", "jti"]})
         except jwt.InvalidTokenError as error:
             raise ServiceError(ErrorCode.UNAUTHORIZED, "bearer token is invalid or expired") from error
         session = self._accounts.find_session(UUID(claims["jti"]))

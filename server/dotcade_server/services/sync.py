@@ -3,7 +3,7 @@ from itertools import accumulate
 from uuid import UUID
 
 from dotcade_server.domain.sync import AppliedMutation, Program, SyncRecord, SyncRepository, SyncTransaction
-from dotcade_server.errors import ErrorCode, ServiceError, SyncConflictError
+from dotcade_server.errors import ErrorCode, NotFoundError, ServiceError, SyncConflictError
 from dotcade_server.services.pagination import decode_cursor, encode_cursor
 from dotcade_server.settings import Settings
 
@@ -18,6 +18,7 @@ class Upload:
     revision: int
     base_revision: int
     mutation_id: str
+    has_edits: bool
 
 
 @dataclass(frozen=True)
@@ -39,7 +40,10 @@ def _has_seen_content(stored: SyncRecord, base_revision: int) -> bool:
 
 
 def _apply_upload(stored: SyncRecord, upload: Upload) -> SyncRecord:
-    """Return the record that replaces `stored`. An upload always replaces a tombstone: an edit beats a deletion."""
+    """Return the record that replaces `stored`. An edit beats a deletion, but a new automatic thumbnail does not."""
+    if stored.program is None and stored.revision > upload.base_revision and not upload.has_edits:
+        raise NotFoundError(f"program {stored.id}")
+
     program = upload.program
     has_same_content = stored.program is not None and stored.program.content == program.content
     if stored.program and upload.base_revision != stored.revision:

@@ -25,16 +25,17 @@ def list_changes(account: CurrentAccount, services: AppServices, since: str = ""
     return SyncPage(programs=programs, tombstones=tombstones, cursor=page.cursor, has_more=page.has_more)
 
 
-@router.put("/programs/{program_id}", responses=CONFLICT_RESPONSE | declare_errors(413))
+@router.put("/programs/{program_id}", responses=CONFLICT_RESPONSE | declare_errors(404, 413))
 def put_program(
     program_id: UUID, body: ProgramUpload, account: CurrentAccount, services: AppServices
 ) -> ProgramRevision:
     """Store a program, unless its content changed on the server after `baseRevision`.
 
-    There is no conflict with identical content, with a change of the automatic thumbnail, or with a deletion.
+    There is no conflict with identical content or with a change of the automatic thumbnail.
+    A program that was deleted after `baseRevision` is stored again if `hasEdits` is true, and gets 404 otherwise.
     Repeating a `mutationId` returns the revision that it made the first time.
     """
-    upload = Upload(program_id, body.to_program(), body.revision, body.base_revision, body.mutation_id)
+    upload = Upload(program_id, body.to_program(), body.revision, body.base_revision, body.mutation_id, body.has_edits)
     return ProgramRevision(id=program_id, revision=services.sync.put_program(account.id, upload))
 
 
