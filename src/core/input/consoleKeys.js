@@ -1,17 +1,16 @@
-/** Codes that the console's key register uses for keys that type no character. */
-export const ConsoleKey = Object.freeze({BACKSPACE: 8, ENTER: 10, RIGHT: 17, LEFT: 18, DOWN: 19, UP: 20});
+import {FIRST_FONT_CODE} from 'core/machine/defaultFont';
+import {KeyCode} from 'core/machine/registers';
 
 const CONTROL_KEYS_BY_CODE = new Map([
-    ['Backspace', ConsoleKey.BACKSPACE],
-    ['Enter', ConsoleKey.ENTER],
-    ['NumpadEnter', ConsoleKey.ENTER],
-    ['ArrowRight', ConsoleKey.RIGHT],
-    ['ArrowLeft', ConsoleKey.LEFT],
-    ['ArrowDown', ConsoleKey.DOWN],
-    ['ArrowUp', ConsoleKey.UP],
+    ['Backspace', KeyCode.BACKSPACE],
+    ['Enter', KeyCode.RETURN],
+    ['NumpadEnter', KeyCode.RETURN],
+    ['ArrowRight', KeyCode.RIGHT],
+    ['ArrowLeft', KeyCode.LEFT],
+    ['ArrowDown', KeyCode.DOWN],
+    ['ArrowUp', KeyCode.UP],
 ]);
 
-const FIRST_FONT_CODE = 32;
 const LAST_FONT_CODE = 95;
 
 /**

@@ -17,6 +17,13 @@ function isStartCode(code, status) {
     return status.needsStartButton && (START_CODES.includes(code) || (code === 'Enter' && isEnterUnused));
 }
 
+// A program that reads both devices must not see one key press as a button and as text.
+function isTextCode(code, keyMap, status) {
+    const playerKeyMaps = [keyMap.player1, keyMap.player2].slice(0, status.gamepadCount);
+    const isMapped = playerKeyMaps.some((playerKeyMap) => Object.values(playerKeyMap).includes(code));
+    return status.keyboardMode === 'on' || (status.keyboardMode === 'optional' && !isMapped);
+}
+
 function isMenuCode(code, status) {
     return MENU_CODES.includes(code) || (START_CODES.includes(code) && !status.needsStartButton);
 }
@@ -45,7 +52,7 @@ export function createHardwareInputHandler({input, keyMap, getStatus, onMenuRequ
         const key = convertToConsoleKey(event);
         // Auto-repeat must not build a backlog that outlasts the key press.
         const isBacklogged = isRepeat && input.keyQueue.length > 0;
-        if (key !== 0 && status.keyboardMode !== 'off' && !isBacklogged) {
+        if (key !== 0 && isTextCode(event.code, keyMap, status) && !isBacklogged) {
             input.enqueueKey(key);
         }
     }

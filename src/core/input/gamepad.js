@@ -1,5 +1,7 @@
-/** The bit of each button in a gamepad register. */
-export const BUTTON_BITS = Object.freeze({up: 1, down: 2, left: 4, right: 8, a: 16, b: 32});
+import {Button} from 'core/machine/registers';
+
+/** The register bit of each button, by its name in a key map. */
+export const BUTTON_BITS = Object.freeze({up: Button.UP, down: Button.DOWN, left: Button.LEFT, right: Button.RIGHT, a: Button.A, b: Button.B});
 
 /** The number of gamepads that the console has. */
 export const PLAYER_COUNT = 2;

@@ -1,7 +1,7 @@
 /**
  * @typedef {object} FrameSource
- * @property {(listener: (frame: Uint8Array) => void) => () => void} subscribeToFrames Calls `listener` with the current indexed frame, if
- *     there is one, and then with each changed frame. Returns the unsubscribe function.
+ * @property {(listener: (frame: Uint8Array) => void) => () => void} subscribeToFrames Calls `listener` with the current indexed frame
+ *     and then with each changed frame. Returns the unsubscribe function.
  */
 
 /**

@@ -1,4 +1,5 @@
-import {ConsoleKey, convertToConsoleKey} from '../consoleKeys';
+import {KeyCode} from 'core/machine/registers';
+import {convertToConsoleKey} from '../consoleKeys';
 
 describe('convertToConsoleKey', () => {
     it.each([
@@ -11,7 +12,7 @@ describe('convertToConsoleKey', () => {
     });
 
     it('converts Enter whatever text the platform gives it', () => {
-        expect(convertToConsoleKey({code: 'Enter', text: '\r'})).toBe(ConsoleKey.ENTER);
+        expect(convertToConsoleKey({code: 'Enter', text: '\r'})).toBe(KeyCode.RETURN);
     });
 
     it.each(['', '\t', 'ж', '~'])('returns 0 for the text %j', (text) => {

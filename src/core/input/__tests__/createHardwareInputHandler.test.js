@@ -62,6 +62,15 @@ it('does not queue text while the keyboard is off', () => {
     expect(takeFrameInput().key).toBe(0);
 });
 
+it('types only unmapped keys for a program that reads the gamepad too', () => {
+    const {pressKey, takeFrameInput} = setUp({keyboardMode: 'optional'});
+
+    pressKey('KeyZ', 'z');
+    pressKey('KeyS', 's');
+
+    expect(takeFrameInput().key).toBe('S'.charCodeAt(0));
+});
+
 it('does not let auto-repeat build a backlog', () => {
     const {pressKey, takeFrameInput} = setUp({keyboardMode: 'on'});
 
