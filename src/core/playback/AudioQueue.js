@@ -1,4 +1,4 @@
-import {SAMPLES_PER_FRAME} from './timing';
+import {SAMPLES_PER_FRAME} from 'core/machine/audio/sampleRate';
 
 /** Frames of silence that precede the sound, at the start and after an underrun, to absorb late frames: 50 ms. */
 export const PREFILL_FRAME_COUNT = 3;

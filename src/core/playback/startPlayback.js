@@ -16,9 +16,9 @@ const MAX_VOLUME = 100;
  * @returns {() => void} Stops the playback and releases the audio device.
  */
 export function startPlayback({frameClock, audioOutput, mode, volume, runFrame, onFramesRun, onInterruption}) {
-    const stream = audioOutput.openStream({mode, onInterruption});
     // Perceived loudness is closer to the square root of the gain than to the gain.
-    stream.setGain((volume / MAX_VOLUME) ** 2);
+    const gain = (volume / MAX_VOLUME) ** 2;
+    const stream = audioOutput.openStream({mode, gain, onInterruption});
     const audioQueue = new AudioQueue(stream);
     const pacer = new FramePacer();
     let isStopped = false;

@@ -1,8 +1,4 @@
-/** The console's frame rate. */
-export const FRAMES_PER_SECOND = 60;
+import {SAMPLE_RATE, SAMPLES_PER_FRAME} from 'core/machine/audio/sampleRate';
 
-/** The audio chip's samples per second and channel. */
-export const SAMPLE_RATE = 44100;
-
-/** The length of each frame's audio buffers. */
-export const SAMPLES_PER_FRAME = SAMPLE_RATE / FRAMES_PER_SECOND;
+/** The console's frame rate: 60. */
+export const FRAMES_PER_SECOND = SAMPLE_RATE / SAMPLES_PER_FRAME;

@@ -57,7 +57,7 @@ it.each([
     [50, 0.25],
     [100, 1],
 ])('maps volume %d to gain %d', (volume, expectedGain) => {
-    expect(playTone({volume}).stream.gain).toBe(expectedGain);
+    expect(playTone({volume}).stream.options.gain).toBe(expectedGain);
 });
 
 it('runs no further frame once a frame stops it', () => {

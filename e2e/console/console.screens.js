@@ -1,0 +1,85 @@
+import {expectConsoleText, holdButtons, playProgram} from '../support/console';
+import {getButton, pressSheetButton} from '../support/library';
+import {expect, test} from '../support/test';
+import {RUN_COUNTER, SCENE, TOUCH_MONITOR} from './programs';
+
+const ADVENTURE = `PAL 1
+PRINT "THE LIGHTHOUSE"
+PAL 0
+PRINT
+PRINT "A COLD WIND RATTLES"
+PRINT "THE DOOR. STAIRS"
+PRINT "LEAD UP."
+PRINT
+INPUT ">";C$
+DO
+IF BUTTON(0) THEN END
+WAIT VBL
+LOOP`;
+
+test('play and pause @layout', async ({page, captureScreen}) => {
+    await playProgram(page, {name: 'Hop Hill', ...SCENE});
+    await expectConsoleText(page, 'WAVE 3');
+    await captureScreen('console-playing');
+
+    const touch = await holdButtons(page, ['Right', 'A']);
+    await captureScreen('console-pressed');
+    await touch.release();
+
+    await getButton(page, 'Pause').click();
+    await expect(getButton(page, 'Resume')).toBeInViewport();
+    await captureScreen('console-pause-menu');
+});
+
+test('keyboard @layout', async ({page, captureScreen}) => {
+    await playProgram(page, {name: 'The Lighthouse', sourceCode: ADVENTURE});
+    await expectConsoleText(page, '>');
+    await page.keyboard.type('go u');
+    await expectConsoleText(page, '>GO U');
+    await captureScreen('console-keyboard');
+
+    await getButton(page, 'Symbols').tap();
+    await getButton(page, 'Enter').tap();
+    await expect(page.getByText(/KEYBOARD OFF/)).toBeVisible();
+    await captureScreen('console-keyboard-hint');
+});
+
+test('touchscreen @layout', async ({page, captureScreen}) => {
+    await playProgram(page, {name: 'Finger Paint', sourceCode: TOUCH_MONITOR});
+    await expectConsoleText(page, 'TOUCH ME');
+    await captureScreen('console-touchscreen');
+});
+
+test('finished and self-paused programs @layout', async ({page, captureScreen}) => {
+    await playProgram(page, {name: 'The Incredibly Long Adventures of Wilbur', sourceCode: 'PRINT "HI"\nPAUSE\nPRINT "BYE"'});
+    await expectConsoleText(page, 'HI');
+    await captureScreen('console-start-button');
+
+    await getButton(page, 'Start').click();
+    await expectConsoleText(page, 'BYE');
+    await captureScreen('console-finished');
+});
+
+test('runtime error @layout', async ({page, captureScreen}) => {
+    await playProgram(page, {name: 'Tiny Crypt', ...SCENE, sourceCode: SCENE.sourceCode.replace('WAIT VBL', 'IF NOT BUTTON(0) THEN\n  POKE 70000,1\nEND IF')});
+    await expect(getButton(page, 'Go to line')).toBeInViewport();
+    await captureScreen('console-error');
+
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await captureScreen('console-error-dismissed');
+});
+
+test('questions', async ({page, captureScreen}) => {
+    await playProgram(page, {name: 'Room Maker', sourceCode: `SYSTEM 1,1\n${RUN_COUNTER}`});
+    await expectConsoleText(page, 'RUN 1');
+    await getButton(page, 'Exit').click();
+    await expect(getButton(page, 'Discard')).toBeInViewport();
+    await captureScreen('console-discard');
+
+    await pressSheetButton(page, 'Keep editing');
+    await getButton(page, 'Pause').click();
+    await pressSheetButton(page, 'Reset saved progress');
+    await expect(getButton(page, 'Reset')).toBeInViewport();
+    await captureScreen('console-reset');
+});

@@ -1,0 +1,47 @@
+import {DEFAULT_FONT, FIRST_FONT_CODE} from 'core/machine/defaultFont';
+import {SCREEN_COLUMNS, SCREEN_ROWS} from 'core/machine/frame';
+
+const CELL_SIZE = 8;
+const GLYPH_BYTES = 16;
+const TRANSPARENT_VALUE = 0;
+const SHADOW_VALUE = 3;
+
+const listIndices = (length) => Array.from({length}, (_, index) => index);
+const mapCell = (readPixel) => listIndices(CELL_SIZE).flatMap((y) => listIndices(CELL_SIZE).map((x) => readPixel(x, y)));
+
+function readGlyph(glyphIndex) {
+    const readBit = (offset, x) => (DEFAULT_FONT[glyphIndex * GLYPH_BYTES + offset] >> (CELL_SIZE - 1 - x)) & 1;
+    return {character: String.fromCharCode(FIRST_FONT_CODE + glyphIndex), values: mapCell((x, y) => readBit(y, x) + 2 * readBit(y + CELL_SIZE, x))};
+}
+
+// The first glyph is the space, which would match every cell.
+const GLYPHS = listIndices(DEFAULT_FONT.length / GLYPH_BYTES)
+    .slice(1)
+    .map(readGlyph);
+
+// Each of a glyph's pixel values must have one colour, and only its shadow may share a colour with the background.
+function matchesGlyph(colors, {values}) {
+    const backgroundColors = new Set(colors.filter((_, index) => values[index] === TRANSPARENT_VALUE));
+    return values.every((value, index) => {
+        const isUniform = colors[index] === colors[values.indexOf(value)];
+        return value === TRANSPARENT_VALUE || (isUniform && (value === SHADOW_VALUE || !backgroundColors.has(colors[index])));
+    });
+}
+
+function decodeCell(pixels, column, row) {
+    const colors = mapCell((x, y) => pixels[row * CELL_SIZE + y][column * CELL_SIZE + x]);
+    return GLYPHS.find((glyph) => matchesGlyph(colors, glyph))?.character ?? ' ';
+}
+
+/**
+ * Recognises the default font in the cells of a picture.
+ * @param {number[][]} pixels Colours by y, then x.
+ * @returns {string} One line for each row, without trailing spaces or trailing empty lines. Any other cell reads as a space.
+ */
+export function decodeConsoleText(pixels) {
+    const decodeRow = (row) => listIndices(SCREEN_COLUMNS).map((column) => decodeCell(pixels, column, row));
+    return listIndices(SCREEN_ROWS)
+        .map((row) => decodeRow(row).join('').trimEnd())
+        .join('\n')
+        .trimEnd();
+}

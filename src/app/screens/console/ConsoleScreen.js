@@ -1,0 +1,30 @@
+import {CircleAlert} from 'lucide-react-native';
+import {useTranslation} from 'react-i18next';
+import {Button, Header, LoadingView, Screen, StateView} from 'app/components';
+import {useTheme} from 'app/theme';
+import {ConsoleRun} from './ConsoleRun';
+import {useRunSession} from './session/useRunSession';
+
+/** Runs `route.params.programRef`. A tool also gets `diskRef`, the program whose data it edits. */
+export function ConsoleScreen({route}) {
+    const {programRef, diskRef} = route.params;
+    const {t} = useTranslation('console');
+    const {device} = useTheme();
+    const {session, error, reload} = useRunSession(programRef, diskRef);
+
+    if (session) {
+        return <ConsoleRun session={session} programRef={programRef} />;
+    }
+    return (
+        <Screen style={!error && {backgroundColor: device.shell}}>
+            <Header leading="close" />
+            {error ? (
+                <StateView icon={CircleAlert} tone="error" title={t('loadFailure.title')} message={t('loadFailure.message', {context: programRef.source})}>
+                    <Button label={t('common:retry')} onPress={reload} />
+                </StateView>
+            ) : (
+                <LoadingView />
+            )}
+        </Screen>
+    );
+}

@@ -1,0 +1,72 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {BUTTON_BITS} from 'core/input/gamepad';
+import {RADIUS} from 'app/theme';
+import {DEVICE_COLORS} from './deviceColors';
+import {DeviceText} from './DeviceText';
+import {SurfaceButton} from './SurfaceButton';
+import {TouchSurface} from './TouchSurface';
+import {usePressedButtons} from './usePressedButtons';
+
+// Positions and lengths are fractions of `size`.
+const BUTTONS = [
+    {name: 'b', x: 0.24, y: 0.63},
+    {name: 'a', x: 0.75, y: 0.35},
+];
+const DIAMETER = 0.44;
+const LABEL_SIZE = 0.14;
+const REACH = 0.4;
+// A thumb presses both buttons when its distances to them differ by less than this.
+const SHARED_BAND = 0.09;
+
+function findPressedBits(point, size) {
+    const distances = BUTTONS.map(({x, y}) => Math.hypot(point.x / size - x, point.y / size - y));
+    const maxDistance = Math.min(Math.min(...distances) + SHARED_BAND, REACH);
+    return BUTTONS.reduce((bits, {name}, index) => (distances[index] <= maxDistance ? bits | BUTTON_BITS[name] : bits), 0);
+}
+
+/**
+ * The A and B buttons. A thumb can roll from one to the other, or press both from between them.
+ * @param {{size: number, input: import('core/input/InputBuffer').InputBuffer}} props `size` is the side of their square, in points.
+ */
+export function ActionButtons({size, input}) {
+    const {t} = useTranslation('console');
+    const {pressedBits, updatePressedBits, tapButton} = usePressedButtons(input, 'actionButtons', 'press');
+    const diameter = Math.round(size * DIAMETER);
+
+    const handlePoints = (points) => updatePressedBits(points.reduce((bits, point) => bits | findPressedBits(point, size), 0));
+
+    return (
+        <TouchSurface testID="action-buttons" style={{width: size, height: size}} onPointsChange={handlePoints}>
+            {BUTTONS.map(({name, x, y}) => (
+                <SurfaceButton
+                    key={name}
+                    label={t(`gamepad.${name}`)}
+                    style={[
+                        styles.button,
+                        {left: x * size - diameter / 2, top: y * size - diameter / 2, width: diameter, height: diameter},
+                        (pressedBits & BUTTON_BITS[name]) !== 0 && styles.pressed,
+                    ]}
+                    onActivate={() => tapButton(BUTTON_BITS[name])}>
+                    <DeviceText size={Math.round(size * LABEL_SIZE)} color={DEVICE_COLORS.buttonText}>
+                        {t(`gamepad.${name}`)}
+                    </DeviceText>
+                </SurfaceButton>
+            ))}
+        </TouchSurface>
+    );
+}
+
+const {button, buttonShade, buttonEdge, dropShadow, highlight} = DEVICE_COLORS;
+
+const styles = StyleSheet.create({
+    button: {
+        position: 'absolute',
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: RADIUS.pill,
+        backgroundColor: button,
+        boxShadow: `inset 0 2px 0 ${highlight}, inset 0 -26px 24px -10px ${buttonShade}, 0 5px 0 ${buttonEdge}, 0 9px 10px ${dropShadow}`,
+    },
+    pressed: {backgroundColor: buttonShade, boxShadow: `inset 0 2px 5px ${dropShadow}, 0 1px 0 ${buttonEdge}`, transform: [{translateY: 4}]},
+});

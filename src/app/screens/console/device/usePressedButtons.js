@@ -1,0 +1,35 @@
+import {useRef, useState} from 'react';
+import {useHapticEffect} from './useHapticEffect';
+
+/**
+ * Connects a group of on-screen buttons to the first gamepad, with a haptic effect for each new press.
+ * @param {import('core/input/InputBuffer').InputBuffer} input
+ * @param {string} sourceId Names the group.
+ * @param {'press' | 'tick'} hapticEffect
+ * @returns {{pressedBits: number, updatePressedBits: (bits: number) => void, tapButton: (bit: number) => void}}
+ */
+export function usePressedButtons(input, sourceId, hapticEffect) {
+    const playHapticEffect = useHapticEffect();
+    const [pressedBits, setPressedBits] = useState(0);
+    // Several touch events can arrive before the next render.
+    const latestBits = useRef(0);
+
+    function updatePressedBits(bits) {
+        if (bits === latestBits.current) {
+            return;
+        }
+        input.setButtons(sourceId, bits);
+        if (bits & ~latestBits.current) {
+            playHapticEffect(hapticEffect);
+        }
+        latestBits.current = bits;
+        setPressedBits(bits);
+    }
+
+    function tapButton(bit) {
+        updatePressedBits(bit);
+        updatePressedBits(0);
+    }
+
+    return {pressedBits, updatePressedBits, tapButton};
+}

@@ -1,0 +1,36 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useSheetState} from 'app/hooks/useSheetState';
+
+/**
+ * @typedef {object} DiscardGuard
+ * @property {boolean} isAsking
+ * @property {(action: () => void) => void} runAfterConfirmation Runs `action` at once if nothing is unsaved, and asks first otherwise.
+ * @property {() => void} confirm
+ * @property {() => void} cancel
+ */
+
+/**
+ * Asks before unsaved changes are lost, also when any navigation action would remove the screen.
+ * @param {import('core/playback/RunSession').RunSession} session
+ * @param {boolean} hasUnsavedChanges
+ * @returns {DiscardGuard}
+ */
+export function useDiscardGuard(session, hasUnsavedChanges) {
+    const navigation = useNavigation();
+    const question = useSheetState();
+
+    function discardAndRun(action) {
+        question.close();
+        session.storage.disk.discardFailedSave();
+        action();
+    }
+
+    usePreventRemove(hasUnsavedChanges, ({data}) => question.open(() => navigation.dispatch(data.action)));
+
+    return {
+        isAsking: question.visible,
+        runAfterConfirmation: hasUnsavedChanges ? question.open : discardAndRun,
+        confirm: () => discardAndRun(question.value),
+        cancel: question.close,
+    };
+}

@@ -1,0 +1,49 @@
+import {useEffect, useEffectEvent} from 'react';
+import {AppState} from 'react-native';
+import {createHardwareInputHandler} from 'core/input/createHardwareInputHandler';
+import {useServices} from 'app/providers/ServicesProvider';
+import {useSettings} from 'app/providers/SettingsProvider';
+
+/**
+ * While `isPlaying`, runs `session` in real time with sound, physical keyboards and game controllers.
+ * @param {import('core/playback/RunSession').RunSession} session
+ * @param {object} options
+ * @param {boolean} options.isPlaying
+ * @param {boolean} options.keepsDisplayAwake
+ * @param {() => void} options.onPauseRequest Called when the app is left, a phone call starts or the menu key is pressed.
+ */
+export function usePlayback(session, {isPlaying, keepsDisplayAwake, onPauseRequest}) {
+    const {hardwareInput, wakeLock} = useServices();
+    const {volume, keyMap} = useSettings().settings;
+    const requestPause = useEffectEvent(onPauseRequest);
+
+    useEffect(() => {
+        if (isPlaying) {
+            return session.play({volume, onInterruption: () => requestPause()});
+        }
+    }, [isPlaying, session, volume]);
+
+    useEffect(() => {
+        if (isPlaying) {
+            const {input, getState} = session;
+            return hardwareInput.subscribe(createHardwareInputHandler({input, keyMap, getStatus: getState, onMenuRequest: () => requestPause()}));
+        }
+    }, [hardwareInput, isPlaying, keyMap, session]);
+
+    useEffect(() => {
+        if (isPlaying) {
+            // The app may have been left while the program was loading.
+            if (AppState.currentState === 'background') {
+                requestPause();
+            }
+            const subscription = AppState.addEventListener('change', (appState) => appState !== 'active' && requestPause());
+            return () => subscription.remove();
+        }
+    }, [isPlaying]);
+
+    useEffect(() => {
+        if (isPlaying && keepsDisplayAwake) {
+            return wakeLock.acquire();
+        }
+    }, [isPlaying, keepsDisplayAwake, wakeLock]);
+}

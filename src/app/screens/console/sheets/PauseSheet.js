@@ -1,0 +1,47 @@
+import {Play} from 'lucide-react-native';
+import {useTranslation} from 'react-i18next';
+import {Button, ConfirmSheet, Sheet} from 'app/components';
+import {useSheetState} from 'app/hooks/useSheetState';
+import {PauseOptions} from './PauseOptions';
+import {RestartExitRow} from './RestartExitRow';
+
+/**
+ * The pause menu.
+ * @param {object} props
+ * @param {boolean} props.visible
+ * @param {import('core/playback/RunSession').RunSession} props.session
+ * @param {import('../session/useRunSharing').RunSharing} props.sharing
+ * @param {boolean} props.hasSaveData
+ * @param {() => void} props.onResume
+ * @param {() => void} props.onRestart
+ * @param {() => void} props.onReset Called once the user has confirmed that the save data should go.
+ * @param {() => void} props.onExit
+ */
+export function PauseSheet({visible, session, sharing, hasSaveData, onResume, onRestart, onReset, onExit}) {
+    const {t} = useTranslation('console');
+    const resetQuestion = useSheetState();
+
+    function confirmReset() {
+        resetQuestion.close();
+        onReset();
+    }
+
+    return (
+        <>
+            <Sheet visible={visible} title={t('menu.title')} onClose={onResume}>
+                <Button icon={Play} label={t('menu.resume')} onPress={onResume} />
+                <RestartExitRow onRestart={onRestart} onExit={onExit} />
+                <PauseOptions session={session} sharing={sharing} onReset={hasSaveData ? () => resetQuestion.open() : undefined} />
+            </Sheet>
+            <ConfirmSheet
+                isDestructive
+                visible={resetQuestion.visible}
+                title={t('reset.title')}
+                message={t('reset.message', {name: session.program.name})}
+                confirmLabel={t('reset.confirm')}
+                onConfirm={confirmReset}
+                onClose={resetQuestion.close}
+            />
+        </>
+    );
+}

@@ -1,0 +1,161 @@
+import {BasicError} from 'core/basic/BasicError';
+import {Emulator} from 'core/emulator/Emulator';
+import {InputBuffer} from 'core/input/InputBuffer';
+import {FRAME_STRIDE, SCREEN_HEIGHT} from 'core/machine/frame';
+import {buildEmulatorOptions} from './buildEmulatorOptions';
+import {GifRecorder} from './GifRecorder';
+import {KeyboardPanelState} from './KeyboardPanelState';
+import {buildRunState, isSameRunState} from './runState';
+import {startPlayback} from './startPlayback';
+
+const BLACK_FRAME = new Uint8Array(FRAME_STRIDE * SCREEN_HEIGHT);
+
+/**
+ * A program in the console, across restarts: its emulator, input, sound and storage, without any layout.
+ * Subscribers hear only of changes to `getState()`, never of frames. Create one with `openRunSession`.
+ */
+export class RunSession {
+    input = new InputBuffer();
+    /** @type {Emulator | null} Null if the program does not compile. Replaced on restart. */
+    emulator = null;
+    compileError = null;
+    stateListeners = new Set();
+    frameListeners = new Set();
+    isFramePending = false;
+    state = null;
+
+    /** @param {{program: object, storage: import('./RunStorage').RunStorage, frameClock: object, audioOutput: object}} options */
+    constructor({program, storage, frameClock, audioOutput}) {
+        this.program = program;
+        this.storage = storage;
+        this.ports = {frameClock, audioOutput};
+        this.bootEmulator();
+    }
+
+    /** @returns {import('./runState').RunState} The same object until something in it changes. */
+    getState = () => this.state;
+
+    /** @type {(listener: () => void) => () => void} */
+    subscribe = (listener) => {
+        this.stateListeners.add(listener);
+        return () => this.stateListeners.delete(listener);
+    };
+
+    /** @returns {Uint8Array} The indexed frame on the screen. The next frame overwrites it. */
+    getFrame() {
+        return this.emulator?.frame ?? BLACK_FRAME;
+    }
+
+    /** @type {import('core/ports/ConsoleDisplay').FrameSource['subscribeToFrames']} */
+    subscribeToFrames(listener) {
+        this.frameListeners.add(listener);
+        listener(this.getFrame());
+        return () => this.frameListeners.delete(listener);
+    }
+
+    /**
+     * Runs the program in real time, with sound. Input from before the call is discarded.
+     * @param {{volume: number, onInterruption: () => void}} options See `startPlayback`.
+     * @returns {() => void} Freezes the machine and stores what is pending.
+     */
+    play({volume, onInterruption}) {
+        this.input.reset();
+        const callbacks = {runFrame: () => this.runFrame(), onFramesRun: () => this.publishOutput(), onInterruption};
+        const stopPlayback = startPlayback({...this.ports, ...callbacks, mode: 'foreground', volume});
+        return () => {
+            stopPlayback();
+            this.trackWrite(this.storage.flush(this.emulator));
+        };
+    }
+
+    /**
+     * Runs one frame with the buffered input. Nothing is shown until `publishOutput`.
+     * @returns {Emulator}
+     */
+    runFrame() {
+        const {emulator} = this;
+        emulator.runFrame(this.input.takeFrameInput(emulator.canAcceptKey()));
+        this.isFramePending ||= emulator.hasFrameChanged;
+        this.recorder.addFrame(emulator.frame, emulator.hasFrameChanged);
+        this.storage.recordFrame(emulator);
+        this.keyboardPanel.updateFromStatus(emulator.getStatus());
+        if (this.keyboardPanel.mode === 'off') {
+            this.input.clearKeys();
+        }
+        return emulator;
+    }
+
+    /** Sends the frame and the state to their subscribers, each only if it has changed. */
+    publishOutput() {
+        if (this.isFramePending) {
+            this.isFramePending = false;
+            this.frameListeners.forEach((listener) => listener(this.getFrame()));
+        }
+        const state = buildRunState(this);
+        if (this.state === null || !isSameRunState(state, this.state)) {
+            this.state = state;
+            this.stateListeners.forEach((listener) => listener());
+        }
+    }
+
+    /** @param {boolean} isOpen Whether the user wants the on-screen keyboard. */
+    setKeyboardOpen(isOpen) {
+        this.keyboardPanel.setOpen(isOpen);
+        this.publishOutput();
+    }
+
+    /** Repeats the writes that failed. */
+    retrySave() {
+        const {disk} = this.storage;
+        return this.trackWrite(Promise.all([disk.save(disk.contents), this.storage.flush(this.emulator)]));
+    }
+
+    /** Runs the program from its first line, with its persistent RAM and with the disk as it was last saved. */
+    restart() {
+        this.trackWrite(this.storage.flush(this.emulator));
+        this.bootEmulator();
+    }
+
+    /** Restarts the program as on its first run. */
+    resetSaveData() {
+        this.trackWrite(this.storage.clearSaveData());
+        this.bootEmulator();
+    }
+
+    /** @returns {Promise<boolean>} False if something that the program saved could not be stored. */
+    async close() {
+        await Promise.all([this.emulator && this.storage.flush(this.emulator), this.storage.disk.close()]);
+        return this.storage.getFailure() !== 'writeFailed';
+    }
+
+    /** @private */
+    async trackWrite(write) {
+        await write;
+        this.publishOutput();
+    }
+
+    /** @private */
+    bootEmulator() {
+        const {disk, persistentRam} = this.storage;
+        try {
+            this.emulator = new Emulator({
+                ...buildEmulatorOptions(this.program),
+                attachedDisk: disk.contents,
+                isToolRun: disk.owner !== null,
+                persistentRam: persistentRam.bytes,
+                onDiskSave: (contents) => this.trackWrite(disk.save(contents)),
+                onDiskFull: () => disk.markFull(),
+            });
+        } catch (error) {
+            if (!(error instanceof BasicError)) {
+                throw error;
+            }
+            this.compileError = error;
+        }
+        this.recorder = new GifRecorder();
+        this.keyboardPanel = new KeyboardPanelState();
+        this.input.reset();
+        this.isFramePending = true;
+        this.publishOutput();
+    }
+}

@@ -1,0 +1,51 @@
+import {encodeFramePng} from 'core/image/png';
+import {convertFrameToColors} from 'core/machine/frame';
+
+function countColorChanges(frame) {
+    const colors = convertFrameToColors(frame);
+    let changeCount = 0;
+    for (let index = 1; index < colors.length; index++) {
+        changeCount += colors[index] === colors[index - 1] ? 0 : 1;
+    }
+    return changeCount;
+}
+
+/** Gives a library program the most detailed frame of a run as its thumbnail, unless the user has chosen one. */
+export class ThumbnailCapture {
+    unsavedFrame = null;
+    bestDetail = 0;
+
+    /**
+     * @param {{updateProgram: Function}} programStore
+     * @param {string} programId
+     */
+    constructor(programStore, programId) {
+        this.updateProgram = (patch) => programStore.updateProgram(programId, patch, {reason: 'thumbnail'});
+    }
+
+    /** @param {Uint8Array} frame Copied if it is the best so far. A frame of one colour never is. */
+    considerFrame(frame) {
+        const detail = countColorChanges(frame);
+        if (detail > this.bestDetail) {
+            this.bestDetail = detail;
+            this.unsavedFrame = frame.slice();
+        }
+    }
+
+    /** Stores the best frame. Never rejects, because the user did not ask for this write and the next run repeats it. */
+    async saveBestFrame() {
+        const frame = this.unsavedFrame;
+        this.unsavedFrame = null;
+        if (frame) {
+            await this.updateProgram((program) => (program.isThumbnailChosen ? null : {thumbnail: encodeFramePng(frame)})).catch(() => {});
+        }
+    }
+
+    /**
+     * Stores `frame` as the user's choice, which later runs keep.
+     * @param {Uint8Array} frame
+     */
+    async chooseFrame(frame) {
+        await this.updateProgram({thumbnail: encodeFramePng(frame), isThumbnailChosen: true});
+    }
+}

@@ -1,0 +1,48 @@
+import {AttachedDisk} from './AttachedDisk';
+import {PersistentRam} from './PersistentRam';
+import {RunSession} from './RunSession';
+import {RunStorage} from './RunStorage';
+import {ThumbnailCapture} from './ThumbnailCapture';
+
+/** @typedef {{source: 'library' | 'builtIn' | 'gallery', id: string}} ProgramRef */
+
+async function attachProgramDisk(diskRef, loadProgram, programStore) {
+    if (diskRef.source !== 'library') {
+        const {name, dataDisk} = await loadProgram(diskRef);
+        return new AttachedDisk({contents: dataDisk, owner: {name, isReadOnly: true}, write: async () => {}});
+    }
+    // The lock comes first, so that no download replaces the program between the read and the lock.
+    const release = programStore.acquireEditLock(diskRef.id);
+    try {
+        const {name, dataDisk} = await loadProgram(diskRef);
+        const write = (contents) => programStore.updateProgram(diskRef.id, {dataDisk: contents}, {reason: 'tool'});
+        return new AttachedDisk({contents: dataDisk, owner: {name, isReadOnly: false}, write, release});
+    } catch (error) {
+        release();
+        throw error;
+    }
+}
+
+/**
+ * Loads a program with its save data and its attached disk. The caller must close the session.
+ * @param {object} options
+ * @param {ProgramRef} options.programRef The program to run.
+ * @param {ProgramRef} [options.diskRef] The program that a tool edits. Without it, the run gets its own scratch disk.
+ * @param {(ref: ProgramRef) => Promise<object>} options.loadProgram
+ * @param {object} options.services The app's services.
+ * @returns {Promise<RunSession>} A session that is not yet playing.
+ */
+export async function openRunSession({programRef, diskRef, loadProgram, services}) {
+    const {programStore, saveDataStore, frameClock, audioOutput} = services;
+    const [program, saveData] = await Promise.all([loadProgram(programRef), saveDataStore.loadSaveData(programRef)]);
+    const disk = diskRef
+        ? await attachProgramDisk(diskRef, loadProgram, programStore)
+        : new AttachedDisk({contents: saveData.scratchDisk, write: (scratchDisk) => saveDataStore.updateSaveData(programRef, {scratchDisk})});
+
+    const storage = new RunStorage({
+        disk,
+        persistentRam: new PersistentRam(saveData.persistentRam, (persistentRam) => saveDataStore.updateSaveData(programRef, {persistentRam})),
+        thumbnail: programRef.source === 'library' ? new ThumbnailCapture(programStore, programRef.id) : null,
+    });
+    return new RunSession({program, storage, frameClock, audioOutput});
+}
