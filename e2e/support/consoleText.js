@@ -14,10 +14,12 @@ function readGlyph(glyphIndex) {
     return {character: String.fromCharCode(FIRST_FONT_CODE + glyphIndex), values: mapCell((x, y) => readBit(y, x) + 2 * readBit(y + CELL_SIZE, x))};
 }
 
-// The first glyph is the space, which would match every cell.
+const countOpaquePixels = ({values}) => values.filter((value) => value !== TRANSPARENT_VALUE).length;
+
+// Largest first, because a small glyph can match part of a larger one. The space comes last and matches every cell.
 const GLYPHS = listIndices(DEFAULT_FONT.length / GLYPH_BYTES)
-    .slice(1)
-    .map(readGlyph);
+    .map(readGlyph)
+    .sort((first, second) => countOpaquePixels(second) - countOpaquePixels(first));
 
 // Each of a glyph's pixel values must have one colour, and only its shadow may share a colour with the background.
 function matchesGlyph(colors, {values}) {
@@ -30,7 +32,7 @@ function matchesGlyph(colors, {values}) {
 
 function decodeCell(pixels, column, row) {
     const colors = mapCell((x, y) => pixels[row * CELL_SIZE + y][column * CELL_SIZE + x]);
-    return GLYPHS.find((glyph) => matchesGlyph(colors, glyph))?.character ?? ' ';
+    return new Set(colors).size === 1 ? ' ' : GLYPHS.find((glyph) => matchesGlyph(colors, glyph)).character;
 }
 
 /**

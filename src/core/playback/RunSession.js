@@ -2,6 +2,7 @@ import {BasicError} from 'core/basic/BasicError';
 import {Emulator} from 'core/emulator/Emulator';
 import {InputBuffer} from 'core/input/InputBuffer';
 import {FRAME_STRIDE, SCREEN_HEIGHT} from 'core/machine/frame';
+import {Observable} from 'core/Observable';
 import {buildEmulatorOptions} from './buildEmulatorOptions';
 import {GifRecorder} from './GifRecorder';
 import {KeyboardPanelState} from './KeyboardPanelState';
@@ -14,18 +15,18 @@ const BLACK_FRAME = new Uint8Array(FRAME_STRIDE * SCREEN_HEIGHT);
  * A program in the console, across restarts: its emulator, input, sound and storage, without any layout.
  * Subscribers hear only of changes to `getState()`, never of frames. Create one with `openRunSession`.
  */
-export class RunSession {
+export class RunSession extends Observable {
     input = new InputBuffer();
     /** @type {Emulator | null} Null if the program does not compile. Replaced on restart. */
     emulator = null;
     compileError = null;
-    stateListeners = new Set();
     frameListeners = new Set();
     isFramePending = false;
     state = null;
 
     /** @param {{program: object, storage: import('./RunStorage').RunStorage, frameClock: object, audioOutput: object}} options */
     constructor({program, storage, frameClock, audioOutput}) {
+        super();
         this.program = program;
         this.storage = storage;
         this.ports = {frameClock, audioOutput};
@@ -34,12 +35,6 @@ export class RunSession {
 
     /** @returns {import('./runState').RunState} The same object until something in it changes. */
     getState = () => this.state;
-
-    /** @type {(listener: () => void) => () => void} */
-    subscribe = (listener) => {
-        this.stateListeners.add(listener);
-        return () => this.stateListeners.delete(listener);
-    };
 
     /** @returns {Uint8Array} The indexed frame on the screen. The next frame overwrites it. */
     getFrame() {
@@ -94,7 +89,7 @@ export class RunSession {
         const state = buildRunState(this);
         if (this.state === null || !isSameRunState(state, this.state)) {
             this.state = state;
-            this.stateListeners.forEach((listener) => listener());
+            this.notifyListeners();
         }
     }
 
