@@ -16,11 +16,11 @@ import {sizeLimit} from './sizeLimit';
 // CodeMirror's EditContext input path, which only Android takes, is unreliable with some keyboards.
 EditorView.EDIT_CONTEXT = false;
 
-function applyAppearance({colors, fontSize, isDark}) {
+function applyAppearance({colors, fontSize, scheme}) {
     const {style} = document.documentElement;
     Object.entries(colors).forEach(([name, color]) => style.setProperty(`--${name}`, color));
     style.setProperty('--fontSize', `${fontSize}px`);
-    style.setProperty('color-scheme', isDark ? 'dark' : 'light');
+    style.setProperty('color-scheme', scheme);
 }
 
 function createEditability(isReadOnly, postEvent) {
@@ -80,6 +80,7 @@ export function createEditor({parent, analysisWorker, postEvent}) {
         [PageRequest.GO_TO_LINE]: (request) => goToLine(view, request),
         [PageRequest.INSERT_TEXT]: (request) => insertText(view, request),
         [PageRequest.RUN_COMMAND]: ({name}) => EDITOR_COMMANDS[name](view),
+        [PageRequest.REPORT_FOCUS]: () => view.hasFocus && !view.state.readOnly && postEvent(PageEvent.FOCUSED),
     };
     return {
         handleRequest: (request) => requestHandlers[request.type](request),

@@ -79,7 +79,7 @@ body .cm-editor {
 
     .cm-activeLine,
     .cm-activeLineGutter {
-        background: var(--activeLine);
+        background: var(--panel);
     }
 
     .cm-activeLineGutter {
@@ -88,7 +88,7 @@ body .cm-editor {
 
     .error-line,
     .error-gutter {
-        background: var(--errorLine);
+        background: var(--errorSurface);
     }
 
     .error-gutter {

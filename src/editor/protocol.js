@@ -9,7 +9,7 @@ export const PageRequest = Object.freeze({
     LOAD: 'load',
     /** `{text, textVersion}`. Keeps the cursor, the breakpoints and the undo history, and is not echoed as TEXT_CHANGED. */
     REPLACE_TEXT: 'replaceText',
-    /** `{colors, fontSize, isDark}` */
+    /** `{colors, fontSize, scheme}` */
     SET_APPEARANCE: 'setAppearance',
     /** `{lines}` */
     SET_BREAKPOINTS: 'setBreakpoints',
@@ -21,6 +21,8 @@ export const PageRequest = Object.freeze({
     INSERT_TEXT: 'insertText',
     /** `{name}`, a key of `EDITOR_COMMANDS`. */
     RUN_COMMAND: 'runCommand',
+    /** Asks for a FOCUSED event if the text has the focus. */
+    REPORT_FOCUS: 'reportFocus',
 });
 
 /**

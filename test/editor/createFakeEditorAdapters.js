@@ -1,4 +1,7 @@
-/** @returns {object} Adapters by port name. */
+import {createFakeHtmlView, FakeEditorPage} from './FakeHtmlView';
+
+/** @returns {object} Adapters by port name, and `editorPage`, through which a test drives the page in `HtmlView`. */
 export function createFakeEditorAdapters() {
-    return {};
+    const editorPage = new FakeEditorPage();
+    return {HtmlView: createFakeHtmlView(editorPage), editorPage};
 }

@@ -7,18 +7,15 @@ export const AUTOSAVE_DELAY_MS = 1000;
 /** Time from a failed save to the next attempt. */
 export const RETRY_DELAY_MS = 5000;
 
-/**
- * @typedef {object} BufferState
- * @property {'saved' | 'pending' | 'failed'} saveStatus Stays 'failed' until a save succeeds.
- * @property {number} textVersion Rises each time that the stored source replaces the text.
- */
+/** @typedef {'saved' | 'pending' | 'failed'} SaveStatus Stays 'failed' until a save succeeds. */
 
 /** The app's copy of the text in the editor. It saves edits, retries a failed save, and adopts changes that were stored from elsewhere. */
 export class SourceBuffer {
     #text;
     #storedText;
     #storage;
-    #state = {saveStatus: 'saved', textVersion: 0};
+    #saveStatus = 'saved';
+    #textVersion = 0;
     #listeners = new Set();
     #storageMutex = new Mutex();
     #saveTimeout = null;
@@ -36,11 +33,14 @@ export class SourceBuffer {
     /** @returns {string} */
     getText = () => this.#text;
 
-    /** @returns {BufferState} The same object until the state changes. */
-    getState = () => this.#state;
+    /** @returns {{text: string, textVersion: number}} `textVersion` rises each time that the stored source replaces the text. */
+    getVersionedText = () => ({text: this.#text, textVersion: this.#textVersion});
+
+    /** @returns {SaveStatus} */
+    getSaveStatus = () => this.#saveStatus;
 
     /**
-     * @param {() => void} listener Called after each change of the state.
+     * @param {() => void} listener Called when the save status or the text version may have changed.
      * @returns {() => void} Unsubscribes.
      */
     subscribe = (listener) => {
@@ -53,12 +53,12 @@ export class SourceBuffer {
      * @param {number} textVersion The version that the changes were made to. Changes to a replaced text are dropped.
      */
     applyChanges(changes, textVersion) {
-        if (textVersion !== this.#state.textVersion) {
+        if (textVersion !== this.#textVersion) {
             return;
         }
         this.#text = applyTextChanges(this.#text, changes);
-        if (this.#state.saveStatus === 'saved') {
-            this.#setState({saveStatus: 'pending'});
+        if (this.#saveStatus === 'saved') {
+            this.#setSaveStatus('pending');
         }
         this.#scheduleSave(AUTOSAVE_DELAY_MS);
     }
@@ -95,18 +95,19 @@ export class SourceBuffer {
                 await this.#storage.writeText(text);
             }
         } catch {
-            this.#setState({saveStatus: 'failed'});
+            this.#setSaveStatus('failed');
             this.#scheduleSave(RETRY_DELAY_MS);
             return false;
         }
         this.#storedText = text;
-        this.#setState({saveStatus: this.#text === text ? 'saved' : 'pending'});
+        this.#setSaveStatus(this.#text === text ? 'saved' : 'pending');
         return true;
     }
 
     #replaceText(text) {
         this.#text = text;
-        this.#setState({saveStatus: 'saved', textVersion: this.#state.textVersion + 1});
+        this.#textVersion++;
+        this.#setSaveStatus('saved');
     }
 
     #scheduleSave(delayMs) {
@@ -114,8 +115,8 @@ export class SourceBuffer {
         this.#saveTimeout = setTimeout(this.saveNow, delayMs);
     }
 
-    #setState(patch) {
-        this.#state = {...this.#state, ...patch};
+    #setSaveStatus(saveStatus) {
+        this.#saveStatus = saveStatus;
         this.#listeners.forEach((listener) => listener());
     }
 }

@@ -1,0 +1,33 @@
+import {FileX} from 'lucide-react-native';
+import {useTranslation} from 'react-i18next';
+import {Button, Header, LoadingView, Screen, StateView} from 'app/components';
+import {EditorWorkspace} from './EditorWorkspace';
+import {useOpenProgram} from './hooks/useOpenProgram';
+
+function ProgramEditor({programRef}) {
+    const {t} = useTranslation('editor');
+    const {value: openProgram, error, reload} = useOpenProgram(programRef);
+
+    if (openProgram) {
+        return <EditorWorkspace openProgram={openProgram} />;
+    }
+    return (
+        <Screen>
+            <Header />
+            {error ? (
+                <StateView icon={FileX} tone="error" title={t('loadFailure.title')} message={t('loadFailure.message', {context: programRef.source})}>
+                    <Button label={t('common:retry')} onPress={reload} />
+                </StateView>
+            ) : (
+                <LoadingView />
+            )}
+        </Screen>
+    );
+}
+
+/** The code editor. Its route has the parameters `programRef` and, to show a line, `line`. */
+export function EditorScreen({route}) {
+    const {programRef} = route.params;
+
+    return <ProgramEditor key={`${programRef.source}/${programRef.id}`} programRef={programRef} />;
+}
