@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {Globe, Plus} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {RefreshControl, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button, CartridgeShell, ScrollContent, StateView, Thumbnail} from 'app/components';
+import {useSyncRefresh} from 'app/screens/sync/useSyncRefresh';
 import {ExampleList} from './ExampleList';
 import {useProgramActions} from './useProgramActions';
 
@@ -17,6 +18,7 @@ export function EmptyLibrary({onImport}) {
     const {t} = useTranslation('library');
     const navigation = useNavigation();
     const {createProgram} = useProgramActions();
+    const refreshProps = useSyncRefresh();
     const illustration = useWindowDimensions().height >= MIN_HEIGHT_FOR_ILLUSTRATION && (
         <CartridgeShell style={styles.cartridge}>
             <Thumbnail />
@@ -24,7 +26,7 @@ export function EmptyLibrary({onImport}) {
     );
 
     return (
-        <ScrollContent contentContainerStyle={styles.content}>
+        <ScrollContent contentContainerStyle={styles.content} refreshControl={refreshProps.onRefresh && <RefreshControl {...refreshProps} />}>
             <StateView illustration={illustration} title={t('empty.title')} message={t('empty.message')} style={styles.state}>
                 <Button icon={Plus} label={t('new')} onPress={() => createProgram('game')} />
                 <Button variant="secondary" icon={Globe} label={t('empty.browseGallery')} onPress={() => navigation.navigate('Gallery')} />

@@ -5,6 +5,8 @@ import {BottomBar, Button, ButtonRow, Screen} from 'app/components';
 import {useProgramSummaries} from 'app/hooks/useProgramSummaries';
 import {useSheetState} from 'app/hooks/useSheetState';
 import {ImportSheets} from 'app/screens/import/ImportSheets';
+import {SyncBanner} from 'app/screens/sync/SyncBanner';
+import {SyncPrompts} from 'app/screens/sync/SyncPrompts';
 import {EmptyLibrary} from './EmptyLibrary';
 import {LibraryHeader} from './LibraryHeader';
 import {ProgramGrid} from './ProgramGrid';
@@ -21,33 +23,37 @@ export function LibraryScreen({navigation}) {
 
     return (
         <Screen>
-            <LibraryHeader />
-            {summaries.length === 0 ? (
-                <EmptyLibrary onImport={importSheet.open} />
-            ) : (
-                <>
-                    <ProgramGrid summaries={summaries} onOpenMenu={programMenu.open} />
-                    <BottomBar>
-                        <ButtonRow>
-                            <Button
-                                variant="secondary"
-                                icon={Globe}
-                                label={t('gallery')}
-                                style={styles.button}
-                                onPress={() => navigation.navigate('Gallery')}
-                            />
-                            <Button variant="secondary" icon={Download} label={t('import')} style={styles.button} onPress={importSheet.open} />
-                            <Button icon={Plus} label={t('new')} style={styles.button} onPress={() => createProgram('game')} />
-                        </ButtonRow>
-                    </BottomBar>
-                </>
-            )}
-            {programMenu.value && <ProgramMenu summary={programMenu.value} visible={programMenu.visible} onClose={programMenu.close} />}
-            <ImportSheets visible={importSheet.visible} onClose={importSheet.close} />
+            <SyncPrompts>
+                <LibraryHeader />
+                <SyncBanner style={styles.banner} />
+                {summaries.length === 0 ? (
+                    <EmptyLibrary onImport={importSheet.open} />
+                ) : (
+                    <>
+                        <ProgramGrid summaries={summaries} onOpenMenu={programMenu.open} />
+                        <BottomBar>
+                            <ButtonRow>
+                                <Button
+                                    variant="secondary"
+                                    icon={Globe}
+                                    label={t('gallery')}
+                                    style={styles.button}
+                                    onPress={() => navigation.navigate('Gallery')}
+                                />
+                                <Button variant="secondary" icon={Download} label={t('import')} style={styles.button} onPress={importSheet.open} />
+                                <Button icon={Plus} label={t('new')} style={styles.button} onPress={() => createProgram('game')} />
+                            </ButtonRow>
+                        </BottomBar>
+                    </>
+                )}
+                {programMenu.value && <ProgramMenu summary={programMenu.value} visible={programMenu.visible} onClose={programMenu.close} />}
+                <ImportSheets visible={importSheet.visible} onClose={importSheet.close} />
+            </SyncPrompts>
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
+    banner: {marginBottom: 12},
     button: {paddingHorizontal: 4},
 });

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Cartridge, IconButton, Touchable} from 'app/components';
 import {formatRelativeDate} from 'app/i18n/format';
+import {useSyncPrompts} from 'app/screens/sync/SyncPrompts';
 import {createStyleHook, RADIUS, TOUCH_TARGET, useTheme} from 'app/theme';
 import {StatusBadge} from './StatusBadge';
 import {useProgramActions} from './useProgramActions';
@@ -16,8 +17,10 @@ export function ProgramCartridge({summary, onOpenMenu}) {
     const styles = useStyles();
     const {colors} = useTheme();
     const {openProgram, playProgram} = useProgramActions();
+    const {openConflict} = useSyncPrompts();
     const {name, isDamaged} = summary;
     const openMenu = () => onOpenMenu(summary);
+    const openContent = summary.syncState === 'conflict' ? openConflict : openProgram;
 
     return (
         <Cartridge
@@ -27,7 +30,7 @@ export function ProgramCartridge({summary, onOpenMenu}) {
             badge={<StatusBadge status={isDamaged ? 'damaged' : summary.syncState} />}
             thumbnailUri={summary.thumbnailUri}
             kind={summary.kind}
-            onPress={isDamaged ? openMenu : () => openProgram(summary)}
+            onPress={isDamaged ? openMenu : () => openContent(summary)}
             onLongPress={openMenu}>
             {!isDamaged && (
                 <View style={styles.thumbnailOverlay}>

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {filterPrograms} from 'core/library/filterPrograms';
 import {PROGRAM_KINDS} from 'core/program/program';
 import {Button, CartridgeGrid, Chip, SearchField, StateView} from 'app/components';
+import {useSyncRefresh} from 'app/screens/sync/useSyncRefresh';
 import {ProgramCartridge} from './ProgramCartridge';
 import {useProgramActions} from './useProgramActions';
 
@@ -55,6 +56,7 @@ function NoMatches({filter: {query, kind}, onReset}) {
 export function ProgramGrid({summaries, onOpenMenu}) {
     const [filter, setFilter] = useState(NO_FILTER);
     const matches = useMemo(() => filterPrograms(summaries, filter), [filter, summaries]);
+    const refreshProps = useSyncRefresh();
 
     return (
         <CartridgeGrid
@@ -62,6 +64,7 @@ export function ProgramGrid({summaries, onOpenMenu}) {
             renderCartridge={(summary) => <ProgramCartridge summary={summary} onOpenMenu={onOpenMenu} />}
             ListHeaderComponent={<FilterControls filter={filter} programCount={summaries.length} onChange={setFilter} />}
             ListEmptyComponent={<NoMatches filter={filter} onReset={() => setFilter(NO_FILTER)} />}
+            {...refreshProps}
         />
     );
 }

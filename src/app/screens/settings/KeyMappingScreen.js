@@ -13,6 +13,10 @@ import {describeKey} from './describeKeys';
 
 const BUTTON_ICONS = {up: ArrowUp, down: ArrowDown, left: ArrowLeft, right: ArrowRight, a: CircleDot, b: Circle};
 
+function isKeyboardCode(code) {
+    return code !== 'Unidentified' && !code.startsWith('Controller');
+}
+
 function describeButton({player, button}, t) {
     return `${t(`keys.${player}`)} ${t(`keys.buttons.${button}`)}`;
 }
@@ -67,7 +71,7 @@ export function KeyMappingScreen() {
 
     useEffect(() => {
         if (target) {
-            return hardwareInput.subscribe(({type, code}) => type === 'down' && !code.startsWith('Controller') && handleKeyDown(code));
+            return hardwareInput.subscribe(({type, code}) => type === 'down' && isKeyboardCode(code) && handleKeyDown(code));
         }
     }, [hardwareInput, target]);
 

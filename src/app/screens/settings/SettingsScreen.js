@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {CodeText, Header, ListCard, ListRow, Screen, ScrollContent, SectionLabel, SegmentedControl, Slider, Switch} from 'app/components';
 import {useStorageAction} from 'app/hooks/useStorageAction';
 import {useSettings} from 'app/providers/SettingsProvider';
+import {SyncSettingsRow} from 'app/screens/sync/SyncSettingsRow';
 import {summarizePlayerKeys} from './describeKeys';
 import {FontSizeStepper} from './FontSizeStepper';
 
@@ -22,6 +23,10 @@ export function SettingsScreen({navigation}) {
         <Screen>
             <Header title={t('title')} />
             <ScrollContent>
+                <SectionLabel>{t('account')}</SectionLabel>
+                <ListCard>
+                    <SyncSettingsRow />
+                </ListCard>
                 <SectionLabel>{t('editor')}</SectionLabel>
                 <ListCard>
                     <ListRow icon={Type} title={t('fontSize')} trailing={<FontSizeStepper {...getControlProps('fontSize')} />} />
