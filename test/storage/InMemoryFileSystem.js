@@ -18,14 +18,15 @@ export class InMemoryFileSystem {
 
     async writeFile(path, bytes) {
         const names = splitPath(path);
+        const fileName = names.pop();
         let directory = this.#root;
-        for (const name of names.slice(0, -1)) {
+        for (const name of names) {
             if (!directory.has(name)) {
                 directory.set(name, new Map());
             }
             directory = directory.get(name);
         }
-        directory.set(names.at(-1), new Uint8Array(bytes));
+        directory.set(fileName, new Uint8Array(bytes));
     }
 
     async listDirectory(path) {
@@ -34,7 +35,8 @@ export class InMemoryFileSystem {
 
     async removePath(path) {
         const names = splitPath(path);
-        this.#findNode(names.slice(0, -1))?.delete(names.at(-1));
+        const lastName = names.pop();
+        this.#findNode(names)?.delete(lastName);
     }
 
     getFileUri(path) {

@@ -68,7 +68,7 @@ export function pickProgramFields(source, defaults = DEFAULT_FIELDS) {
  * @throws {ProgramFileError} SOURCE_TOO_LARGE or DISK_TOO_LARGE.
  */
 export function checkProgramSize({sourceCode, dataDisk}) {
-    if (encodeUtf8(sourceCode).length > MAX_SOURCE_BYTES) {
+    if (sourceCode.length > MAX_SOURCE_BYTES || encodeUtf8(sourceCode).length > MAX_SOURCE_BYTES) {
         throw new ProgramFileError(ProgramFileErrorCode.SOURCE_TOO_LARGE, {maxBytes: MAX_SOURCE_BYTES});
     }
     if (getDiskSize(dataDisk) > MAX_DISK_BYTES) {

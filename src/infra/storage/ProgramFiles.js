@@ -1,7 +1,7 @@
 import {computeChecksum} from 'core/program/bytes';
 import {hasSameContent} from 'core/program/program';
 import {decodeDiskBase64, encodeDiskBase64} from './base64';
-import {getGenerationFileName, getThumbnailFileName, parseGenerationFiles, selectObsoleteFileNames} from './generationFiles';
+import {compareGenerationFiles, getGenerationFileName, getThumbnailFileName, parseGenerationFiles, selectObsoleteFileNames} from './generationFiles';
 import {readRecordFile, writeRecordFile} from './recordFile';
 
 /** @typedef {import('core/program/program').Program} Program */
@@ -64,12 +64,13 @@ export class ProgramFiles {
      * @param {Program} program
      * @param {StoredVersion | null} current The result of `readNewestVersion`.
      * @param {string} reason
+     * @returns {Promise<StoredVersion>}
      */
     async appendVersion(program, current, reason) {
         await this.#removeDamagedFiles(program.id, current);
         const isAmendment = current !== null && hasSameContent(current.program, program);
         const file = isAmendment ? {...current.file, amendment: current.file.amendment + 1} : this.#describeFile((current?.file.generation ?? 0) + 1, reason);
-        await this.#writeProgram(program, file);
+        return {program, file: await this.#writeProgram(program, file)};
     }
 
     /**
@@ -126,8 +127,8 @@ export class ProgramFiles {
 
     // Every file newer than `current` failed its checksum. Left in place, it would count as a version during thinning.
     async #removeDamagedFiles(id, current) {
-        const fileNames = (await this.#listFiles(id)).map(getGenerationFileName);
-        await this.#removeFiles(id, current ? fileNames.slice(0, fileNames.indexOf(getGenerationFileName(current.file))) : fileNames);
+        const newerFiles = (await this.#listFiles(id)).filter((file) => current === null || compareGenerationFiles(file, current.file) < 0);
+        await this.#removeFiles(id, newerFiles.map(getGenerationFileName));
     }
 
     async #readProgram(id, file) {
@@ -145,7 +146,9 @@ export class ProgramFiles {
         if (thumbnail && !(await this.#readThumbnail(record.id, thumbnailChecksum))) {
             await this.#fileSystem.writeFile(this.#getPath(record.id, getThumbnailFileName(thumbnailChecksum)), thumbnail);
         }
-        const path = this.#getPath(record.id, getGenerationFileName({...file, thumbnailChecksum}));
+        const writtenFile = {...file, thumbnailChecksum};
+        const path = this.#getPath(record.id, getGenerationFileName(writtenFile));
         await writeRecordFile(this.#fileSystem, path, {...record, dataDisk: encodeDiskBase64(record.dataDisk)});
+        return writtenFile;
     }
 }

@@ -16,6 +16,8 @@ export class ProgramRepository {
     #files;
     #index;
     #onChange;
+    // Autosaves and uploads follow one another on the same program, and need not read back what was just written.
+    #lastWrittenVersion = null;
 
     /** @param {{files: import('./ProgramFiles').ProgramFiles, index: import('./ProgramIndex').ProgramIndex, onChange: () => void}} dependencies */
     constructor({files, index, onChange}) {
@@ -51,6 +53,9 @@ export class ProgramRepository {
         if (!entry) {
             return null;
         }
+        if (this.#lastWrittenVersion?.program.id === id) {
+            return this.#lastWrittenVersion;
+        }
         const current = await this.#files.readNewestVersion(id);
         if (current === null) {
             await this.#markDamaged(id, entry);
@@ -73,13 +78,19 @@ export class ProgramRepository {
             return;
         }
         await this.#index.markDirty(id, this.entries.get(id) ?? null);
-        await this.#files.appendVersion(program, current, reason);
+        this.#lastWrittenVersion = await this.#files.appendVersion(program, current, reason);
         await this.#publishEntry(buildIndexEntry(program));
         await (program.isPurged ? this.#files.removeHistory(id) : this.#files.removeObsoleteFiles(id)).catch(ignoreError);
     }
 
+    /** Makes the next `readCurrentVersion` read the files. */
+    clearCache() {
+        this.#lastWrittenVersion = null;
+    }
+
     /** @param {string} id */
     async removeProgram(id) {
+        this.clearCache();
         await this.#index.markDirty(id, null);
         await this.#files.removeProgram(id);
         this.entries.delete(id);

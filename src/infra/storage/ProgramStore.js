@@ -58,9 +58,14 @@ export class ProgramStore extends Observable {
     /** @returns {ProgramSummary[]} Most recently deleted first; the same array until a change. */
     getDeletedSummaries = () => this.#summaries.getLists().deleted;
 
-    /** @returns {Promise<Program>} */
+    /** @returns {Promise<Program>} The newest intact version in the files. */
     loadProgram(id) {
-        return this.#changeProgram(id, 'edit', (program) => program);
+        return this.#mutex.runExclusive(async () => {
+            this.#repository.clearCache();
+            const current = await this.#repository.readCurrentVersion(id);
+            this.#requireProgram(id, current?.program);
+            return this.#summaries.addSyncState(current.program);
+        });
     }
 
     /**
@@ -182,6 +187,7 @@ export class ProgramStore extends Observable {
                 program: current?.program ?? null,
                 writeProgram: (program, reason = 'sync') => this.#repository.writeProgram(program, current, reason),
                 insertVersion: async (fields) => {
+                    this.#repository.clearCache();
                     await this.#files.insertVersion({...current.program, ...fields}, current);
                     current = await this.#repository.readCurrentVersion(id);
                 },
@@ -198,11 +204,15 @@ export class ProgramStore extends Observable {
         this.notifyListeners();
     }
 
+    #requireProgram(id, program) {
+        if (!program || program.isPurged) {
+            throw new ProgramStoreError(this.#repository.entries.get(id)?.isDamaged ? 'DAMAGED' : 'NOT_FOUND', id);
+        }
+    }
+
     #changeProgram(id, reason, getNextProgram) {
         return this.runTransaction(id, async ({program, writeProgram}) => {
-            if (program === null || program.isPurged) {
-                throw new ProgramStoreError(this.#repository.entries.get(id)?.isDamaged ? 'DAMAGED' : 'NOT_FOUND', id);
-            }
+            this.#requireProgram(id, program);
             const nextProgram = await getNextProgram(program);
             if (nextProgram !== program) {
                 await writeProgram(nextProgram, reason);

@@ -29,6 +29,15 @@ export function getThumbnailFileName(thumbnailChecksum) {
 }
 
 /**
+ * @param {GenerationFile} first
+ * @param {GenerationFile} second
+ * @returns {number} Negative if `first` is newer.
+ */
+export function compareGenerationFiles(first, second) {
+    return second.generation - first.generation || second.amendment - first.amendment;
+}
+
+/**
  * @param {string[]} fileNames The contents of a program's directory.
  * @returns {GenerationFile[]} Newest first.
  */
@@ -43,7 +52,7 @@ export function parseGenerationFiles(fileNames) {
             reason,
             thumbnailChecksum,
         }))
-        .sort((first, second) => second.generation - first.generation || second.amendment - first.amendment);
+        .sort(compareGenerationFiles);
 }
 
 /**

@@ -21,7 +21,7 @@ async function createLibrary() {
         await store.updateProgram(id, {sourceCode: `EDIT ${editCount}`, thumbnail: Uint8Array.of(editCount, 0)});
     }
     await store.updateProgram(id, OLD_FIELDS);
-    return {...baseAdapters, storage, store, id};
+    return {...baseAdapters, storage, store: await openStore(storage.adapters), id};
 }
 
 async function readLibrary(store) {
