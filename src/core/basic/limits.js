@@ -31,5 +31,5 @@ export const MAX_WORK_PER_FRAME = 500000;
 /** Bytes copied or compared in one unit of work. A statement is also one unit. */
 export const BYTES_PER_WORK_UNIT = 16;
 
-/** Compiled expression nodes and variables. Only a program whose SUBs jump into the same lines or recurse with thousands of locals reaches it. */
+/** Compiled expression nodes and variables. A statement is compiled once for each scope in which it runs. */
 export const MAX_CODE_UNITS = 500000;

@@ -1,5 +1,6 @@
 import {Attribute} from 'core/machine/registers';
-import {compileArgument, compileRun} from '../compiler/arguments';
+import {compileArgument} from '../compiler/arguments';
+import {compileStatementRun} from '../compiler/invokers';
 import {parseSyntax} from './syntax';
 
 /**
@@ -61,7 +62,7 @@ export function defineBitFieldStatement({masks, write, ...definition}) {
         const givenFields = fields.filter((field) => field.node !== undefined);
         const givenMask = givenFields.reduce((union, field) => union | field.mask, 0);
         const getBits = givenMask === 0 ? () => 0 : givenFields.map((field) => compileField(compiler, field)).reduce(combineFields);
-        return compileRun(write, compiler.runtime, [...leadingEvaluators, () => givenMask, getBits]);
+        return compileStatementRun(compiler, write, [...leadingEvaluators, () => givenMask, getBits]);
     };
     return {...definition, compile};
 }

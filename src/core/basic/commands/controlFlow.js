@@ -4,29 +4,42 @@ import {formatNumber} from '../runtime/numbers';
 
 const MAX_TRACE_LENGTH = 1024;
 
-const compileNoOperation = () => () => undefined;
+/**
+ * @param {import('../compiler/StatementCompiler').StatementCompiler} compiler
+ * @returns {import('../compiler/CodeCache').Execute} Only costs its cycle.
+ */
+export function compileNoOperation(compiler) {
+    const next = compiler.linkNext();
+    return () => next;
+}
+
+// A jump to itself, as in `DO: LOOP`, can never be left, so it spends the rest of the slice at once.
+function compileJumpTo({runtime: {meter}, instruction}, target) {
+    if (target !== instruction) {
+        return () => target;
+    }
+    return () => {
+        meter.charge(Math.max(0, meter.sliceLimit - instruction.cycles), 0);
+        return target;
+    };
+}
 
 /**
  * @param {import('../compiler/StatementCompiler').StatementCompiler} compiler
- * @returns {Function} Jumps to the target that the linker found.
+ * @returns {import('../compiler/CodeCache').Execute} Jumps to the target that the linker found.
  */
 export function compileJump(compiler) {
-    const target = compiler.linkTarget();
-    return () => target;
+    return compileJumpTo(compiler, compiler.linkTarget());
 }
 
 function compileGoto(compiler, label) {
-    const target = compiler.linkLabel(label);
-    return () => target;
+    return compileJumpTo(compiler, compiler.linkLabel(label));
 }
 
 function compileGosub(compiler, label) {
     const {callStack} = compiler.runtime;
-    const site = {kind: 'gosub', name: label, statement: compiler.statement, scope: null, entry: compiler.linkLabel(label), continuation: compiler.linkNext()};
-    return () => {
-        callStack.push(site);
-        return site.entry;
-    };
+    const site = {scope: null, entry: compiler.linkLabel(label), continuation: compiler.linkNext(), kind: 'gosub', name: label, statement: compiler.statement};
+    return () => callStack.push(site);
 }
 
 function compileReturn(compiler, label) {
@@ -46,13 +59,21 @@ function compileTrace(compiler, nodes) {
     const {runtime, statement} = compiler;
     const evaluators = nodes.map((node) => compiler.compileValue(node));
     if (runtime.onTrace === null) {
-        return () => evaluators.forEach((evaluate) => evaluate());
+        return compiler.linkSteps(evaluators);
     }
     const formatValue = (value) => (typeof value === 'string' ? value.slice(0, MAX_TRACE_LENGTH) : formatNumber(value));
-    return () => {
+    const writeLine = () => {
         const text = evaluators.map((evaluate) => formatValue(evaluate())).join(' ');
         runtime.meter.chargeWork(text.length);
         runtime.onTrace(text.slice(0, MAX_TRACE_LENGTH), statement.line);
+    };
+    return compiler.linkSteps([writeLine]);
+}
+
+function compileEnd({runtime, instruction}) {
+    return () => {
+        runtime.endProgram();
+        return instruction;
     };
 }
 
@@ -60,7 +81,7 @@ function compileTrace(compiler, nodes) {
 export const LABEL = {name: 'LABEL', compile: compileNoOperation};
 
 /** The statement after the last one of the source. */
-export const END_OF_CODE = {name: 'END OF CODE', parameters: [], run: (runtime) => runtime.endProgram()};
+export const END_OF_CODE = {name: 'END OF CODE', compile: compileEnd};
 
 /** @type {import('.').CommandGroup} */
 export const CONTROL_FLOW_COMMANDS = {
@@ -83,7 +104,7 @@ export const CONTROL_FLOW_COMMANDS = {
         {syntax: 'RETURN [label:label]', compile: compileReturn},
         {syntax: 'WAIT frames:1..65535', isForbiddenInHandler: true, run: (runtime, frameCount) => runtime.waitFrames(frameCount)},
         {syntax: 'WAIT VBL', isForbiddenInHandler: true, run: (runtime) => runtime.waitFrames(1)},
-        {syntax: 'END', isForbiddenInHandler: true, run: END_OF_CODE.run},
+        {syntax: 'END', isForbiddenInHandler: true, compile: compileEnd},
         {syntax: 'TRACE value:any...', compile: compileTrace},
     ],
     functions: [],

@@ -1,5 +1,6 @@
 import {ErrorCode} from '../BasicError';
 import {createErrorAt} from '../lexer/token';
+import {compileNoOperation} from './controlFlow';
 
 function compileItemRead(compiler, node) {
     const {state, program} = compiler.runtime;
@@ -20,18 +21,16 @@ function compileItemRead(compiler, node) {
 }
 
 function compileRead(compiler, nodes) {
-    const readers = nodes.map((node) => compileItemRead(compiler, node));
-    return () => {
-        for (let index = 0; index < readers.length; index++) {
-            readers[index]();
-        }
-    };
+    return compiler.linkSteps(nodes.map((node) => compileItemRead(compiler, node)));
 }
 
-function compileRestore({runtime: {state, program}}, label) {
+function compileRestore(compiler, label) {
+    const {state, program} = compiler.runtime;
+    const next = compiler.linkNext();
     const dataIndex = label === undefined ? 0 : program.labels.get(label).dataIndex;
     return () => {
         state.dataIndex = dataIndex;
+        return next;
     };
 }
 
@@ -39,7 +38,7 @@ function compileRestore({runtime: {state, program}}, label) {
 export const DATA_COMMANDS = {
     topic: 'data',
     statements: [
-        {syntax: 'DATA value:dataItem...', compile: () => () => undefined},
+        {syntax: 'DATA value:dataItem...', compile: compileNoOperation},
         {syntax: 'READ variable:target...', compile: compileRead},
         {syntax: 'RESTORE [label:label]', compile: compileRestore},
     ],

@@ -22,9 +22,9 @@ import {VARIABLE_COMMANDS} from './variables';
  * @property {string} [name] Defaults to the leading keywords of `syntax`.
  * @property {string} [signature] How the reference shows the syntax. Defaults to `syntax` without its types.
  * @property {(runtime: import('../runtime/Runtime').Runtime, ...values: *) => *} [run]
- *   Receives evaluated and checked values, `undefined` for an omitted one. A function returns its result; a statement must return `undefined`.
+ *   Receives evaluated and checked values, `undefined` for an omitted one. A function returns its result.
  * @property {(compiler: import('../compiler/StatementCompiler').StatementCompiler, ...nodes: *) => Function} [compile]
- *   Receives the parsed arguments and returns the closure that runs the command. A statement's closure returns an instruction to jump to it.
+ *   Receives the parsed arguments and returns the closure that runs the command. A statement's closure returns the next instruction.
  * @property {boolean} [isForbiddenInHandler]
  * @property {boolean} [isPrefix] Whether another statement may follow without a separator.
  * @property {boolean} [isInteger] Whether a function's result is always an integer of at most 24 bits.

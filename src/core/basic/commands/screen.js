@@ -15,8 +15,10 @@ function defineInterruptStatements(name, stateField) {
     const compile = (compiler, subName) => {
         const {state} = compiler.runtime;
         const handler = subName === undefined ? null : compileHandler(compiler, subName);
+        const next = compiler.linkNext();
         return () => {
             state[stateField] = handler;
+            return next;
         };
     };
     return [

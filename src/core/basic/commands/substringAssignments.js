@@ -12,6 +12,7 @@ function compileOverwrite(compiler, {targetNode, positionNode, countNode, replac
     const getPosition = positionNode ? compiler.compileValue(positionNode) : getFirstPosition;
     const getCount = countNode ? compiler.compileValue(countNode) : getUnlimitedCount;
     const getReplacement = compiler.compileValue(replacementNode);
+    const next = compiler.linkNext();
     return () => {
         const index = locate();
         const offset = toUnsigned(Math.fround(getPosition() - 1));
@@ -27,6 +28,7 @@ function compileOverwrite(compiler, {targetNode, positionNode, countNode, replac
                 ? text.slice(0, -length) + replacement.slice(-length)
                 : text.slice(0, offset) + replacement.slice(0, length) + text.slice(offset + length);
         }
+        return next;
     };
 }
 

@@ -14,6 +14,7 @@ function compilePrint(compiler, items) {
     const {runtime} = compiler;
     const {machine, meter} = runtime;
     const formatters = items?.map((item) => compilePrintItem(compiler, item)) ?? [() => '\n'];
+    const next = compiler.linkNext();
     return () => {
         for (let index = 0; index < formatters.length; index++) {
             meter.charge(machine.text.print(formatters[index]()));
@@ -21,6 +22,7 @@ function compilePrint(compiler, items) {
         if (machine.text.consumeScrollFlag()) {
             runtime.waitFrames(SCROLL_DELAY_FRAMES);
         }
+        return next;
     };
 }
 
@@ -30,6 +32,7 @@ function compileInput(compiler, prompt, targetNode) {
     const {machine, meter, state} = runtime;
     const {lineEditor, text} = machine;
     const {variable, locate} = compiler.compileTarget(targetNode);
+    const next = compiler.linkNext();
     return () => {
         if (!state.isReadingInput) {
             meter.charge(1 + text.print(prompt) + lineEditor.begin());
@@ -44,7 +47,7 @@ function compileInput(compiler, prompt, targetNode) {
         state.isReadingInput = false;
         meter.charge(targetNode.cycles);
         variable.values[locate()] = targetNode.isString ? lineEditor.state.text : parseNumber(lineEditor.state.text);
-        return undefined;
+        return next;
     };
 }
 

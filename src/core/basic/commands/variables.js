@@ -5,9 +5,10 @@ import {compileWholeArray} from '../compiler/elements';
 import {createConstant} from '../compiler/operand';
 import {isVisible} from '../compiler/variableErrors';
 import {createErrorAt} from '../lexer/token';
-import {BYTES_PER_WORK_UNIT, MAX_ARRAY_LENGTH, MAX_DIMENSION_COUNT} from '../limits';
+import {MAX_ARRAY_LENGTH, MAX_DIMENSION_COUNT} from '../limits';
 import {BYTES_PER_ELEMENT} from '../runtime/MemoryQuota';
 import {toInteger} from '../runtime/numbers';
+import {compileNoOperation} from './controlFlow';
 
 const DIMENSION_PARAMETER = {name: 'dimension', type: 'range', min: 1, max: MAX_DIMENSION_COUNT};
 
@@ -21,16 +22,15 @@ function makeGlobal({runtime: {mainScope}, codeCache}, name, isArray) {
     return variable;
 }
 
+// A statement is compiled when it first runs, and repeating GLOBAL has no effect.
 function compileGlobal(compiler, nodes) {
-    return () => {
-        compiler.runtime.meter.chargeWork(nodes.length * BYTES_PER_WORK_UNIT);
-        for (const node of nodes) {
-            const variable = makeGlobal(compiler, node.value, false);
-            if (!variable.isDefined) {
-                variable.defineScalar();
-            }
+    for (const node of nodes) {
+        const variable = makeGlobal(compiler, node.value, false);
+        if (!variable.isDefined) {
+            variable.defineScalar();
         }
-    };
+    }
+    return compileNoOperation(compiler);
 }
 
 function checkDeclaration(compiler, node, sizes, elementCount) {
@@ -61,29 +61,31 @@ function compileDeclaration(compiler, node, isGlobal) {
 }
 
 function compileDim(compiler, nodes, isGlobal) {
-    const declarations = nodes.map((node) => compileDeclaration(compiler, node, isGlobal));
-    return () => declarations.forEach((declareArray) => declareArray());
+    return compiler.linkSteps(nodes.map((node) => compileDeclaration(compiler, node, isGlobal)));
 }
 
 function compileSwap(compiler, firstNode, secondNode) {
     const {variable: first, locate: locateFirst} = compiler.compileReference(firstNode);
     const {variable: second, locate: locateSecond} = compiler.compileReference(secondNode);
+    const next = compiler.linkNext();
     return () => {
         const firstIndex = locateFirst();
         const secondIndex = locateSecond();
         const value = first.values[firstIndex];
         first.values[firstIndex] = second.values[secondIndex];
         second.values[secondIndex] = value;
+        return next;
     };
 }
 
 function compileAdd(compiler, targetNode, amountNode, lowNode, highNode) {
     const target = compiler.compileReference(targetNode);
     if (lowNode === undefined) {
-        return compileIncrement(target, compiler.compileOperand(amountNode));
+        return compileIncrement(compiler, target, compiler.compileOperand(amountNode));
     }
     const {variable, locate} = target;
     const [getAmount, getLow, getHigh] = [amountNode, lowNode, highNode].map((node) => compiler.compileValue(node));
+    const next = compiler.linkNext();
     return () => {
         const index = locate();
         const sum = Math.fround(variable.values[index] + getAmount());
@@ -91,6 +93,7 @@ function compileAdd(compiler, targetNode, amountNode, lowNode, highNode) {
         const high = getHigh();
         const raised = sum < low ? high : sum;
         variable.values[index] = raised > high ? low : raised;
+        return next;
     };
 }
 
@@ -120,8 +123,8 @@ export const VARIABLE_COMMANDS = {
         },
         {syntax: 'GLOBAL variable:scalarName...', compile: compileGlobal},
         {syntax: 'SWAP first:target, second:matchingTarget', compile: compileSwap},
-        {syntax: 'INC variable:numberTarget', compile: (compiler, node) => compileIncrement(compiler.compileReference(node), createConstant(1))},
-        {syntax: 'DEC variable:numberTarget', compile: (compiler, node) => compileIncrement(compiler.compileReference(node), createConstant(-1))},
+        {syntax: 'INC variable:numberTarget', compile: (compiler, node) => compileIncrement(compiler, compiler.compileReference(node), createConstant(1))},
+        {syntax: 'DEC variable:numberTarget', compile: (compiler, node) => compileIncrement(compiler, compiler.compileReference(node), createConstant(-1))},
         {syntax: 'ADD variable:numberTarget, amount[, low TO high]', compile: compileAdd},
     ],
     functions: [{syntax: 'UBOUND(array:arrayName[, dimension])', compile: compileUpperBound}],

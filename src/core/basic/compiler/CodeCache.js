@@ -1,11 +1,12 @@
 import {StatementCompiler} from './StatementCompiler';
 
+/** @typedef {() => Instruction} Execute Runs a statement and returns the instruction to continue with. */
+
 /**
  * A statement as it runs in one scope.
  * @typedef {object} Instruction
- * @property {() => Instruction | undefined} execute Returns the target of a jump.
+ * @property {Execute} execute
  * @property {number} cycles
- * @property {Instruction | null} next
  * @property {import('../parser/nodes').Statement} statement
  * @property {import('../runtime/Scope').Scope} scope
  * @property {number} definedLocals The `localBit` of each local that exists on every path that has reached this instruction so far.
@@ -37,6 +38,16 @@ export class CodeCache {
         return instruction;
     }
 
+    /**
+     * @param {Instruction} instruction
+     * @returns {Instruction} The result of running it, after compiling it for the program's present state.
+     */
+    compileAndExecute(instruction) {
+        instruction.execute = new StatementCompiler(this, instruction).compileStatement();
+        this.compiledInstructions.add(instruction);
+        return instruction.execute();
+    }
+
     /** Makes every statement compile again when it next runs. */
     discardCode() {
         this.compiledInstructions.forEach((instruction) => this.deferCompilation(instruction));
@@ -46,17 +57,13 @@ export class CodeCache {
     createInstruction(scope, statementIndex, definedLocals) {
         const statement = this.runtime.program.statements[statementIndex];
         this.runtime.quota.addCodeUnits(statement.cycles);
-        const instruction = {execute: null, cycles: statement.command.staticCycles ?? statement.cycles, next: null, statement, scope, definedLocals};
+        const instruction = {execute: null, cycles: statement.command.staticCycles ?? statement.cycles, statement, scope, definedLocals};
         this.deferCompilation(instruction);
         scope.instructions.set(statementIndex, instruction);
         return instruction;
     }
 
     deferCompilation(instruction) {
-        instruction.execute = () => {
-            new StatementCompiler(this, instruction).compileInstruction();
-            this.compiledInstructions.add(instruction);
-            return instruction.execute();
-        };
+        instruction.execute = () => this.compileAndExecute(instruction);
     }
 }

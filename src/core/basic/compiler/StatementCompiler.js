@@ -1,13 +1,15 @@
 import {BasicError, ErrorCode} from '../BasicError';
 import {NodeKind} from '../parser/nodes';
-import {compileArgument, compileRun} from './arguments';
+import {compileArgument} from './arguments';
 import {compileElementRead, compileElementReference} from './elements';
+import {compileFunctionRun, compileStatementRun} from './invokers';
 import {createConstant, createOperand} from './operand';
 import {compileBinary, compileUnary} from './operators';
 import {compileScalarRead, compileScalarReference} from './scalars';
 
 /** @typedef {import('../parser/nodes').Expression} Expression */
 /** @typedef {import('../runtime/Variable').Variable} Variable */
+/** @typedef {import('./CodeCache').Execute} Execute */
 /** @typedef {import('./CodeCache').Instruction} Instruction */
 
 /**
@@ -33,12 +35,11 @@ export class StatementCompiler {
         this.definedLocals = instruction.definedLocals;
     }
 
-    /** Sets `execute` and `next` of the instruction. */
-    compileInstruction() {
+    /** @returns {Execute} */
+    compileStatement() {
         const {command, args} = this.statement;
-        const execute = this.compileCommand(command, args);
-        this.instruction.next = this.linkNext();
-        this.instruction.execute = command.isForbiddenInHandler ? this.forbidInHandler(execute) : execute;
+        const execute = command.compile ? command.compile(this, ...args) : compileStatementRun(this, command.run, this.compileArguments(command, args));
+        return command.isForbiddenInHandler ? this.forbidInHandler(execute) : execute;
     }
 
     /**
@@ -59,7 +60,7 @@ export class StatementCompiler {
             case NodeKind.UNARY:
                 return compileUnary(value, this.compileOperand(operands[0]));
             default:
-                return createOperand(this.compileCommand(value, operands), value.isInteger);
+                return createOperand(this.compileFunction(value, operands), value.isInteger);
         }
     }
 
@@ -128,7 +129,7 @@ export class StatementCompiler {
 
     /** @returns {Instruction} The next statement in the source. */
     linkNext() {
-        return this.linkStatement(Math.min(this.statement.index + 1, this.runtime.program.statements.length - 1));
+        return this.linkStatement(this.statement.index + 1);
     }
 
     /** @returns {Instruction} The target that the linker found for this block statement. */
@@ -144,12 +145,27 @@ export class StatementCompiler {
         return this.linkStatement(this.runtime.program.labels.get(label).statementIndex);
     }
 
-    compileCommand(command, args) {
-        if (command.compile) {
-            return command.compile(this, ...args);
-        }
-        const evaluators = command.parameters.map((parameter, index) => compileArgument(this, args[index], parameter));
-        return compileRun(command.run, this.runtime, evaluators);
+    /**
+     * @param {(() => void)[]} steps
+     * @returns {Execute} Runs `steps` in order and continues with the next statement.
+     */
+    linkSteps(steps) {
+        const next = this.linkNext();
+        const stepCount = steps.length;
+        return () => {
+            for (let index = 0; index < stepCount; index++) {
+                steps[index]();
+            }
+            return next;
+        };
+    }
+
+    compileFunction(command, args) {
+        return command.compile ? command.compile(this, ...args) : compileFunctionRun(this, command.run, this.compileArguments(command, args));
+    }
+
+    compileArguments({parameters}, args) {
+        return parameters.map((parameter, index) => compileArgument(this, args[index], parameter));
     }
 
     forbidInHandler(execute) {

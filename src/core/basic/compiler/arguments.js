@@ -8,17 +8,6 @@ const UNKNOWN_POSITION = {line: null, column: null};
 
 const getOmitted = () => undefined;
 
-/** By argument count. Spreading an array instead would allocate on every call. */
-const INVOKERS = [
-    (run, runtime) => () => run(runtime),
-    (run, runtime, a) => () => run(runtime, a()),
-    (run, runtime, a, b) => () => run(runtime, a(), b()),
-    (run, runtime, a, b, c) => () => run(runtime, a(), b(), c()),
-    (run, runtime, a, b, c, d) => () => run(runtime, a(), b(), c(), d()),
-    (run, runtime, a, b, c, d, e) => () => run(runtime, a(), b(), c(), d(), e()),
-    (run, runtime, a, b, c, d, e, f) => () => run(runtime, a(), b(), c(), d(), e(), f()),
-];
-
 function throwRangeError(position, {name, min, max}, value) {
     throw createErrorAt(position, ErrorCode.ARGUMENT_OUT_OF_RANGE, {name, min, max, value: formatNumber(value)});
 }
@@ -43,9 +32,10 @@ function compileFloor({cell, evaluate, isInteger}) {
         return evaluate;
     }
     const min = MIN_INTEGER;
+    const limit = -min;
     return () => {
         const value = cell ? cell[0] : evaluate();
-        if (value > min && value < -min) {
+        if (value > min && value < limit) {
             const integer = value | 0;
             return integer > value ? integer - 1 : integer;
         }
@@ -86,16 +76,6 @@ export function compileArgument(compiler, node, parameter) {
         default:
             return operand.evaluate;
     }
-}
-
-/**
- * @param {Function} run
- * @param {import('../runtime/Runtime').Runtime} runtime
- * @param {Function[]} evaluators
- * @returns {Function} Calls `run` with `runtime` and the result of each evaluator.
- */
-export function compileRun(run, runtime, evaluators) {
-    return INVOKERS[evaluators.length](run, runtime, ...evaluators);
 }
 
 /**

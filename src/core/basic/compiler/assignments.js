@@ -1,32 +1,40 @@
 import {NodeKind} from '../parser/nodes';
-import {shouldExchange, specialize} from './operand';
+import {compileVectorAssignment} from './elements';
+import {createCellOperand, specialize, specializeCommutative} from './operand';
 import {compileLeadingTarget} from './scalars';
 
 // An operation whose result goes straight into a cell needs no Math.fround, because the Float32Array rounds it.
 // prettier-ignore
 const STORING_SHAPES = {
     '+': {
-        cellConstant: (a, b, target) => () => { target[0] = a[0] + b; },
-        cellCell: (a, b, target) => () => { target[0] = a[0] + b[0]; },
-        anyConstant: (a, b, target) => () => { target[0] = a() + b; },
-        anyCell: (a, b, target) => () => { target[0] = a() + b[0]; },
-        anyAny: (a, b, target) => () => { target[0] = a() + b(); },
+        cellConstant: (a, b, target, next) => () => { target[0] = a[0] + b; return next; },
+        cellCell: (a, b, target, next) => () => { target[0] = a[0] + b[0]; return next; },
+        anyConstant: (a, b, target, next) => () => { target[0] = a() + b; return next; },
+        anyCell: (a, b, target, next) => () => { target[0] = a() + b[0]; return next; },
+        anyAny: (a, b, target, next) => () => { target[0] = a() + b(); return next; },
     },
     '-': {
-        cellConstant: (a, b, target) => () => { target[0] = a[0] - b; },
-        cellCell: (a, b, target) => () => { target[0] = a[0] - b[0]; },
-        cellAny: (a, b, target) => () => { target[0] = a[0] - b(); },
-        anyConstant: (a, b, target) => () => { target[0] = a() - b; },
-        anyCell: (a, b, target) => () => { target[0] = a() - b[0]; },
-        anyAny: (a, b, target) => () => { target[0] = a() - b(); },
+        cellConstant: (a, b, target, next) => () => { target[0] = a[0] - b; return next; },
+        cellCell: (a, b, target, next) => () => { target[0] = a[0] - b[0]; return next; },
+        cellAny: (a, b, target, next) => () => { target[0] = a[0] - b(); return next; },
+        anyConstant: (a, b, target, next) => () => { target[0] = a() - b; return next; },
+        anyCell: (a, b, target, next) => () => { target[0] = a() - b[0]; return next; },
+        anyAny: (a, b, target, next) => () => { target[0] = a() - b(); return next; },
     },
     '*': {
-        cellConstant: (a, b, target) => () => { target[0] = a[0] * b; },
-        cellCell: (a, b, target) => () => { target[0] = a[0] * b[0]; },
-        anyConstant: (a, b, target) => () => { target[0] = a() * b; },
-        anyCell: (a, b, target) => () => { target[0] = a() * b[0]; },
-        anyAny: (a, b, target) => () => { target[0] = a() * b(); },
+        cellConstant: (a, b, target, next) => () => { target[0] = a[0] * b; return next; },
+        cellCell: (a, b, target, next) => () => { target[0] = a[0] * b[0]; return next; },
+        anyConstant: (a, b, target, next) => () => { target[0] = a() * b; return next; },
+        anyCell: (a, b, target, next) => () => { target[0] = a() * b[0]; return next; },
+        anyAny: (a, b, target, next) => () => { target[0] = a() * b(); return next; },
     },
+};
+
+// prettier-ignore
+const COPYING_SHAPES = {
+    constant: (value, target, next) => () => { target[0] = value; return next; },
+    cell: (cell, target, next) => () => { target[0] = cell[0]; return next; },
+    any: (evaluate, target, next) => () => { target[0] = evaluate(); return next; },
 };
 
 function compileCellAssignment(compiler, target, node) {
@@ -34,47 +42,52 @@ function compileCellAssignment(compiler, target, node) {
     if (shapes) {
         const left = compiler.compileOperand(node.operands[0]);
         const right = compiler.compileOperand(node.operands[1]);
-        return node.value !== '-' && shouldExchange(left, right) ? specialize(shapes, right, left, target) : specialize(shapes, left, right, target);
+        return (node.value === '-' ? specialize : specializeCommutative)(shapes, left, right, target, compiler.linkNext());
     }
-    const {constant, evaluate} = compiler.compileOperand(node);
+    const {constant, cell, evaluate} = compiler.compileOperand(node);
+    const next = compiler.linkNext();
     if (constant !== undefined) {
-        return () => {
-            target[0] = constant;
-        };
+        return COPYING_SHAPES.constant(constant, target, next);
     }
-    return () => {
-        target[0] = evaluate();
-    };
+    return cell ? COPYING_SHAPES.cell(cell, target, next) : COPYING_SHAPES.any(evaluate, target, next);
 }
 
 /**
  * @param {import('./StatementCompiler').StatementCompiler} compiler
  * @param {import('../parser/nodes').Expression} targetNode Resolved before the value is evaluated.
  * @param {import('../parser/nodes').Expression} valueNode
- * @returns {() => void}
+ * @returns {import('./CodeCache').Execute}
  */
 export function compileAssignment(compiler, targetNode, valueNode) {
+    if (targetNode.operands.length === 1) {
+        return compileVectorAssignment(compiler, targetNode, valueNode);
+    }
     const {variable, cell, locate} = compileLeadingTarget(compiler, targetNode);
     if (cell) {
         return compileCellAssignment(compiler, cell, valueNode);
     }
     const evaluate = compiler.compileValue(valueNode);
+    const next = compiler.linkNext();
     return () => {
         variable.values[locate()] = evaluate();
+        return next;
     };
 }
 
 /**
+ * @param {import('./StatementCompiler').StatementCompiler} compiler
  * @param {import('./StatementCompiler').Reference} target
  * @param {import('./operand').Operand} amount
- * @returns {() => void} Adds `amount` to `target`.
+ * @returns {import('./CodeCache').Execute} Adds `amount` to `target`.
  */
-export function compileIncrement({variable, cell, locate}, {constant, evaluate}) {
+export function compileIncrement(compiler, {variable, cell, locate}, amount) {
+    const next = compiler.linkNext();
     if (cell) {
-        const shapes = STORING_SHAPES['+'];
-        return constant === undefined ? shapes.anyCell(evaluate, cell, cell) : shapes.cellConstant(cell, constant, cell);
+        return specializeCommutative(STORING_SHAPES['+'], createCellOperand(cell), amount, cell, next);
     }
+    const {evaluate} = amount;
     return () => {
         variable.values[locate()] += evaluate();
+        return next;
     };
 }

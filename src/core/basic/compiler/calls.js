@@ -9,6 +9,7 @@ import {compileWholeArray} from './elements';
 
 /** Leaving a scope with more variables than this counts as work. */
 const MAX_FREE_VARIABLE_COUNT = 64;
+const LAST_STACK_INDEX = MAX_CALL_DEPTH - 1;
 
 function describeType({kind, isString}) {
     return (isString ? 'string' : 'number') + (kind === NodeKind.ARRAY ? 'Array' : '');
@@ -28,95 +29,80 @@ function findArgumentError({runtime, statement}, name, callArguments) {
     return null;
 }
 
-// Each closure binds a released parameter record, whose `values` is its own cell.
-function compileBinder(compiler, {node, isReference}) {
+function compileBinder(compiler, {node, isReference}, parameter) {
     if (node.kind === NodeKind.ARRAY) {
         const getArray = compileWholeArray(compiler, node);
-        return (parameter) => {
+        return () => {
             const array = getArray();
             parameter.values = array.values;
             parameter.sizes = array.sizes;
+            parameter.vectorLength = array.vectorLength;
         };
     }
     if (isReference) {
         const {variable, cell, locate} = compiler.compileReference(node);
-        return (parameter) => {
+        return () => {
             parameter.index = cell ? 0 : locate();
             parameter.values = variable.values;
         };
     }
+    const {cell} = parameter;
     const evaluate = compiler.compileValue(node);
-    return (parameter) => {
-        parameter.cell[0] = evaluate();
+    return () => {
+        cell[0] = evaluate();
         parameter.index = 0;
+        parameter.values = cell;
     };
-}
-
-function evaluateAndDiscard(binders) {
-    binders.forEach((bind) => bind({cell: []}));
 }
 
 function createCallSite(compiler, name, scope) {
     const {runtime, codeCache, statement} = compiler;
     const entry = codeCache.getInstruction(scope, runtime.program.subs.get(name).index + 1, 0);
-    return {kind: 'call', name, statement, scope, entry, continuation: compiler.linkNext()};
-}
-
-function enterOverflowScope(compiler, name, binders) {
-    const {callStack, overflowScope} = compiler.runtime;
-    const site = createCallSite(compiler, name, overflowScope);
-    evaluateAndDiscard(binders);
-    callStack.push(site);
-    overflowScope.prepareCall();
-    overflowScope.enterCall();
-    return site.entry;
+    return {scope, entry, continuation: compiler.linkNext(), kind: 'call', name, statement};
 }
 
 /**
  * @param {StatementCompiler} compiler
  * @param {string} name
  * @param {{node: import('../parser/nodes').Expression, isReference: boolean}[]} [callArguments]
- * @returns {Function} The closure of CALL.
+ * @returns {import('./CodeCache').Execute} Runs CALL.
  */
 export function compileCall(compiler, name, callArguments = []) {
-    const binders = callArguments.map((callArgument) => compileBinder(compiler, callArgument));
+    const {runtime, codeCache, instruction} = compiler;
     const argumentError = findArgumentError(compiler, name, callArguments);
     if (argumentError) {
-        return () => {
-            evaluateAndDiscard(binders);
-            throw argumentError;
-        };
+        // The arguments are still evaluated, because their own errors come first.
+        callArguments.forEach((callArgument) => compileBinder(compiler, callArgument, {cell: []})());
+        throw argumentError;
     }
-    const {callStack} = compiler.runtime;
-    const scope = compiler.runtime.getSubScope(name);
+    const {callStack, overflowScope} = runtime;
+    const scope = runtime.getInactiveScope(name);
+    const binders = callArguments.map((callArgument, index) => compileBinder(compiler, callArgument, scope.parameters[index]));
+    const binderCount = binders.length;
     const site = createCallSite(compiler, name, scope);
-    const lastDepth = MAX_CALL_DEPTH - 1;
-    const argumentCount = binders.length;
     return () => {
-        if (callStack.depth === lastDepth && !callStack.containsGosub()) {
-            return enterOverflowScope(compiler, name, binders);
+        if (scope.isActive) {
+            return codeCache.compileAndExecute(instruction);
         }
-        const parameters = scope.prepareCall();
-        for (let index = 0; index < argumentCount; index++) {
-            binders[index](parameters[index]);
+        for (let index = 0; index < binderCount; index++) {
+            binders[index]();
         }
-        callStack.push(site);
-        scope.enterCall();
-        return site.entry;
+        const isDeepest = callStack.depth >= LAST_STACK_INDEX && !callStack.containsGosub();
+        return callStack.push(isDeepest ? createCallSite(compiler, name, overflowScope) : site);
     };
 }
 
 /**
  * @param {StatementCompiler} compiler
- * @returns {Function} The closure of END SUB and EXIT SUB. At the end of a handler it stays the current instruction, for the sake of error lines.
+ * @returns {import('./CodeCache').Execute} Runs END SUB and EXIT SUB. At the end of a handler it stays the current instruction, for the sake of error lines.
  */
 export function compileSubExit({runtime, scope, instruction}) {
     const {callStack, meter} = runtime;
-    const {variables} = scope;
+    const {locals} = scope;
     return () => {
         const {continuation} = callStack.popCall();
-        if (variables.length > MAX_FREE_VARIABLE_COUNT) {
-            meter.chargeWork(variables.length * BYTES_PER_WORK_UNIT);
+        if (locals.length > MAX_FREE_VARIABLE_COUNT) {
+            meter.chargeWork(locals.length * BYTES_PER_WORK_UNIT);
         }
         if (continuation !== null) {
             return continuation;
@@ -133,11 +119,11 @@ export function compileSubExit({runtime, scope, instruction}) {
  */
 export function compileHandler({runtime, codeCache}, name) {
     const statement = runtime.program.subs.get(name);
-    const scope = runtime.getSubScope(name);
+    const scope = runtime.getHandlerScope(name);
     const body = codeCache.getInstruction(scope, statement.index + 1, 0);
     const rejectParameters = () => {
         throw createErrorAt(statement, ErrorCode.HANDLER_HAS_PARAMETERS, {name});
     };
     const entry = runtime.getParameters(name).length === 0 ? body : {...body, statement, execute: rejectParameters};
-    return {kind: 'handler', name, statement, scope, entry, continuation: null};
+    return {scope, entry, continuation: null, kind: 'handler', name, statement};
 }

@@ -7,67 +7,77 @@ import {createMissingVariableError} from './variableErrors';
 /** @typedef {import('../parser/nodes').Expression} Expression */
 /** @typedef {import('./StatementCompiler').StatementCompiler} StatementCompiler */
 
-function throwIndexError(node, index, size) {
-    throw createErrorAt(node, ErrorCode.INDEX_OUT_OF_RANGE, {name: node.value, index: formatNumber(index), max: size - 1});
+function throwIndexError(node, {name, sizes}, dimension, index) {
+    throw sizes.length === node.operands.length
+        ? createErrorAt(node.operands[dimension], ErrorCode.INDEX_OUT_OF_RANGE, {name, index: formatNumber(index), max: sizes[dimension] - 1})
+        : createErrorAt(node, ErrorCode.WRONG_INDEX_COUNT, {name, count: sizes.length, found: node.operands.length});
 }
 
-function compileVectorOffset(node, size, {cell, evaluate}) {
-    return () => {
-        const index = cell ? cell[0] : evaluate();
-        return index >= 0 && index < size ? index | 0 : throwIndexError(node, index, size);
-    };
-}
-
-function compileVectorRead(node, values, {constant, cell, evaluate}) {
-    const size = values.length;
-    if (constant >= 0 && constant < size) {
-        const offset = constant | 0;
-        return () => values[offset];
+// The array must exist before an index is evaluated, so the first index carries that check where it is needed.
+function compileIndices(compiler, node, variable) {
+    const getArray = compiler.claimExistenceCheck(variable) ? compileWholeArray(compiler, node) : null;
+    const indices = node.operands.map((index) => compiler.compileOperand(index));
+    if (getArray) {
+        const {evaluate} = indices[0];
+        indices[0] = createOperand(() => getArray() && evaluate());
     }
+    return indices;
+}
+
+function hasFixedSize(compiler, variable) {
+    return compiler.isPermanent(variable) && variable.isDefined;
+}
+
+function compileVectorOffset(node, variable, {cell, evaluate}) {
     return () => {
         const index = cell ? cell[0] : evaluate();
-        return index >= 0 && index < size ? values[index | 0] : throwIndexError(node, index, size);
+        return index >= 0 && index < variable.vectorLength ? index | 0 : throwIndexError(node, variable, 0, index);
     };
 }
 
-function compileMatrixOffset(node, [rowCount, columnCount], [rowOperand, columnOperand]) {
+function compileFixedMatrixOffset(node, variable, [rowOperand, columnOperand]) {
+    const [rowCount, columnCount] = variable.sizes;
     const {cell: rowCell, evaluate: getRow} = rowOperand;
     const {cell: columnCell, evaluate: getColumn} = columnOperand;
     return () => {
         const row = rowCell ? rowCell[0] : getRow();
-        const rowOffset = row >= 0 && row < rowCount ? (row | 0) * columnCount : throwIndexError(node, row, rowCount);
+        const rowOffset = row >= 0 && row < rowCount ? (row | 0) * columnCount : throwIndexError(node, variable, 0, row);
         const column = columnCell ? columnCell[0] : getColumn();
-        return column >= 0 && column < columnCount ? rowOffset + (column | 0) : throwIndexError(node, column, columnCount);
+        return column >= 0 && column < columnCount ? rowOffset + (column | 0) : throwIndexError(node, variable, 1, column);
     };
 }
 
-// The order of the checks is observable: existence, each index right after its evaluation, then the index count.
-function compileGeneralOffset(compiler, node, variable, indices) {
+function compileGeneralOffset(node, variable, indices) {
+    const evaluators = indices.map((index) => index.evaluate);
+    const dimensionCount = indices.length;
     return () => {
-        if (!variable.isDefined) {
-            throw createMissingVariableError(compiler, node, true);
-        }
         const {sizes} = variable;
-        let offset = 0;
-        for (let dimension = 0; dimension < indices.length; dimension++) {
-            const index = indices[dimension].evaluate();
+        let offset = sizes.length === dimensionCount ? 0 : throwIndexError(node, variable);
+        for (let dimension = 0; dimension < dimensionCount; dimension++) {
+            const index = evaluators[dimension]();
             const size = sizes[dimension];
-            if (index >= 0 && index < size) {
-                offset = offset * size + (index | 0);
-            } else if (size !== undefined) {
-                throwIndexError(node, index, size);
-            }
-        }
-        if (indices.length !== sizes.length) {
-            throw createErrorAt(node, ErrorCode.WRONG_INDEX_COUNT, {name: node.value, count: sizes.length, found: indices.length});
+            offset = index >= 0 && index < size ? offset * size + (index | 0) : throwIndexError(node, variable, dimension, index);
         }
         return offset;
     };
 }
 
-// The result is 0 unless the array's dimensions can never change and match the indices.
-function countFixedDimensions(compiler, node, variable) {
-    return compiler.isPermanent(variable) && variable.isDefined && variable.sizes.length === node.operands.length ? node.operands.length : 0;
+function compileFixedVectorRead(node, variable, {constant, cell, evaluate}) {
+    const {values, vectorLength} = variable;
+    if (constant >= 0 && constant < vectorLength) {
+        const offset = constant | 0;
+        return () => values[offset];
+    }
+    if (cell) {
+        return () => {
+            const index = cell[0];
+            return index >= 0 && index < vectorLength ? values[index | 0] : throwIndexError(node, variable, 0, index);
+        };
+    }
+    return () => {
+        const index = evaluate();
+        return index >= 0 && index < vectorLength ? values[index | 0] : throwIndexError(node, variable, 0, index);
+    };
 }
 
 /**
@@ -77,15 +87,12 @@ function countFixedDimensions(compiler, node, variable) {
  */
 export function compileElementReference(compiler, node) {
     const variable = compiler.resolveVariable(node.value, true);
-    const indices = node.operands.map((index) => compiler.compileOperand(index));
-    switch (countFixedDimensions(compiler, node, variable)) {
-        case 1:
-            return {variable, cell: null, locate: compileVectorOffset(node, variable.sizes[0], indices[0])};
-        case 2:
-            return {variable, cell: null, locate: compileMatrixOffset(node, variable.sizes, indices)};
-        default:
-            return {variable, cell: null, locate: compileGeneralOffset(compiler, node, variable, indices)};
+    const indices = compileIndices(compiler, node, variable);
+    if (indices.length === 1) {
+        return {variable, cell: null, locate: compileVectorOffset(node, variable, indices[0])};
     }
+    const isFixedMatrix = indices.length === 2 && variable.sizes.length === 2 && hasFixedSize(compiler, variable);
+    return {variable, cell: null, locate: (isFixedMatrix ? compileFixedMatrixOffset : compileGeneralOffset)(node, variable, indices)};
 }
 
 /**
@@ -95,8 +102,8 @@ export function compileElementReference(compiler, node) {
  */
 export function compileElementRead(compiler, node) {
     const variable = compiler.resolveVariable(node.value, true);
-    if (countFixedDimensions(compiler, node, variable) === 1) {
-        return createOperand(compileVectorRead(node, variable.values, compiler.compileOperand(node.operands[0])));
+    if (node.operands.length === 1 && hasFixedSize(compiler, variable)) {
+        return createOperand(compileFixedVectorRead(node, variable, compiler.compileOperand(node.operands[0])));
     }
     const {locate} = compileElementReference(compiler, node);
     return createOperand(() => variable.values[locate()]);
@@ -104,7 +111,28 @@ export function compileElementRead(compiler, node) {
 
 /**
  * @param {StatementCompiler} compiler
- * @param {Expression} node An array without indices.
+ * @param {Expression} node An element with one index.
+ * @param {Expression} valueNode
+ * @returns {import('./CodeCache').Execute}
+ */
+export function compileVectorAssignment(compiler, node, valueNode) {
+    const variable = compiler.resolveVariable(node.value, true);
+    const [{cell, evaluate: getIndex}] = compileIndices(compiler, node, variable);
+    const getValue = compiler.compileValue(valueNode);
+    const next = compiler.linkNext();
+    return () => {
+        const index = cell ? cell[0] : getIndex();
+        if (index >= 0 && index < variable.vectorLength) {
+            variable.values[index | 0] = getValue();
+            return next;
+        }
+        return throwIndexError(node, variable, 0, index);
+    };
+}
+
+/**
+ * @param {StatementCompiler} compiler
+ * @param {Expression} node Its indices are ignored.
  * @returns {() => import('../runtime/Variable').Variable} Returns the array, which must exist.
  */
 export function compileWholeArray(compiler, node) {

@@ -47,27 +47,28 @@ function compileAscendingNext(counter, {constant: limit, evaluate: getLimit}, st
  * @param {Expression} startNode
  * @param {Expression} limitNode
  * @param {Expression} [stepNode]
- * @returns {Function} The closure of FOR.
+ * @returns {import('./CodeCache').Execute} Runs FOR.
  */
 export function compileFor(compiler, counterNode, startNode, limitNode, stepNode) {
     const {variable, locate} = compileLeadingTarget(compiler, counterNode);
     const getStart = compiler.compileValue(startNode);
     const getLimit = compiler.compileValue(limitNode);
     const getStep = stepNode ? compiler.compileValue(stepNode) : DEFAULT_STEP.evaluate;
+    const body = compiler.linkNext();
     const exit = compiler.linkTarget();
     return () => {
         const index = locate();
         const start = getStart();
         const isSkipped = isFinished(start, getLimit(), getStep());
         variable.values[index] = start;
-        return isSkipped ? exit : undefined;
+        return isSkipped ? exit : body;
     };
 }
 
 /**
  * @param {StatementCompiler} compiler
  * @param {Expression} [counterNode] Defaults to the counter of the FOR.
- * @returns {Function} The closure of NEXT.
+ * @returns {import('./CodeCache').Execute} Runs NEXT.
  */
 export function compileNext(compiler, counterNode) {
     const forStatement = compiler.runtime.program.statements[compiler.statement.targetIndex - 1];

@@ -74,6 +74,14 @@ export function specialize(shapes, left, right, third, fourth) {
 }
 
 /**
+ * `specialize` for an operation whose operands may be exchanged.
+ * @type {typeof specialize}
+ */
+export function specializeCommutative(shapes, left, right, third, fourth) {
+    return shouldExchange(left, right) ? specialize(shapes, right, left, third, fourth) : specialize(shapes, left, right, third, fourth);
+}
+
+/**
  * @param {Operand} operand
  * @returns {Operand} `toInteger` of the operand, inlined because most hardware arguments pass through it.
  */
@@ -86,14 +94,15 @@ export function truncateOperand(operand) {
         return createConstant(toInteger(constant));
     }
     const min = MIN_INTEGER;
+    const limit = -min;
     if (cell) {
         return createOperand(() => {
             const value = cell[0];
-            return value > min && value < -min ? value | 0 : min;
+            return value > min && value < limit ? value | 0 : min;
         });
     }
     return createOperand(() => {
         const value = evaluate();
-        return value > min && value < -min ? value | 0 : min;
+        return value > min && value < limit ? value | 0 : min;
     });
 }

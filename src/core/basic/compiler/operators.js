@@ -1,7 +1,8 @@
 import {ErrorCode} from '../BasicError';
 import {createErrorAt} from '../lexer/token';
+import {MIN_INTEGER, toInteger} from '../runtime/numbers';
 import {compileComparison, isComparison} from './comparisons';
-import {createConstant, createOperand, shouldExchange, specialize, truncateOperand} from './operand';
+import {createConstant, createOperand, specialize, specializeCommutative, truncateOperand} from './operand';
 
 /** @typedef {import('./operand').Operand} Operand */
 
@@ -64,10 +65,6 @@ function checkDivisor(divisor, node) {
     }, divisor.isInteger);
 }
 
-function specializeCommutative(shapes, left, right) {
-    return shouldExchange(left, right) ? specialize(shapes, right, left) : specialize(shapes, left, right);
-}
-
 function compileBitwise(operator, left, right) {
     const evaluate = specializeCommutative(SHAPES[operator], left, right);
     const isInteger = left.isInteger && right.isInteger;
@@ -75,6 +72,23 @@ function compileBitwise(operator, left, right) {
         return createOperand(evaluate, isInteger || (right.isInteger && right.constant >= 0));
     }
     return createOperand(isInteger ? evaluate : () => fround(evaluate()), isInteger);
+}
+
+// Hermes computes `%` with fmod, which is slower than a division.
+function compileConstantRemainder({cell, evaluate}, divisor) {
+    const limit = -MIN_INTEGER;
+    return createOperand(() => {
+        const value = cell ? cell[0] : evaluate();
+        return value >= 0 && value < limit ? (value | 0) - ((value / divisor) | 0) * divisor : (toInteger(value) % divisor) | 0;
+    }, true);
+}
+
+function compileIntegerDivision({value: operator, operands}, left, right) {
+    const divisor = checkDivisor(truncateOperand(right), operands[1]);
+    if (operator === 'MOD' && divisor.isInteger && divisor.constant > 0) {
+        return compileConstantRemainder(left, divisor.constant);
+    }
+    return createOperand(specialize(SHAPES[operator], truncateOperand(left), divisor), left.isInteger);
 }
 
 function compileConcatenation({meter, quota}, getLeft, getRight) {
@@ -101,10 +115,8 @@ function compileArithmetic(node, left, right) {
         case '/':
             return createOperand(specialize(shapes, left, checkDivisor(right, node.operands[1])));
         case '\\':
-        case 'MOD': {
-            const evaluate = specialize(shapes, truncateOperand(left), checkDivisor(truncateOperand(right), node.operands[1]));
-            return createOperand(evaluate, left.isInteger || (operator === 'MOD' && right.isInteger));
-        }
+        case 'MOD':
+            return compileIntegerDivision(node, left, right);
         default:
             return compileBitwise(operator, truncateOperand(left), truncateOperand(right));
     }

@@ -12,6 +12,14 @@ import {MAX_CALL_DEPTH} from '../limits';
  * @property {import('../compiler/CodeCache').Instruction | null} continuation Where the caller continues; null for a handler.
  */
 
+function leaveScope(scope) {
+    const {locals} = scope;
+    for (let index = locals.length - 1; index >= 0; index--) {
+        locals[index].isDefined = false;
+    }
+    scope.isActive = false;
+}
+
 /** The stack that GOSUB, CALL and handlers share. */
 export class CallStack {
     constructor() {
@@ -21,7 +29,8 @@ export class CallStack {
     }
 
     /**
-     * @param {CallSite} site
+     * @param {CallSite} site Its scope is entered.
+     * @returns {import('../compiler/CodeCache').Instruction} The site's `entry`.
      * @throws {BasicError} STACK_OVERFLOW at the site's statement.
      */
     push(site) {
@@ -29,6 +38,10 @@ export class CallStack {
             throw new BasicError(ErrorCode.STACK_OVERFLOW, {max: MAX_CALL_DEPTH}, site.statement);
         }
         this.sites[this.depth++] = site;
+        if (site.scope !== null) {
+            site.scope.isActive = true;
+        }
+        return site.entry;
     }
 
     /** @returns {CallSite} The top entry, which must come from GOSUB. */
@@ -46,7 +59,7 @@ export class CallStack {
             throw new BasicError(ErrorCode.END_SUB_WITHOUT_CALL);
         }
         this.depth--;
-        site.scope.leaveCall();
+        leaveScope(site.scope);
         return site;
     }
 
@@ -58,10 +71,9 @@ export class CallStack {
         while (this.depth > 0) {
             const {scope} = this.sites[--this.depth];
             if (scope !== null && scope !== activeScope) {
-                scope.leaveCall();
+                leaveScope(scope);
             }
         }
-        activeScope.dropOuterCalls();
     }
 
     /** @returns {boolean} */

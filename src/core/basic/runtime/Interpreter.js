@@ -101,10 +101,7 @@ export class Interpreter {
         state.hasYielded = false;
         meter.cycles = initialCycles;
         meter.work = 0;
-        this.runtime.callStack.push(handler);
-        handler.scope.prepareCall();
-        handler.scope.enterCall();
-        state.instruction = handler.entry;
+        state.instruction = this.runtime.callStack.push(handler);
     }
 
     // A statement costs at least a cycle, so a slice of n static cycles exceeds neither n cycles nor n units of work before its last statement.
@@ -134,24 +131,21 @@ export class Interpreter {
         observer.recordCycles(statement, this.meter.cycles - previousCycles);
     }
 
-    // The dispatch loop. It runs at least one instruction, and counts in locals because Hermes keeps those in registers.
+    // The dispatch loop. It runs at least one instruction, and counts in locals, which Hermes keeps in registers unless there is a `try`.
     runSlice(sliceLimit) {
         const {state, meter} = this;
         let {instruction} = state;
         let cycles = 0;
         let statementCount = 0;
         meter.sliceLimit = sliceLimit;
-        try {
-            do {
-                cycles += instruction.cycles;
-                statementCount++;
-                instruction = instruction.execute() || instruction.next;
-            } while (cycles < meter.sliceLimit);
-        } finally {
+        do {
+            cycles += instruction.cycles;
+            statementCount++;
+            instruction = instruction.execute();
             state.instruction = instruction;
-            meter.cycles += cycles;
-            meter.work += statementCount;
-        }
+        } while (cycles < meter.sliceLimit);
+        meter.cycles += cycles;
+        meter.work += statementCount;
     }
 
     recordError(error) {

@@ -15,11 +15,11 @@ function getOwnedValues({isArray, isParameter, values, cell}) {
 export class MemoryQuota {
     /**
      * @param {import('./CycleMeter').CycleMeter} meter
-     * @param {() => import('./Variable').Variable[]} listLiveVariables
+     * @param {import('./Scope').Scope[]} scopes All scopes; the list grows.
      */
-    constructor(meter, listLiveVariables) {
+    constructor(meter, scopes) {
         this.meter = meter;
-        this.listLiveVariables = listLiveVariables;
+        this.scopes = scopes;
         this.bytesUntilMeasurement = MAX_LIVE_BYTES;
         this.codeUnits = 0;
     }
@@ -34,6 +34,7 @@ export class MemoryQuota {
         }
         this.bytesUntilMeasurement -= byteCount;
         if (this.bytesUntilMeasurement < 0) {
+            this.releaseDeadValues();
             const freeBytes = MAX_LIVE_BYTES - this.measureLiveBytes() - byteCount;
             if (freeBytes < 0) {
                 throw new BasicError(ErrorCode.OUT_OF_MEMORY);
@@ -53,10 +54,21 @@ export class MemoryQuota {
         }
     }
 
+    // A call that ends leaves its strings and arrays in their records, because dropping them would slow every call.
+    releaseDeadValues() {
+        for (const scope of this.scopes) {
+            if (scope.isActive) {
+                scope.locals.filter((variable) => !variable.isDefined).forEach((variable) => variable.release());
+            } else {
+                scope.releaseVariables();
+            }
+        }
+    }
+
     measureLiveBytes() {
         let byteCount = 0;
         let visitCount = 0;
-        for (const variable of this.listLiveVariables()) {
+        for (const variable of this.scopes.flatMap((scope) => scope.listLiveVariables())) {
             const values = getOwnedValues(variable);
             byteCount += values.length * BYTES_PER_ELEMENT;
             visitCount++;

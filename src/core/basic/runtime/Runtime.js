@@ -50,27 +50,41 @@ export class Runtime {
         this.state = createState(timerStart);
         this.meter = new CycleMeter();
         this.callStack = new CallStack();
-        this.quota = new MemoryQuota(this.meter, () => this.scopes.flatMap((scope) => scope.listLiveVariables()));
+        /** @type {Scope[]} */
+        this.scopes = [];
+        this.quota = new MemoryQuota(this.meter, this.scopes);
         /** Holds the globals too: GLOBAL only marks a variable of the main program. */
-        this.mainScope = new Scope(null, this.quota);
+        this.mainScope = this.createScope([]);
+        this.mainScope.isActive = true;
         /** The scope of a call that is nested MAX_CALL_DEPTH deep, in which no scalar can be read. */
-        this.overflowScope = new Scope('', this.quota);
-        this.scopes = [this.mainScope, this.overflowScope];
-        this.scopesBySubName = new Map();
+        this.overflowScope = this.createScope([]);
+        this.callScopesBySubName = new Map();
+        this.handlerScopesBySubName = new Map();
     }
 
     /**
      * @param {string} subName
-     * @returns {Scope}
+     * @returns {Scope} A scope of that SUB that no unfinished CALL is using.
      */
-    getSubScope(subName) {
-        if (!this.scopesBySubName.has(subName)) {
-            const scope = new Scope(subName, this.quota);
-            this.getParameters(subName).forEach((node) => scope.addVariable(node.value, {isArray: node.kind === NodeKind.ARRAY, isParameter: true}));
-            this.scopes.push(scope);
-            this.scopesBySubName.set(subName, scope);
+    getInactiveScope(subName) {
+        const scopes = this.callScopesBySubName.get(subName) ?? [];
+        let scope = scopes.find((candidate) => !candidate.isActive);
+        if (!scope) {
+            scope = this.createScope(this.getParameters(subName));
+            this.callScopesBySubName.set(subName, [...scopes, scope]);
         }
-        return this.scopesBySubName.get(subName);
+        return scope;
+    }
+
+    /**
+     * @param {string} subName
+     * @returns {Scope} The scope of that SUB as a handler. One is enough, because handlers never overlap.
+     */
+    getHandlerScope(subName) {
+        if (!this.handlerScopesBySubName.has(subName)) {
+            this.handlerScopesBySubName.set(subName, this.createScope([]));
+        }
+        return this.handlerScopesBySubName.get(subName);
     }
 
     /**
@@ -110,5 +124,12 @@ export class Runtime {
     endProgram() {
         this.state.hasEnded = true;
         this.yieldControl();
+    }
+
+    createScope(parameterNodes) {
+        const scope = new Scope(this.quota);
+        parameterNodes.forEach((node) => scope.addVariable(node.value, {isArray: node.kind === NodeKind.ARRAY, isParameter: true}));
+        this.scopes.push(scope);
+        return scope;
     }
 }

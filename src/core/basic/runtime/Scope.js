@@ -7,27 +7,21 @@ function getKey(name, isArray) {
 }
 
 /**
- * The variables of the main program or of one SUB. All calls of a SUB use the same records, so that closures can capture them.
- * A recursive call first moves the contents of the unfinished call into spare records.
+ * The variables and instructions of the main program or of one call of a SUB. A finished call leaves its scope for the next call to reuse,
+ * so that closures can capture the variables. A SUB gets more than one scope only if its calls overlap.
  */
 export class Scope {
-    /**
-     * @param {string | null} subName Null for the main program.
-     * @param {import('./MemoryQuota').MemoryQuota} quota
-     */
-    constructor(subName, quota) {
-        this.subName = subName;
-        this.quota = quota;
-        /** @type {Variable[]} The parameters in order, then the other variables. */
-        this.variables = [];
+    /** @param {import('./MemoryQuota').MemoryQuota} quota */
+    constructor(quota) {
+        this.isActive = false;
+        /** @type {Variable[]} */
+        this.locals = [];
+        /** @type {Variable[]} */
+        this.parameters = [];
         this.variablesByKey = new Map();
-        this.indicesByCell = new Map();
-        /** The number of unfinished calls. */
-        this.callCount = subName === null ? 1 : 0;
-        /** @type {Variable[][]} Element n holds the variables of unfinished call n while a later call is active. */
-        this.spareRecords = [];
         /** @type {Map<number, import('../compiler/CodeCache').Instruction>} By statement index. */
         this.instructions = new Map();
+        this.quota = quota;
     }
 
     /**
@@ -47,80 +41,23 @@ export class Scope {
     addVariable(name, kind) {
         this.quota.addCodeUnits(1);
         const variable = new Variable(name, kind);
-        const index = this.variables.length;
-        variable.localBit = this.subName !== null && index < TRACKED_LOCAL_COUNT ? 1 << index : 0;
-        this.variables.push(variable);
         this.variablesByKey.set(getKey(name, kind.isArray), variable);
-        this.indicesByCell.set(variable.cell, index);
+        if (kind.isParameter) {
+            this.parameters.push(variable);
+        } else {
+            variable.localBit = this.locals.length < TRACKED_LOCAL_COUNT ? 1 << this.locals.length : 0;
+            this.locals.push(variable);
+        }
         return variable;
     }
 
-    /** @returns {Variable[]} The records that receive the arguments of the next call. Binding them leaves an unfinished call intact. */
-    prepareCall() {
-        const {variables, callCount} = this;
-        if (callCount === 0) {
-            return variables;
-        }
-        const records = this.spareRecords[callCount - 1] ?? [];
-        this.spareRecords[callCount - 1] = records;
-        while (records.length < variables.length) {
-            this.quota.addCodeUnits(1);
-            const variable = variables[records.length];
-            records.push(new Variable(variable.name, variable));
-        }
-        return records;
-    }
-
-    /** Activates the call whose arguments were bound to the result of `prepareCall`. */
-    enterCall() {
-        if (this.callCount > 0) {
-            this.swapRecords(this.spareRecords[this.callCount - 1]);
-        }
-        this.callCount++;
-    }
-
-    /** Discards the variables of the active call. */
-    leaveCall() {
-        const {variables} = this;
-        for (let index = 0; index < variables.length; index++) {
-            const variable = variables[index];
-            if (variable.isDefined) {
-                variable.release();
-            }
-        }
-        if (--this.callCount > 0) {
-            this.swapRecords(this.spareRecords[this.callCount - 1]);
-        }
-    }
-
-    /** Forgets every unfinished call but the latest. */
-    dropOuterCalls() {
-        for (; this.callCount > 1; this.callCount--) {
-            this.spareRecords[this.callCount - 2].forEach((record) => record.release());
-        }
-    }
-
-    /** @returns {Variable[]} The existing variables of all unfinished calls. */
+    /** @returns {Variable[]} The variables that exist at this moment. */
     listLiveVariables() {
-        const records = [this.variables, ...this.spareRecords].slice(0, this.callCount).flat();
-        return records.filter((record) => record.isDefined);
+        return this.isActive ? [...this.parameters, ...this.locals.filter((variable) => variable.isDefined)] : [];
     }
 
-    // A value moves to the other record's cell, so whatever refers to it among these records must follow it.
-    swapRecords(records) {
-        const {variables} = this;
-        for (let index = 0; index < records.length; index++) {
-            const variable = variables[index];
-            const record = records[index];
-            variable.swapContents(record);
-            if (variable.values === record.cell) {
-                variable.values = variable.cell;
-            } else if (variable.isParameter && this.indicesByCell.has(variable.values)) {
-                variable.values = records[this.indicesByCell.get(variable.values)].cell;
-            }
-            if (record.values === variable.cell) {
-                record.values = record.cell;
-            }
-        }
+    /** Discards all variables, and drops the strings and arrays that their records keep alive. */
+    releaseVariables() {
+        [...this.parameters, ...this.locals].forEach((variable) => variable.release());
     }
 }

@@ -9,21 +9,25 @@ export class Variable {
      * @param {{isArray: boolean, isParameter: boolean}} kind
      */
     constructor(name, {isArray, isParameter}) {
+        const isString = name.endsWith('$');
+        const cell = isString ? [''] : new Float32Array(1);
+        /** `cell`, an array's elements, or the storage of the argument that a parameter refers to. */
+        this.values = cell;
+        this.index = 0;
+        this.isDefined = isParameter;
+        /** The element count of a one-dimensional array, else 0. */
+        this.vectorLength = 0;
+        /** An array's element count in each dimension. */
+        this.sizes = NO_SIZES;
+        /** A scalar's own one-element storage, which closures capture. */
+        this.cell = cell;
         this.name = name;
-        this.isString = name.endsWith('$');
+        this.isString = isString;
         this.isArray = isArray;
         this.isParameter = isParameter;
         this.isGlobal = false;
-        this.isDefined = isParameter;
         /** This variable's bit in `Instruction.definedLocals`, or 0 if it has none. */
         this.localBit = 0;
-        /** A scalar's own one-element storage, which closures capture. */
-        this.cell = this.isString ? [''] : new Float32Array(1);
-        /** `cell`, an array's elements, or the storage of the argument that a parameter refers to. */
-        this.values = this.cell;
-        this.index = 0;
-        /** An array's element count in each dimension. */
-        this.sizes = NO_SIZES;
     }
 
     /** Makes a scalar exist, with 0 or the empty string. */
@@ -39,31 +43,17 @@ export class Variable {
     defineArray(sizes, elementCount) {
         this.values = this.isString ? new Array(elementCount).fill('') : new Float32Array(elementCount);
         this.sizes = sizes;
+        this.vectorLength = sizes.length === 1 ? elementCount : 0;
         this.isDefined = true;
     }
 
     /** Discards the variable, and drops every string and array that it keeps alive. */
     release() {
         this.isDefined = this.isParameter;
+        this.isGlobal = false;
         this.values = this.cell;
         if (this.isString) {
             this.cell[0] = '';
         }
-    }
-
-    /** @param {Variable} other A record of the same kind, which exchanges its contents with this one. Both keep their `cell`. */
-    swapContents(other) {
-        const {isDefined, values, index, sizes, cell} = this;
-        const value = cell[0];
-        this.isDefined = other.isDefined;
-        this.values = other.values;
-        this.index = other.index;
-        this.sizes = other.sizes;
-        cell[0] = other.cell[0];
-        other.isDefined = isDefined;
-        other.values = values;
-        other.index = index;
-        other.sizes = sizes;
-        other.cell[0] = value;
     }
 }

@@ -4,9 +4,9 @@ import {BYTES_PER_ELEMENT} from './MemoryQuota';
 const BYTES_PER_VARIABLE = 96;
 
 function captureVariable(variable) {
-    const {isGlobal, values, index, sizes} = variable;
+    const {isGlobal, values, index, sizes, vectorLength} = variable;
     const elements = variable.isArray && !variable.isParameter ? values.slice() : null;
-    return {variable, isGlobal, values, index, sizes, value: variable.cell[0], elements};
+    return {variable, isGlobal, values, index, sizes, vectorLength, value: variable.cell[0], elements};
 }
 
 function restoreVariable({variable, value, elements, ...binding}) {
@@ -19,12 +19,9 @@ function restoreVariable({variable, value, elements, ...binding}) {
     }
 }
 
-function resetScope(scope, callCount) {
-    scope.callCount = callCount;
-    for (const variable of [scope.variables, ...scope.spareRecords].flat()) {
-        variable.release();
-        variable.isGlobal = false;
-    }
+function resetScope(scope, isActive) {
+    scope.isActive = isActive;
+    scope.releaseVariables();
 }
 
 function estimateSize({variable, value, elements}) {
@@ -45,7 +42,7 @@ export function createInterpreterSnapshot({runtime}) {
         meter: {...meter},
         bytesUntilMeasurement: quota.bytesUntilMeasurement,
         callSites: callStack.listSites(),
-        callCounts: scopes.map((scope) => scope.callCount),
+        activeScopes: new Set(scopes.filter((scope) => scope.isActive)),
         variables,
         byteLength: variables.reduce((sum, variable) => sum + estimateSize(variable), 0),
     };
@@ -60,7 +57,7 @@ export function restoreInterpreterSnapshot({runtime, codeCache}, snapshot) {
     Object.assign(runtime.meter, snapshot.meter);
     runtime.quota.bytesUntilMeasurement = snapshot.bytesUntilMeasurement;
     runtime.callStack.restoreSites(snapshot.callSites);
-    runtime.scopes.forEach((scope, index) => resetScope(scope, snapshot.callCounts[index] ?? 0));
+    runtime.scopes.forEach((scope) => resetScope(scope, snapshot.activeScopes.has(scope)));
     snapshot.variables.forEach(restoreVariable);
     codeCache.discardCode();
 }
