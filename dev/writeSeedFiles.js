@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import generateBuiltInPrograms from '../scripts/generators/builtInPrograms';
-import {encodeArchive} from '../src/core/program/archive';
-import {parseNxText} from '../src/core/program/nxFormat';
+import {encodeArchive} from 'core/program/archive';
+import {parseNxText} from 'core/program/nxFormat';
 
 function writeArchive(outputDirectory, {id, name, kind, summary, nxText, thumbnailBase64}) {
     const fileName = `${id}.dotcade`;
