@@ -8,6 +8,8 @@ import {SurfaceButton} from '../device/SurfaceButton';
 
 const CHARACTER_SIZE = 16;
 const WORD_SIZE = 14;
+// The pixel font's punctuation is too coarse to tell apart.
+const ALPHANUMERIC = /[A-Z0-9]/;
 
 /**
  * The look of one key. Its `KeyGrid` handles the touches.
@@ -27,7 +29,7 @@ export function KeyCap({definition, rect, isPressed, onActivate}) {
                 {Icon ? (
                     <Icon color={color} size={CHARACTER_SIZE + 2} />
                 ) : (
-                    <DeviceText size={name ? WORD_SIZE : CHARACTER_SIZE} color={color}>
+                    <DeviceText variant={name || ALPHANUMERIC.test(label) ? 'pixel' : 'codeBold'} size={name ? WORD_SIZE : CHARACTER_SIZE} color={color}>
                         {page ? t(`keyboard.legends.${page}`) : label}
                     </DeviceText>
                 )}

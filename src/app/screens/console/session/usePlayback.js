@@ -1,8 +1,21 @@
 import {useEffect, useEffectEvent} from 'react';
-import {AppState} from 'react-native';
+import {AppState, Platform} from 'react-native';
 import {createHardwareInputHandler} from 'core/input/createHardwareInputHandler';
 import {useServices} from 'app/providers/ServicesProvider';
 import {useSettings} from 'app/providers/SettingsProvider';
+
+function subscribeToAppDeactivation(listener) {
+    // The app may have been left while the program was loading.
+    if (AppState.currentState === 'background') {
+        listener();
+    }
+    const subscriptions = [AppState.addEventListener('change', (appState) => appState !== 'active' && listener())];
+    if (Platform.OS === 'android') {
+        // The notification drawer covers the app without changing its state.
+        subscriptions.push(AppState.addEventListener('blur', listener));
+    }
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+}
 
 /**
  * While `isPlaying`, runs `session` in real time with sound, physical keyboards and game controllers.
@@ -32,12 +45,7 @@ export function usePlayback(session, {isPlaying, keepsDisplayAwake, onPauseReque
 
     useEffect(() => {
         if (isPlaying) {
-            // The app may have been left while the program was loading.
-            if (AppState.currentState === 'background') {
-                requestPause();
-            }
-            const subscription = AppState.addEventListener('change', (appState) => appState !== 'active' && requestPause());
-            return () => subscription.remove();
+            return subscribeToAppDeactivation(() => requestPause());
         }
     }, [isPlaying]);
 

@@ -1,0 +1,27 @@
+import {openSourceLine} from '../openSourceLine';
+
+const GAME = {source: 'library', id: 'game'};
+const TOOL = {source: 'builtIn', id: 'tool'};
+
+function createNavigation(previousRoute) {
+    return {getState: () => ({routes: [previousRoute, {name: 'Console'}]}), popTo: jest.fn(), replace: jest.fn()};
+}
+
+it('returns to the Editor that ran the program', () => {
+    const navigation = createNavigation({name: 'Editor', params: {programRef: GAME}});
+
+    openSourceLine(navigation, {...GAME}, 12);
+
+    expect(navigation.popTo).toHaveBeenCalledWith('Editor', {programRef: GAME, line: 12});
+});
+
+it.each([
+    ["a tool that ran from another program's Editor", {name: 'Editor', params: {programRef: GAME}}],
+    ['a program that ran from the Library', {name: 'Library'}],
+])('opens a new Editor for %s', (description, previousRoute) => {
+    const navigation = createNavigation(previousRoute);
+
+    openSourceLine(navigation, TOOL, 12);
+
+    expect(navigation.replace).toHaveBeenCalledWith('Editor', {programRef: TOOL, line: 12});
+});

@@ -1,0 +1,65 @@
+import {render, screen, waitFor} from '@testing-library/react-native';
+import {useImperativeHandle, useRef} from 'react';
+import {FRAME_STRIDE, SCREEN_HEIGHT} from 'core/machine/frame';
+import {loadSkia} from 'test/console/loadSkia';
+
+const NATIVE_ID = 1007;
+const FRAME = new Uint8Array(FRAME_STRIDE * SCREEN_HEIGHT);
+
+const listeners = new Set();
+const frameSource = {
+    subscribeToFrames(listener) {
+        listeners.add(listener);
+        return () => listeners.delete(listener);
+    },
+};
+const onCanvasRender = jest.fn();
+const setJsiProperty = jest.fn();
+let SkiaConsoleDisplay;
+
+function FakeCanvas({ref, children}) {
+    onCanvasRender();
+    useImperativeHandle(ref, () => ({getNativeId: () => NATIVE_ID}));
+    return children;
+}
+
+const sendFrame = () => listeners.forEach((listener) => listener(FRAME));
+const createDisplay = () => <SkiaConsoleDisplay frameSource={frameSource} width={320} height={256} />;
+
+beforeAll(async () => {
+    await loadSkia({Canvas: FakeCanvas, useCanvasRef: () => useRef(null)});
+    global.SkiaViewApi = {setJsiProperty};
+    ({SkiaConsoleDisplay} = require('../SkiaConsoleDisplay'));
+});
+
+beforeEach(async () => {
+    jest.clearAllMocks();
+    await render(createDisplay());
+    await waitFor(() => expect(listeners.size).toBe(1));
+});
+
+it('hands each frame to the native view as a picture', () => {
+    sendFrame();
+
+    expect(setJsiProperty).toHaveBeenCalledWith(NATIVE_ID, 'picture', expect.objectContaining({__typename__: 'Picture'}));
+});
+
+it('renders its canvas neither for a frame nor with its parent', async () => {
+    sendFrame();
+    await screen.rerender(createDisplay());
+
+    expect(onCanvasRender).toHaveBeenCalledTimes(1);
+});
+
+it('disposes a picture once the next one has replaced it', () => {
+    sendFrame();
+    sendFrame();
+
+    expect(setJsiProperty.mock.calls.map(([, , picture]) => picture.ref.isDeleted())).toEqual([true, false]);
+});
+
+it('unsubscribes on unmount', async () => {
+    await screen.unmount();
+
+    expect(listeners.size).toBe(0);
+});
