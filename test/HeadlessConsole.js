@@ -1,5 +1,5 @@
 import {Emulator} from 'core/emulator/Emulator';
-import {FRAME_STRIDE} from 'core/machine/frame';
+import {convertFrameToColors, SCREEN_WIDTH} from 'core/machine/frame';
 import {readScreenText} from 'core/machine/screenText';
 import {parseNxText} from 'core/program/nxFormat';
 
@@ -24,6 +24,7 @@ export class HeadlessConsole {
         /** The text of every TRACE, oldest first. */
         this.traceLines = [];
         this.diskFullCount = 0;
+        this.cachedColors = null;
         this.emulator = new Emulator({
             sourceCode,
             dataDisk,
@@ -40,6 +41,7 @@ export class HeadlessConsole {
      * @throws {Error} If the program fails, with its error code and line.
      */
     runFrames(frameCount, input = {}) {
+        this.cachedColors = null;
         for (let index = 0; index < frameCount; index++) {
             this.emulator.runFrame({...NO_INPUT, ...input});
             const {error} = this.emulator;
@@ -135,7 +137,8 @@ export class HeadlessConsole {
      * @returns {number} The color (0 to 63) of that pixel in the latest frame.
      */
     readPixel({x, y}) {
-        return this.emulator.frame[y * FRAME_STRIDE + x];
+        this.cachedColors ??= convertFrameToColors(this.emulator.frame);
+        return this.cachedColors[y * SCREEN_WIDTH + x];
     }
 
     /** @returns {object} The Emulator's status. */
