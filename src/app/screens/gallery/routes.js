@@ -1,2 +1,8 @@
-/** Screens of this feature, as props of `Stack.Screen`. */
-export const galleryRoutes = [];
+import {AccountScreen} from 'app/screens/account/AccountScreen';
+import {SignInScreen} from 'app/screens/account/SignInScreen';
+
+/** Screens of the gallery, of publishing and of accounts, as props of `Stack.Screen`. */
+export const galleryRoutes = [
+    {name: 'SignIn', component: SignInScreen, options: {animation: 'slide_from_bottom'}},
+    {name: 'Account', component: AccountScreen},
+];
