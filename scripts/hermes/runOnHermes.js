@@ -9,13 +9,15 @@ const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const BUNDLED_BINARIES = {darwin: 'osx-bin/hermes', linux: 'linux64-bin/hermes', win32: 'win64-bin/hermes.exe'};
 // The Hermes CLI cannot read files, so inputs are compiled into the script. Batches bound its size.
 const BATCH_SIZE = 100;
+// The CLI ignores an unhandled rejection, but fails on an exception in a timer.
+const RETHROW = '(error) => setTimeout(() => { throw error; })';
 
 // As in the release bundle, Babel turns each file into a CommonJS module, so an import stays a property lookup and esbuild inlines nothing.
 // The `default` profile also transforms classes, which the CLI's version of Hermes lacks.
 const babelPlugin = {
     name: 'babel',
     setup(pluginBuild) {
-        pluginBuild.onLoad({filter: /\.js$/}, async ({path: filePath}) => {
+        pluginBuild.onLoad({filter: /\.c?js$/}, async ({path: filePath}) => {
             if (filePath.includes(path.join('@babel', 'runtime'))) {
                 return undefined;
             }
@@ -38,7 +40,7 @@ export async function bundleForHermes(modulePath) {
 }
 
 /**
- * Calls the default export of a module on Hermes, once for each input.
+ * Calls the default export of a module on Hermes, once for each input. It may be asynchronous.
  * @param {string} modulePath
  * @param {unknown[]} inputs JSON values.
  * @returns {Promise<unknown[]>} The results, which must be JSON values too.
@@ -51,7 +53,8 @@ export async function runOnHermes(modulePath, inputs) {
     try {
         for (let start = 0; start < inputs.length; start += BATCH_SIZE) {
             const batchLiteral = JSON.stringify(JSON.stringify(inputs.slice(start, start + BATCH_SIZE)));
-            fs.writeFileSync(scriptPath, `${bundle}\nprint(JSON.stringify(JSON.parse(${batchLiteral}).map((input) => entry.default(input))));`);
+            const calls = `JSON.parse(${batchLiteral}).map((input) => entry.default(input))`;
+            fs.writeFileSync(scriptPath, `${bundle}\nPromise.all(${calls}).then((values) => print(JSON.stringify(values)), ${RETHROW});`);
             results.push(...JSON.parse(execFileSync(getHermesPath(), ['-O', '-w', scriptPath], {encoding: 'utf8', maxBuffer: Infinity})));
         }
     } finally {

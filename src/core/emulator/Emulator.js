@@ -102,7 +102,7 @@ export class Emulator {
             keyboardMode: input.getKeyboardMode(),
             keyboardRequestCount: input.state.keyboardRequestCount,
             isWaitingForInput: state.isReadingInput && !state.hasEnded,
-            isGamepadBlockedByKeyboard: input.isGamepadBlockedByKeyboard(),
+            isGamepadBlockedByKeyboard: input.state.hasBlockedGamepadRead,
             needsStartButton: state.needsStartButton || state.isPaused,
             hasUnsavedChanges: diskDrive.state.hasUnsavedChanges,
         };

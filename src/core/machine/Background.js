@@ -2,9 +2,9 @@ import {Attribute, PLANES_START, PLANE_BYTES, PLANE_SIDE} from './registers';
 
 const COORDINATE_MASK = 31;
 const ROW_SHIFT = 6;
-const ROW_BYTES = 1 << ROW_SHIFT;
 const CHARACTER_MASK = 0x00ff;
 const ATTRIBUTES_MASK = 0xff00;
+const CELL_MASK = 0xffff;
 
 /** Extra cycles for each cell that a command writes. */
 export const CELL_CYCLES = 2;
@@ -49,7 +49,13 @@ export class Background {
     /** Stores the current attributes, and `character` unless it is undefined. */
     setCell(x, y, character) {
         const address = getCellAddress(this.state.plane, x, y);
-        this.writeCell(address, character === undefined ? this.memory.bytes[address] : character);
+        const {cells} = this.memory;
+        const previousCell = cells[address >> 1];
+        const cell = (character ?? previousCell & CHARACTER_MASK) | (this.state.attributes << 8);
+        if (cell !== previousCell) {
+            cells[address >> 1] = cell;
+            this.memory.dirtyBlocks.add(address);
+        }
     }
 
     /** Replaces the bits of a cell's attributes that `mask` selects, apart from the size field. */
@@ -78,53 +84,64 @@ export class Background {
         return PLANE_BYTES;
     }
 
-    /** Stores the low 8 bits of `character` and the current attributes at a cell's address. */
-    writeCell(address, character) {
-        this.memory.cells[address >> 1] = (character & CHARACTER_MASK) | (this.state.attributes << 8);
-        this.memory.dirtyBlocks.add(address);
-    }
-
     /** Like `fill`, on any plane. */
     fillPlane(plane, x1, y1, x2, y2, character) {
-        const mask = character === undefined ? ATTRIBUTES_MASK : ATTRIBUTES_MASK | CHARACTER_MASK;
+        const mask = character === undefined ? ATTRIBUTES_MASK : CELL_MASK;
         return this.writeRectangle(plane, x1, y1, x2, y2, mask, (character ?? 0) | (this.state.attributes << 8));
     }
 
     /** Like `scroll`, on any plane. */
     scrollPlane(plane, x1, y1, x2, y2, deltaX, deltaY) {
-        const {cells, dirtyBlocks} = this.memory;
+        const {cells} = this.memory;
         const columnCount = x2 - x1 + (deltaX === 0 ? 1 : 0);
-        const rowCount = y2 - y1 + (deltaY === 0 ? 1 : 0);
+        const rowCount = columnCount > 0 ? y2 - y1 + (deltaY === 0 ? 1 : 0) : 0;
+        const left = deltaX > 0 ? x1 + 1 : x1;
+        const sourceLeft = left - deltaX;
+        const isWrapping = sourceLeft < 0 || Math.max(left, sourceLeft) + columnCount > PLANE_SIDE;
         for (let row = 0; row < rowCount; row++) {
             const y = deltaY > 0 ? y2 - row : y1 + row;
-            const rowAddress = getCellAddress(plane, 0, y);
-            const destinationRow = rowAddress >> 1;
-            const sourceRow = getCellAddress(plane, 0, y - deltaY) >> 1;
-            for (let column = 0; column < columnCount; column++) {
-                const x = deltaX > 0 ? x2 - column : x1 + column;
-                cells[destinationRow + (x & COORDINATE_MASK)] = cells[sourceRow + ((x - deltaX) & COORDINATE_MASK)];
+            const rowIndex = getCellAddress(plane, 0, y) >> 1;
+            const sourceRowIndex = getCellAddress(plane, 0, y - deltaY) >> 1;
+            if (isWrapping) {
+                for (let column = 0; column < columnCount; column++) {
+                    const x = deltaX > 0 ? x2 - column : x1 + column;
+                    cells[rowIndex + (x & COORDINATE_MASK)] = cells[sourceRowIndex + ((x - deltaX) & COORDINATE_MASK)];
+                }
+            } else {
+                cells.copyWithin(rowIndex + left, sourceRowIndex + sourceLeft, sourceRowIndex + sourceLeft + columnCount);
             }
-            dirtyBlocks.addRange(rowAddress, rowAddress + ROW_BYTES);
+            this.markCellsDirty(rowIndex, left, columnCount);
         }
         return getRectangleCycles(x1, y1, x2, y2);
     }
 
     /** Replaces the bits that `mask` selects in each cell. Coordinates wrap, so no cell is visited twice, whatever the rectangle's size. */
     writeRectangle(plane, x1, y1, x2, y2, mask, bits) {
-        const {cells, dirtyBlocks} = this.memory;
+        const {cells} = this.memory;
         const columnCount = Math.min(x2 - x1 + 1, PLANE_SIDE);
-        const rowCount = Math.min(y2 - y1 + 1, PLANE_SIDE);
-        const keptMask = ~mask;
+        const rowCount = columnCount > 0 ? Math.min(y2 - y1 + 1, PLANE_SIDE) : 0;
+        const left = x1 & COORDINATE_MASK;
+        const keptMask = ~mask & CELL_MASK;
         const newBits = bits & mask;
+        const canFill = keptMask === 0 && left + columnCount <= PLANE_SIDE;
         for (let row = 0; row < rowCount; row++) {
-            const rowAddress = getCellAddress(plane, 0, y1 + row);
-            const rowIndex = rowAddress >> 1;
-            for (let column = 0; column < columnCount; column++) {
-                const index = rowIndex + ((x1 + column) & COORDINATE_MASK);
-                cells[index] = (cells[index] & keptMask) | newBits;
+            const rowIndex = getCellAddress(plane, 0, y1 + row) >> 1;
+            if (canFill) {
+                cells.fill(newBits, rowIndex + left, rowIndex + left + columnCount);
+            } else {
+                for (let x = left; x < left + columnCount; x++) {
+                    const index = rowIndex + (x & COORDINATE_MASK);
+                    cells[index] = (cells[index] & keptMask) | newBits;
+                }
             }
-            dirtyBlocks.addRange(rowAddress, rowAddress + ROW_BYTES);
+            this.markCellsDirty(rowIndex, left, columnCount);
         }
         return getRectangleCycles(x1, y1, x2, y2);
+    }
+
+    /** Marks `count` cells from column `left` of the row at `rowIndex` of `Memory.cells`, or the whole row if they wrap. */
+    markCellsDirty(rowIndex, left, count) {
+        const isWrapping = left + count > PLANE_SIDE;
+        this.memory.dirtyBlocks.addRange((rowIndex + (isWrapping ? 0 : left)) * 2, (rowIndex + (isWrapping ? PLANE_SIDE : left + count)) * 2);
     }
 }

@@ -42,6 +42,8 @@ export class Input {
             keyboardRequestCount: 0,
             // Set from the end of an INPUT until the next key is read. Another INPUT would discard a key latched in between.
             isBetweenEntries: false,
+            // Set when the program reads a gamepad that the keyboard blocks, until the keyboard mode is set again.
+            hasBlockedGamepadRead: false,
         };
     }
 
@@ -63,7 +65,8 @@ export class Input {
         }
         const activeCount = this.getActiveGamepadCount();
         for (let player = 0; player < MAX_GAMEPAD_COUNT; player++) {
-            bytes[GAMEPADS + player] = player < activeCount ? cancelOppositeDirections(gamepads[player]) : 0;
+            const address = GAMEPADS + player;
+            bytes[address] = player < activeCount ? (bytes[address] & ~ALL_BUTTONS) | cancelOppositeDirections(gamepads[player]) : 0;
         }
     }
 
@@ -106,7 +109,11 @@ export class Input {
 
     /** Returns whether `player` holds any of the `Button` bits in `mask`. */
     isButtonHeld(player, mask) {
-        const count = this.bytes[ENABLE] & ENABLE_GAMEPAD_COUNT;
+        const enabledDevices = this.bytes[ENABLE];
+        const count = enabledDevices & ENABLE_GAMEPAD_COUNT;
+        if (enabledDevices & ENABLE_KEYBOARD) {
+            this.state.hasBlockedGamepadRead = !this.state.isKeyboardImplicit;
+        }
         if (count <= player && (count === 0 || this.state.isGamepadImplicit)) {
             this.setGamepadCount(player + 1, true);
         }
@@ -150,6 +157,7 @@ export class Input {
         this.bytes[ENABLE] = (this.bytes[ENABLE] & ~ENABLE_KEYBOARD) | (mode === 'off' ? 0 : ENABLE_KEYBOARD);
         this.state.isKeyboardOptional = mode === 'optional';
         this.state.isKeyboardImplicit = false;
+        this.state.hasBlockedGamepadRead = false;
         this.state.keyboardRequestCount += mode === 'on' ? 1 : 0;
     }
 

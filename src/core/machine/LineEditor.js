@@ -3,8 +3,7 @@ import {KeyCode} from './registers';
 
 const MAX_TEXT_LENGTH = 254;
 const BLINK_PERIOD = 60;
-const SPACE = 32;
-const UNDERSCORE = 95;
+const FIRST_PRINTABLE_KEY = 32;
 
 /** The line editing of INPUT: one step a frame, until `state.isComplete` is set and `state.text` holds the entry. */
 export class LineEditor {
@@ -32,7 +31,7 @@ export class LineEditor {
         const key = this.input.takeKey();
         const cycles = key === 0 ? 0 : this.processKey(key);
         if (!state.isComplete) {
-            this.textWindow.writeAtCursor(state.blinkCounter < BLINK_PERIOD / 2 ? UNDERSCORE : SPACE);
+            this.textWindow.writeAtCursor(state.blinkCounter < BLINK_PERIOD / 2 ? '_' : ' ');
             state.blinkCounter = (state.blinkCounter + 1) % BLINK_PERIOD;
         }
         return cycles;
@@ -44,13 +43,13 @@ export class LineEditor {
             return this.removeCharacter();
         }
         if (key === KeyCode.RETURN) {
-            this.textWindow.writeAtCursor(SPACE);
+            this.textWindow.writeAtCursor(' ');
             this.textWindow.print('\n');
             this.input.endEntry();
             this.state.isComplete = true;
             return 0;
         }
-        return key >= SPACE && this.state.text.length < MAX_TEXT_LENGTH ? this.appendCharacter(String.fromCharCode(key)) : 0;
+        return key >= FIRST_PRINTABLE_KEY && this.state.text.length < MAX_TEXT_LENGTH ? this.appendCharacter(String.fromCharCode(key)) : 0;
     }
 
     appendCharacter(character) {
@@ -70,7 +69,7 @@ export class LineEditor {
         if (state.text === '' || (cursorX === 0 && cursorY === 0)) {
             return 0;
         }
-        textWindow.writeAtCursor(SPACE);
+        textWindow.writeAtCursor(' ');
         if (cursorX > 0) {
             textWindow.moveCursor(cursorX - 1, cursorY);
         } else {

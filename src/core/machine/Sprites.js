@@ -17,8 +17,9 @@ export class Sprites {
 
     /** Stores the values that are not undefined. Positions wrap at 256. */
     set(index, x, y, character) {
-        const {bytes, dirtyBlocks} = this.memory;
+        const {bytes, words} = this.memory;
         const address = getSpriteAddress(index);
+        const previousWord = words[address >> 2];
         if (x !== undefined) {
             bytes[address + X] = x + SPRITE_OFFSET;
         }
@@ -28,7 +29,9 @@ export class Sprites {
         if (character !== undefined) {
             bytes[address + CHARACTER] = character;
         }
-        dirtyBlocks.add(address);
+        if (words[address >> 2] !== previousWord) {
+            this.memory.dirtyBlocks.add(address);
+        }
     }
 
     /** Replaces the bits of a sprite's attributes that `mask` selects. */

@@ -6,16 +6,11 @@ import {DISPLAY_REGISTER, DisplayFlag, PLANE_SIDE, SCROLL_HIGH_REGISTER, SCROLL_
 const WINDOW_PLANE = 0;
 const LINE_FEED = 10;
 const SPACE = 32;
-const MINUS = 45;
-const ZERO = 48;
 const LOWER_CASE_A = 97;
 const LOWER_CASE_Z = 122;
 const CASE_OFFSET = 32;
 const LAST_PRINTABLE_CODE = 127;
-
-function isPrintable(code) {
-    return code >= SPACE && code <= LAST_PRINTABLE_CODE;
-}
+const COLUMN_MASK = 31;
 
 /** The text commands, with the font base, the window and the cursor. A method that writes cells returns its extra cycles. */
 export class TextWindow {
@@ -54,45 +49,36 @@ export class TextWindow {
         const {plane} = this.background.state;
         let cellCount = 0;
         for (let index = 0; index < text.length; index++) {
-            const code = text.charCodeAt(index);
-            if (isPrintable(code)) {
-                this.writeCode(plane, x + cellCount, y, code);
-                cellCount++;
-            }
+            const runLength = this.writeRun(plane, x + cellCount, y, text, index, text.length);
+            cellCount += runLength;
+            index += runLength;
         }
         return cellCount * CELL_CYCLES;
     }
 
     /** Writes the last digits of the integer `value` to `cellCount` cells of the current plane. A minus sign takes the first cell and is free. */
     writeNumber(x, y, value, cellCount) {
-        const {plane} = this.background.state;
-        const signLength = value < 0 ? 1 : 0;
-        const digits = String(Math.abs(value));
-        const paddingEnd = cellCount - digits.length;
-        if (value < 0) {
-            this.writeCode(plane, x, y, MINUS);
-        }
-        for (let index = Math.min(cellCount, signLength + PLANE_SIDE) - 1; index >= signLength; index--) {
-            this.writeCode(plane, x + index, y, index < paddingEnd ? ZERO : digits.charCodeAt(index - paddingEnd));
-        }
-        return (cellCount - signLength) * CELL_CYCLES;
+        const sign = value < 0 ? '-' : '';
+        const digitCount = cellCount - sign.length;
+        const visibleCount = Math.min(digitCount, PLANE_SIDE);
+        const digits = visibleCount > 0 ? String(Math.abs(value)).padStart(visibleCount, '0').slice(-visibleCount) : '';
+        this.writeText(x, y, sign + digits);
+        return digitCount * CELL_CYCLES;
     }
 
     /** Writes `text` at the cursor. The window scrolls only when a code follows the one that moved the cursor below it. */
     print(text) {
         const {state} = this;
         let cycles = 0;
-        for (let index = 0; index < text.length; index++) {
-            const code = text.charCodeAt(index);
+        for (let index = 0; index < text.length;) {
             cycles += this.scrollIfPending();
-            if (isPrintable(code)) {
-                this.writeAtCursor(code);
-                state.cursorX++;
-                cycles += CELL_CYCLES;
-            }
-            if (code === LINE_FEED || state.cursorX >= state.width) {
-                this.moveCursor(0, state.cursorY + 1);
-            }
+            const {cursorX, cursorY, width} = state;
+            const runLength = this.writeRun(WINDOW_PLANE, state.x + cursorX, state.y + cursorY, text, index, Math.min(text.length, index + width - cursorX));
+            const isRowComplete = runLength === 0 ? text.charCodeAt(index) === LINE_FEED : cursorX + runLength === width;
+            state.cursorX = isRowComplete ? 0 : cursorX + runLength;
+            state.cursorY = isRowComplete ? cursorY + 1 : cursorY;
+            cycles += runLength * CELL_CYCLES;
+            index += runLength === 0 ? 1 : runLength;
         }
         return cycles;
     }
@@ -135,14 +121,32 @@ export class TextWindow {
         return this.background.clearPlane(0) + this.background.clearPlane(1);
     }
 
-    /** Writes a printable `code` without moving the cursor. */
-    writeAtCursor(code) {
+    /** Writes one printable character without moving the cursor. */
+    writeAtCursor(character) {
         const {state} = this;
-        this.writeCode(WINDOW_PLANE, state.x + state.cursorX, state.y + state.cursorY, code);
+        this.writeRun(WINDOW_PLANE, state.x + state.cursorX, state.y + state.cursorY, character, 0, 1);
     }
 
-    writeCode(plane, x, y, code) {
-        const upperCaseCode = code >= LOWER_CASE_A && code <= LOWER_CASE_Z ? code - CASE_OFFSET : code;
-        this.background.writeCell(getCellAddress(plane, x, y), this.state.fontBase + upperCaseCode - FIRST_FONT_CODE);
+    /** Writes the codes of `text` from `start` up to `end` or the first one that is not printable, and returns their count. */
+    writeRun(plane, x, y, text, start, end) {
+        const {cells, dirtyBlocks} = this.memory;
+        const rowIndex = getCellAddress(plane, 0, y) >> 1;
+        const characterOffset = this.state.fontBase - FIRST_FONT_CODE;
+        const attributeBits = this.background.state.attributes << 8;
+        let count = 0;
+        for (; start + count < end; count++) {
+            const code = text.charCodeAt(start + count);
+            if (code < SPACE || code > LAST_PRINTABLE_CODE) {
+                break;
+            }
+            const upperCaseCode = code >= LOWER_CASE_A && code <= LOWER_CASE_Z ? code - CASE_OFFSET : code;
+            const cell = attributeBits + ((characterOffset + upperCaseCode) & 0xff);
+            const index = rowIndex + ((x + count) & COLUMN_MASK);
+            if (cells[index] !== cell) {
+                cells[index] = cell;
+                dirtyBlocks.add(index * 2);
+            }
+        }
+        return count;
     }
 }

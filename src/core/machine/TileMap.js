@@ -63,21 +63,30 @@ export class TileMap {
         this.memory.writeByte(cellAddress + 1, this.background.state.attributes);
     }
 
-    /** Copies cells to the current plane and returns the extra cycles. Nothing is clipped to the map, and a byte past the end of memory is 0. */
+    /** Copies cells to the current plane and returns the extra cycles. The source is clipped to the end of memory, but not to the map. */
     copyToPlane(x, y, columnCount, rowCount, planeX, planeY) {
         const {address, width} = this.getSource();
-        const {bytes, cells, dirtyBlocks} = this.memory;
-        const columnMask = PLANE_SIDE - 1;
+        const {plane} = this.background.state;
+        const unwrappedCount = Math.min(columnCount, PLANE_SIDE - (planeX & (PLANE_SIDE - 1)));
         for (let row = 0; row < rowCount; row++) {
-            const rowAddress = getCellAddress(this.background.state.plane, 0, planeY + row);
-            const rowIndex = rowAddress >> 1;
-            let source = address + ((y + row) * width + x) * CELL_BYTES;
-            for (let column = 0; column < columnCount; column++, source += CELL_BYTES) {
-                cells[rowIndex + ((planeX + column) & columnMask)] = bytes[source] | (bytes[source + 1] << 8);
+            const source = address + ((y + row) * width + x) * CELL_BYTES;
+            this.copyCells(source, unwrappedCount, getCellAddress(plane, planeX, planeY + row));
+            if (unwrappedCount < columnCount) {
+                this.copyCells(source + unwrappedCount * CELL_BYTES, columnCount - unwrappedCount, getCellAddress(plane, 0, planeY + row));
             }
-            dirtyBlocks.addRange(rowAddress, rowAddress + PLANE_SIDE * CELL_BYTES);
         }
         return columnCount * rowCount * CELL_CYCLES;
+    }
+
+    /** Copies from left to right, so a destination within the source repeats cells. */
+    copyCells(source, count, destination) {
+        const {bytes, dirtyBlocks} = this.memory;
+        const length = count * CELL_BYTES;
+        const chunkLength = source < destination && destination < source + length ? CELL_BYTES : length;
+        for (let offset = 0; offset < length; offset += chunkLength) {
+            bytes.copyWithin(destination + offset, source + offset, source + offset + chunkLength);
+        }
+        dirtyBlocks.addRange(destination, destination + length);
     }
 
     readCellByte(x, y, offset) {

@@ -1,15 +1,15 @@
 import {Attribute, CHARACTERS_START, CHARACTER_BYTES} from './registers';
 import {REVERSED_BYTES} from './reversedBytes';
-import {FIRST_SPRITE_WORD, createDecodedSprite, decodeSprite} from './spriteWord';
+import {FIRST_SPRITE_WORD, createDecodedSprite, decodeSprite, getSpriteSide} from './spriteWord';
 
 const {FLIP_X, FLIP_Y} = Attribute;
 const CHARACTERS_PER_ROW = 16;
 const HIGH_BITS_OFFSET = 8;
-const POSITION_MASK = 0xffff;
+const MAX_SIDE = 32;
 
 // Scratch records, which carry nothing from one call to the next.
-const subject = createDecodedSprite();
-const candidate = createDecodedSprite();
+const left = createDecodedSprite();
+const right = createDecodedSprite();
 
 /** Returns the opaque pixels of `sprite` on screen line `y` as a bit mask, with its leftmost pixel in bit 31. */
 function getOpaqueMask(bytes, sprite, y) {
@@ -24,12 +24,14 @@ function getOpaqueMask(bytes, sprite, y) {
     return mask;
 }
 
-/** `left.x` must not exceed `right.x`. */
-function haveCommonPixel(bytes, left, right) {
-    const distance = right.x - left.x;
-    if (distance >= left.side) {
+/** The squares of the two sprite words must overlap, and the first one must not start to the right of the second. */
+function haveCommonPixel(bytes, leftWord, rightWord) {
+    decodeSprite(leftWord, left);
+    decodeSprite(rightWord, right);
+    if (!left.isOnScreen || !right.isOnScreen) {
         return false;
     }
+    const distance = right.x - left.x;
     const bottom = Math.min(left.y + left.side, right.y + right.side);
     for (let y = Math.max(left.y, right.y); y < bottom; y++) {
         const leftMask = getOpaqueMask(bytes, left, y) << distance;
@@ -47,17 +49,25 @@ function haveCommonPixel(bytes, left, right) {
  */
 export function findCollision({bytes, words}, index, firstIndex, lastIndex) {
     const firstWord = FIRST_SPRITE_WORD;
-    decodeSprite(words[firstWord + index], subject);
-    if (!subject.isOnScreen) {
+    const word = words[firstWord + index];
+    const x = word & 0xff;
+    const y = (word >> 8) & 0xff;
+    // Most sprites are hidden or far apart, which their position registers show without decoding them.
+    if (x === 0 || y === 0) {
         return -1;
     }
+    const side = getSpriteSide(word);
     for (let otherIndex = firstIndex; otherIndex <= lastIndex; otherIndex++) {
-        const word = words[firstWord + otherIndex];
-        if ((word & POSITION_MASK) === 0 || otherIndex === index) {
+        const otherWord = words[firstWord + otherIndex];
+        const distanceX = (otherWord & 0xff) - x;
+        if (distanceX <= -MAX_SIDE || distanceX >= side || otherIndex === index) {
             continue;
         }
-        decodeSprite(word, candidate);
-        if (candidate.isOnScreen && (subject.x < candidate.x ? haveCommonPixel(bytes, subject, candidate) : haveCommonPixel(bytes, candidate, subject))) {
+        const distanceY = ((otherWord >> 8) & 0xff) - y;
+        if (distanceY <= -MAX_SIDE || distanceY >= side || Math.min(distanceX, distanceY) <= -getSpriteSide(otherWord)) {
+            continue;
+        }
+        if (distanceX > 0 ? haveCommonPixel(bytes, word, otherWord) : haveCommonPixel(bytes, otherWord, word)) {
             return otherIndex;
         }
     }

@@ -20,6 +20,11 @@ export function createDecodedSprite() {
     return {x: -SPRITE_OFFSET, y: -SPRITE_OFFSET, side: 8, character: 0, attributes: 0, isOnScreen: false};
 }
 
+/** Returns the width and height of a sprite word, in pixels. */
+export function getSpriteSide(word) {
+    return ((word >>> 30) + 1) * 8;
+}
+
 /**
  * Unpacks a sprite word into `sprite`, which is reused so that nothing is allocated.
  * @param {number} word
@@ -28,7 +33,7 @@ export function createDecodedSprite() {
 export function decodeSprite(word, sprite) {
     const x = (word & 0xff) - SPRITE_OFFSET;
     const y = ((word >> 8) & 0xff) - SPRITE_OFFSET;
-    const side = ((word >>> 30) + 1) * 8;
+    const side = getSpriteSide(word);
     sprite.x = x;
     sprite.y = y;
     sprite.side = side;

@@ -5,15 +5,15 @@ const SAWTOOTH = 0;
 const TRIANGLE = 1;
 const PULSE = 2;
 const NOISE = 3;
-const PERIOD = 65536;
-const HALF_PERIOD = 32768;
-const NOISE_PERIOD = 4096;
+// A phase is a 16-bit position in the period, with 8 more bits of fraction.
+const PHASE_SHIFT = 8;
+const PERIOD = 0x1000000;
+const HALF_PERIOD = 0x800000;
+const NOISE_PERIOD = 0x100000;
 const MAX_OUTPUT = 65535;
 const CENTER_OUTPUT = 32767;
 // The frequency register counts 1/16 Hz.
 const PHASE_STEP_PER_UNIT = PERIOD / 16 / SAMPLE_RATE;
-// A voice outputs (output - CENTER_OUTPUT) × amplitude / 1024, on a full scale of 32768.
-const OUTPUT_SCALE = 1 / 1024 / 32768;
 
 /** Draws one voice's waveform into its channels, one straight segment at a time. */
 export class Oscillator {
@@ -24,8 +24,8 @@ export class Oscillator {
         this.leftChannel = null;
         this.rightChannel = null;
         // What the voice contributes to the next sample and to the slope if no further change is added.
-        this.level = 0;
-        this.slope = 0;
+        this.nextLevel = 0;
+        this.nextSlope = 0;
     }
 
     /** Starts a frame. A channel that the voice is not routed to is null. */
@@ -33,12 +33,12 @@ export class Oscillator {
         this.waveform = waveform;
         this.leftChannel = leftChannel;
         this.rightChannel = rightChannel;
-        this.level = 0;
-        this.slope = 0;
+        this.nextLevel = 0;
+        this.nextSlope = 0;
     }
 
     /**
-     * Draws the samples from `start` up to `end`. The blocks of a frame must be consecutive. The phase stands still while the voice is silent.
+     * Draws the samples from `start` up to `end`. The blocks of a frame must be consecutive.
      * @param {number} start
      * @param {number} end
      * @param {number} frequency 1 to 65535.
@@ -46,36 +46,41 @@ export class Oscillator {
      * @param {number} pulseThreshold 0 to 254.
      */
     renderBlock(start, end, frequency, amplitude, pulseThreshold) {
-        if (amplitude === 0) {
-            this.addSegment(start, end - start, 0, 0);
-            return;
-        }
-        const {state, waveform} = this;
-        const phaseStep = frequency * PHASE_STEP_PER_UNIT;
-        const gain = amplitude * OUTPUT_SCALE;
-        const pulseEdge = (pulseThreshold + 1) * 256;
+        const {state, waveform, leftChannel, rightChannel} = this;
+        // A silent voice takes the smallest step, so that it needs no segment for each period.
+        const phaseStep = amplitude === 0 ? 1 : (frequency * PHASE_STEP_PER_UNIT) | 0;
+        const sawtoothSlope = (phaseStep * amplitude) >> PHASE_SHIFT;
+        const pulseEdge = (pulseThreshold + 1) * (PERIOD / 256);
         let {phase} = state;
+        let {nextLevel, nextSlope} = this;
         for (let index = start; index < end;) {
-            // The waveform starts at `output` and rises by `gradient` for each unit of phase, up to `endPhase`.
-            let output = phase;
-            let gradient = 1;
+            // The segment starts at `output`, and its level rises by `slope` with each sample, up to `endPhase`.
+            let output;
             let endPhase = PERIOD;
-            if (waveform === PULSE) {
-                output = phase < pulseEdge ? 0 : MAX_OUTPUT;
-                gradient = 0;
-                endPhase = phase < pulseEdge ? pulseEdge : PERIOD;
-            } else if (waveform === NOISE) {
+            let slope = 0;
+            if (waveform === NOISE) {
                 output = state.noise;
-                gradient = 0;
                 endPhase = (phase | (NOISE_PERIOD - 1)) + 1;
+            } else if (waveform === PULSE) {
+                output = phase < pulseEdge ? 0 : MAX_OUTPUT;
+                endPhase = phase < pulseEdge ? pulseEdge : PERIOD;
             } else if (waveform === TRIANGLE) {
-                output = phase < HALF_PERIOD ? 2 * phase : 2 * (PERIOD - phase);
-                gradient = phase < HALF_PERIOD ? 2 : -2;
+                output = (2 * (phase < HALF_PERIOD ? phase : PERIOD - phase)) >> PHASE_SHIFT;
                 endPhase = phase < HALF_PERIOD ? HALF_PERIOD : PERIOD;
+                slope = (phase < HALF_PERIOD ? 2 : -2) * sawtoothSlope;
+            } else {
+                output = phase >> PHASE_SHIFT;
+                slope = sawtoothSlope;
             }
-            const fullCount = (((endPhase - phase) / phaseStep) | 0) + 1;
+            const fullCount = ((endPhase - phase + phaseStep - 1) / phaseStep) | 0;
             const count = fullCount < end - index ? fullCount : end - index;
-            this.addSegment(index, count, (output - CENTER_OUTPUT) * gain, gradient * phaseStep * gain);
+            const level = (output - CENTER_OUTPUT) * amplitude;
+            if (level !== nextLevel || slope !== nextSlope) {
+                leftChannel?.addChange(index, level - nextLevel, slope - nextSlope);
+                rightChannel?.addChange(index, level - nextLevel, slope - nextSlope);
+            }
+            nextLevel = level + slope * count;
+            nextSlope = slope;
 
             const nextPhase = phase + count * phaseStep;
             if (waveform === NOISE && (phase ^ nextPhase) & NOISE_PERIOD) {
@@ -85,16 +90,7 @@ export class Oscillator {
             index += count;
         }
         state.phase = phase;
-    }
-
-    addSegment(index, sampleCount, level, slope) {
-        const levelChange = level - this.level;
-        const slopeChange = slope - this.slope;
-        if (levelChange !== 0 || slopeChange !== 0) {
-            this.leftChannel?.addChange(index, levelChange, slopeChange);
-            this.rightChannel?.addChange(index, levelChange, slopeChange);
-        }
-        this.level = level + slope * sampleCount;
-        this.slope = slope;
+        this.nextLevel = nextLevel;
+        this.nextSlope = nextSlope;
     }
 }

@@ -1,25 +1,26 @@
 import {LfoFlag, VoiceRegister, VoiceShape, VoiceStatus} from '../registers';
-import {EnvelopeStage, advanceEnvelope, isEnvelopeSteady} from './envelope';
+import {EnvelopeStage, advanceEnvelope, countSteadySamples} from './envelope';
 import {advanceLfo} from './lfo';
 import {Oscillator} from './Oscillator';
 import {SAMPLES_PER_FRAME} from './sampleRate';
 import {SHIFT_REGISTER_SEED} from './shiftRegister';
 
 const {FREQUENCY, STATUS, PEAK, SHAPE, LENGTH, ATTACK_DECAY, SUSTAIN_RELEASE, LFO_FLAGS, LFO_RATE_FREQUENCY, LFO_VOLUME_WIDTH} = VoiceRegister;
-// A moving envelope or LFO is sampled once for each block, which lasts 0.7 ms.
-const BLOCK_SAMPLES = 32;
+// The envelope and the LFO are sampled once for each block. A block lasts 0.7 ms, or longer if neither would change in that time.
+const MIN_BLOCK_SAMPLES = 32;
 const MAX_FREQUENCY = 65535;
 const MAX_PULSE_THRESHOLD = 254;
 const FREQUENCY_DEPTHS = [0, 1, 2, 4, 6, 9, 12, 17, 24, 34, 48, 67, 93, 131, 183, 256];
 
 /**
+ * Phases and levels are fixed-point integers below 2^28, because Hermes allocates to store any other number in a property.
  * @typedef {object} VoiceState
- * @property {number} phase The oscillator's phase, from 0 up to 65536.
+ * @property {number} phase The oscillator's phase.
  * @property {number} noise The oscillator's shift register.
  * @property {number} stage An `EnvelopeStage`.
- * @property {number} level The envelope's level, from 0 to 255.
+ * @property {number} level The envelope's level.
  * @property {number} remainingFrames Frames until the timeout closes the gate.
- * @property {number} lfoPhase From 0 up to 256.
+ * @property {number} lfoPhase
  * @property {number} lfoNoise The LFO's shift register.
  * @property {boolean} isLfoFinished Whether a one-shot LFO has reached its end.
  */
@@ -107,22 +108,20 @@ export class Voice {
         const {state, registers, oscillator} = this;
         const attackDecay = registers[ATTACK_DECAY];
         const sustainRelease = registers[SUSTAIN_RELEASE];
-        const isSteady = isEnvelopeSteady(state, sustainRelease);
-        const isSilent = gain === 0 || (isSteady && state.level < 1);
+        const steadyCount = countSteadySamples(state, attackDecay, sustainRelease);
+        const isSilent = gain === 0 || (steadyCount === Infinity && state.level === 0);
         const isModulated = !isSilent && (registers[LFO_RATE_FREQUENCY] > 0x0f || registers[LFO_VOLUME_WIDTH] > 0);
         const frameEnd = SAMPLES_PER_FRAME;
-        const blockSamples = isSteady && !isModulated ? frameEnd : BLOCK_SAMPLES;
+        const blockSamples = isModulated || steadyCount < MIN_BLOCK_SAMPLES ? MIN_BLOCK_SAMPLES : steadyCount;
 
         let amplitude = 0;
         for (let start = 0; start < frameEnd; start += blockSamples) {
             const end = start + blockSamples < frameEnd ? start + blockSamples : frameEnd;
-            if (!isSteady) {
-                advanceEnvelope(state, attackDecay, sustainRelease, end - start);
-            }
+            const envelope = advanceEnvelope(state, attackDecay, sustainRelease, end - start);
             if (isModulated) {
-                amplitude = this.renderModulatedBlock(start, end, frequency, gain, pulseThreshold);
+                amplitude = this.renderModulatedBlock(start, end, frequency, gain, pulseThreshold, envelope);
             } else {
-                amplitude = (gain * (state.level | 0)) >> 8;
+                amplitude = (gain * envelope) >> 8;
                 oscillator.renderBlock(start, end, frequency, amplitude, pulseThreshold);
             }
         }
@@ -133,7 +132,7 @@ export class Voice {
     }
 
     /** Applies the LFO to one block and returns the block's amplitude. */
-    renderModulatedBlock(start, end, frequency, gain, pulseThreshold) {
+    renderModulatedBlock(start, end, frequency, gain, pulseThreshold, envelope) {
         const {state, registers} = this;
         const flags = registers[LFO_FLAGS];
         const rateAndFrequencyDepth = registers[LFO_RATE_FREQUENCY];
@@ -145,7 +144,7 @@ export class Voice {
         const frequencyChange = sign * ((frequency * lfo * FREQUENCY_DEPTHS[rateAndFrequencyDepth >> 4]) >> 16);
         const thresholdChange = sign * ((lfo * (volumeAndWidthDepths >> 4)) >> 4);
         const gainReduction = (gain * (isInverted ? lfo : 255 - lfo) * (volumeAndWidthDepths & 0x0f)) >> 12;
-        const amplitude = ((gain - gainReduction) * (state.level | 0)) >> 8;
+        const amplitude = ((gain - gainReduction) * envelope) >> 8;
         const modulatedThreshold = clamp(pulseThreshold + thresholdChange, 0, MAX_PULSE_THRESHOLD);
         this.oscillator.renderBlock(start, end, clamp(frequency + frequencyChange, 1, MAX_FREQUENCY), amplitude, modulatedThreshold);
         return amplitude;

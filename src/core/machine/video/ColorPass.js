@@ -7,7 +7,7 @@ const BLACK_COLORS = new Uint8Array(DISPLAY_REGISTER - COLORS_START);
 /** Writes the color registers to the end of each row of the frame. A black line keeps its pixels and gets 32 black colors. */
 export class ColorPass extends ScanlinePass {
     /**
-     * @param {import('./pixels').Bitmap} frame
+     * @param {import('./Bitmap').Bitmap} frame
      * @param {Uint8Array} memoryBytes
      */
     constructor(frame, memoryBytes) {

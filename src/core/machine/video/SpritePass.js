@@ -1,32 +1,36 @@
 import {SCREEN_HEIGHT} from '../frame';
 import {SPRITE_COUNT} from '../registers';
 import {createDecodedSprite, decodeSprite} from '../spriteWord';
-import {Bitmap, blendRectangle} from './pixels';
+import {Bitmap} from './Bitmap';
+import {BlendMode, Overlay} from './Overlay';
 import {ScanlinePass} from './ScanlinePass';
 
 const MAX_SPRITE_SIDE = 32;
-const IMAGE_BYTES = MAX_SPRITE_SIDE * MAX_SPRITE_SIDE;
+// Includes the transparent pixels that an overlay needs after each row.
+const IMAGE_STRIDE = 40;
 const NO_IMAGE = -1;
 
-/** Writes the frame's pixels. Each stale line is copied from the composed planes, and then its sprites are drawn in ascending order. */
+/** Writes the frame's pixels. Each stale line is copied from the composed planes, and then its sprites are drawn over it. */
 export class SpritePass extends ScanlinePass {
     /**
      * @param {Bitmap} frame
      * @param {import('./TileCache').TileCache} tiles
-     * @param {Uint8Array[]} planeLines
+     * @param {import('./PlanePass').PlanePass} planePass
      */
-    constructor(frame, tiles, planeLines) {
+    constructor(frame, tiles, planePass) {
         super();
         this.frame = frame;
         this.tiles = tiles;
-        this.planeLines = planeLines;
+        this.planePass = planePass;
+        this.overlay = new Overlay();
         this.sprites = Array.from({length: SPRITE_COUNT}, createDecodedSprite);
         /** The indices of the sprites that overlap the screen, in ascending order. */
         this.onScreenIndices = new Uint8Array(SPRITE_COUNT);
         this.onScreenCount = 0;
         this.isListStale = false;
         this.isVisible = true;
-        this.images = new Bitmap(MAX_SPRITE_SIDE, MAX_SPRITE_SIDE * SPRITE_COUNT);
+        this.atlas = new Bitmap(IMAGE_STRIDE, MAX_SPRITE_SIDE * SPRITE_COUNT);
+        this.images = this.atlas.createStripViews(MAX_SPRITE_SIDE);
         /** The character and attributes that each image was drawn with. */
         this.imageKeys = new Int32Array(SPRITE_COUNT).fill(NO_IMAGE);
         this.tileVersion = 0;
@@ -42,19 +46,19 @@ export class SpritePass extends ScanlinePass {
     }
 
     setVisible(isVisible) {
-        if (isVisible !== this.isVisible) {
-            this.isVisible = isVisible;
-            this.invalidateLines(0, SCREEN_HEIGHT);
-        }
+        this.isVisible = isVisible;
+        this.invalidateLines(0, SCREEN_HEIGHT);
     }
 
     /** Takes the new registers of a sprite, as a sprite word. */
     setSprite(index, word) {
         const sprite = this.sprites[index];
-        const wasOnScreen = sprite.isOnScreen;
+        const {isOnScreen: wasOnScreen, y: previousY, side: previousSide} = sprite;
         this.invalidateSprite(sprite);
         decodeSprite(word, sprite);
-        this.invalidateSprite(sprite);
+        if (!wasOnScreen || sprite.y !== previousY || sprite.side !== previousSide) {
+            this.invalidateSprite(sprite);
+        }
         if (sprite.isOnScreen !== wasOnScreen) {
             this.isListStale = true;
             // Character changes are tracked only while a sprite is on the screen.
@@ -69,43 +73,50 @@ export class SpritePass extends ScanlinePass {
         if (this.tileVersion !== this.tiles.version) {
             this.invalidateChangedImages();
         }
-        const {staleLines, planeLines} = this;
+        const {staleLines} = this;
+        const {lines, priorityLines} = this.planePass;
         const {bytes, stride} = this.frame;
         for (let line = top; line < bottom; line++) {
-            const runTop = line;
-            for (; line < bottom && staleLines[line] !== 0; line++) {
-                bytes.set(planeLines[line], line * stride);
-            }
-            if (line > runTop) {
+            if (staleLines[line] !== 0) {
+                const runTop = line;
+                let priorityLineCount = 0;
+                do {
+                    bytes.set(lines[line], line * stride);
+                    priorityLineCount += priorityLines[line++];
+                } while (line < bottom && staleLines[line] !== 0);
                 staleLines.fill(0, runTop, line);
                 this.hasWritten = true;
-                this.drawSprites(runTop, line);
+                this.drawSprites(runTop, line, priorityLineCount > 0);
             }
         }
     }
 
-    drawSprites(top, bottom) {
-        const {sprites, onScreenIndices} = this;
+    /** Where no cell has priority, drawing the sprites in descending order is enough to put the lowest index in front. */
+    drawSprites(top, bottom, hasPriorityCells) {
+        const {sprites, onScreenIndices, overlay, frame} = this;
         const count = this.isVisible ? this.onScreenCount : 0;
+        const mode = hasPriorityCells ? BlendMode.SPRITE : BlendMode.REPLACE;
         for (let position = 0; position < count; position++) {
-            const index = onScreenIndices[position];
-            const {x, y, side} = sprites[index];
-            const clippedTop = y > top ? y : top;
-            const clippedBottom = y + side < bottom ? y + side : bottom;
-            if (clippedTop < clippedBottom) {
-                this.updateImage(index);
-                blendRectangle(this.frame, x, clippedTop, clippedBottom, this.images, index * IMAGE_BYTES + (clippedTop - y) * MAX_SPRITE_SIDE, side, true);
+            const index = onScreenIndices[hasPriorityCells ? position : count - 1 - position];
+            const sprite = sprites[index];
+            const {y, side} = sprite;
+            if (y < bottom && y + side > top) {
+                const {x} = sprite;
+                overlay.load(this.getImage(index, sprite), IMAGE_STRIDE, x, y);
+                overlay.draw(frame, x, x, x + side, y > top ? y : top, y + side < bottom ? y + side : bottom, mode);
             }
         }
     }
 
-    updateImage(index) {
-        const {character, attributes, side} = this.sprites[index];
+    getImage(index, {character, attributes, side}) {
+        const image = this.images[index];
         const key = character | (attributes << 8);
         if (this.imageKeys[index] !== key) {
             this.imageKeys[index] = key;
-            this.tiles.drawImage(this.images, index * IMAGE_BYTES, character, attributes, side >> 3);
+            image.fill(0);
+            this.tiles.drawImage(this.atlas, index * MAX_SPRITE_SIDE * IMAGE_STRIDE, character, attributes, side >> 3);
         }
+        return image;
     }
 
     invalidateSprite({isOnScreen, y, side}) {

@@ -1,22 +1,26 @@
 import {Attribute, CHARACTERS_START, CHARACTER_BYTES} from '../registers';
 import {REVERSED_BYTES} from '../reversedBytes';
-import {Bitmap, EACH_PIXEL, OPAQUE_PIXEL, PIXEL_MASK} from './pixels';
+import {Bitmap} from './Bitmap';
 
 const {PALETTE, FLIP_X, FLIP_Y, PRIORITY} = Attribute;
 const TILE_SIDE = 8;
 const CHARACTERS_PER_ROW = 16;
 const VARIANT_COUNT = 32;
 const COLOR_BITS = 0x03;
+const ATTRIBUTE_BITS = 0x7c;
+const OPAQUE_PIXEL = 0x40;
+// Multiplying a pixel by this repeats it in all four bytes of a word.
+const EACH_PIXEL = 0x01010101;
 
 /** Number of characters that can be shown. As in LowRes NX, a 32 × 32 sprite of character 255 reads on into BG 0. */
 export const REACHABLE_CHARACTER_COUNT = 256 + 3 * CHARACTERS_PER_ROW + 3;
 
-/** Returns four pixels for their low bits in the low nibble and their high bits in the high nibble. An opaque pixel has all other bits set. */
+/** Returns four pixels for their low bits in the low nibble and their high bits in the high nibble. An opaque pixel has all attribute bits set. */
 function expandNibbles(nibbles) {
     let word = 0;
     for (let bit = 0; bit < 4; bit++) {
         const color = ((nibbles >> bit) & 1) | ((nibbles >> (bit + 3)) & 2);
-        word = (word << 8) | (color === 0 ? 0 : (PIXEL_MASK & ~COLOR_BITS) | color);
+        word = (word << 8) | (color === 0 ? 0 : ATTRIBUTE_BITS | color);
     }
     return word;
 }
@@ -30,6 +34,7 @@ export class TileCache {
         this.memoryBytes = memoryBytes;
         this.tiles = new Bitmap(TILE_SIDE, REACHABLE_CHARACTER_COUNT * VARIANT_COUNT * TILE_SIDE);
         this.decodedVariantMasks = new Int32Array(REACHABLE_CHARACTER_COUNT);
+        this.opaqueFlags = new Uint8Array(REACHABLE_CHARACTER_COUNT);
         /** Rises whenever a character changes that has been drawn since its previous change. */
         this.version = 0;
         this.characterVersions = new Float64Array(REACHABLE_CHARACTER_COUNT);
@@ -64,21 +69,20 @@ export class TileCache {
      * @returns {boolean} Whether any pixel is opaque.
      */
     drawImage(target, offset, character, attributes, tileCount) {
-        if (tileCount === 1) {
-            return this.drawTile(target, offset, character, attributes);
-        }
         let isOpaque = false;
         for (let row = 0; row < tileCount; row++) {
             const rowCharacter = character + (attributes & FLIP_Y ? tileCount - 1 - row : row) * CHARACTERS_PER_ROW;
             for (let column = 0; column < tileCount; column++) {
                 const tileOffset = offset + (row * target.stride + column) * TILE_SIDE;
-                isOpaque = this.drawTile(target, tileOffset, rowCharacter + (attributes & FLIP_X ? tileCount - 1 - column : column), attributes) || isOpaque;
+                const tileCharacter = rowCharacter + (attributes & FLIP_X ? tileCount - 1 - column : column);
+                isOpaque = this.drawTile(target, tileOffset, tileCharacter, attributes, 1) || isOpaque;
             }
         }
         return isOpaque;
     }
 
-    drawTile(target, offset, character, attributes) {
+    /** Like `drawImage` for one tile, which is repeated `repeatCount` times to the right. */
+    drawTile(target, offset, character, attributes, repeatCount) {
         const variant = (attributes & (PALETTE | FLIP_X)) | ((attributes & PRIORITY) >> 1);
         const firstRow = (character * VARIANT_COUNT + variant) * TILE_SIDE;
         if ((this.decodedVariantMasks[character] & (1 << variant)) === 0) {
@@ -93,15 +97,14 @@ export class TileCache {
             index += (TILE_SIDE - 1) * step;
             step = -step;
         }
-        let isOpaque = false;
         for (let row = firstRow, end = firstRow + TILE_SIDE; row < end; row++, index += step) {
-            const octet = tileRows[row];
-            targetOctets[index] = octet;
-            if (octet !== 0) {
-                isOpaque = true;
+            if (repeatCount > 1) {
+                targetOctets.fill(tileRows[row], index, index + repeatCount);
+            } else {
+                targetOctets[index] = tileRows[row];
             }
         }
-        return isOpaque;
+        return this.opaqueFlags[character] !== 0;
     }
 
     decodeTile(firstRow, character, attributes) {
@@ -110,9 +113,11 @@ export class TileCache {
         const keptBits = (OPAQUE_PIXEL | (attributes & PRIORITY) | ((attributes & PALETTE) << 2) | COLOR_BITS) * EACH_PIXEL;
         const isFlipped = (attributes & FLIP_X) !== 0;
         const start = CHARACTERS_START + character * CHARACTER_BYTES;
+        let opaqueBits = 0;
         for (let address = start, end = start + TILE_SIDE, index = firstRow * 2; address < end; address++, index += 2) {
             let lowBits = memoryBytes[address];
             let highBits = memoryBytes[address + TILE_SIDE];
+            opaqueBits |= lowBits | highBits;
             if (isFlipped) {
                 lowBits = REVERSED_BYTES[lowBits];
                 highBits = REVERSED_BYTES[highBits];
@@ -120,5 +125,6 @@ export class TileCache {
             words[index] = EXPANDED_NIBBLES[(lowBits >> 4) | (highBits & 0xf0)] & keptBits;
             words[index + 1] = EXPANDED_NIBBLES[(lowBits & 0x0f) | ((highBits & 0x0f) << 4)] & keptBits;
         }
+        this.opaqueFlags[character] = opaqueBits;
     }
 }

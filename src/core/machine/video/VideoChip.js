@@ -2,8 +2,8 @@ import {FRAME_STRIDE, SCREEN_HEIGHT} from '../frame';
 import {Memory} from '../Memory';
 import {CHARACTERS_START, COLORS_START, DISPLAY_REGISTER, DisplayFlag, PLANES_START, RASTER_REGISTER, SPRITES_START} from '../registers';
 import {FIRST_SPRITE_WORD} from '../spriteWord';
+import {Bitmap} from './Bitmap';
 import {ColorPass} from './ColorPass';
-import {Bitmap} from './pixels';
 import {PlanePass} from './PlanePass';
 import {SpritePass} from './SpritePass';
 import {REACHABLE_CHARACTER_COUNT, TileCache} from './TileCache';
@@ -25,15 +25,14 @@ export class VideoChip {
         this.dirtyBlocks = memory.dirtyBlocks;
         this.shadow = new Memory();
         this.tiles = new TileCache(this.shadow.bytes);
-        this.planePass = new PlanePass(this.shadow, this.tiles, (top, bottom) => this.spritePass.invalidateLines(top, bottom));
-        this.spritePass = new SpritePass(frame, this.tiles, this.planePass.lines);
+        this.planePass = new PlanePass(this.shadow.cells, this.tiles, (top, bottom) => this.spritePass.invalidateLines(top, bottom));
+        this.spritePass = new SpritePass(frame, this.tiles, this.planePass);
         this.colorPass = new ColorPass(frame, this.shadow.bytes);
         this.hiddenLayers = 0;
         this.frame = frame.bytes;
         /** False only if the latest frame equals the one before it. */
         this.hasFrameChanged = true;
 
-        this.readRegisters();
         memory.markAllDirty();
     }
 
@@ -51,8 +50,8 @@ export class VideoChip {
 
     /** Fixes the content of `line` to memory as it is now. Its pixels are in `frame` after `endFrame`. */
     drawLine(line, isBlack) {
-        while (this.dirtyBlocks.pageMask !== 0) {
-            this.synchronizeBlock(this.dirtyBlocks.takeBlock(), line);
+        if (this.dirtyBlocks.count > 0) {
+            this.applyDirtyBlocks(line);
         }
         if (isBlack !== this.colorPass.isBlack) {
             this.colorPass.setBlack(line, isBlack);
@@ -73,7 +72,7 @@ export class VideoChip {
     /** Leaves the layers in a mask of `DisplayFlag.SPRITES`, `BG0` and `BG1` out of the following frames. Memory does not change. */
     setHiddenLayers(layerMask) {
         this.hiddenLayers = layerMask;
-        this.readRegisters();
+        this.dirtyBlocks.add(DISPLAY_REGISTER);
     }
 
     /** Shows `frame` until the next frame, which is redrawn in full. Call it after replacing the content of memory. */
@@ -86,19 +85,37 @@ export class VideoChip {
         this.memory.markAllDirty();
     }
 
-    synchronizeBlock(address, line) {
+    applyDirtyBlocks(line) {
+        const {addresses, count} = this.dirtyBlocks;
         const {words} = this.memory;
         const shadowWords = this.shadow.words;
-        if (address === DISPLAY_REGISTER) {
-            // The raster register shares this block, but is no input of the picture.
-            this.shadow.bytes[RASTER_REGISTER] = this.memory.bytes[RASTER_REGISTER];
-        }
-        for (let index = address >> 2, end = index + BLOCK_WORDS; index < end; index++) {
-            if (words[index] !== shadowWords[index]) {
+        for (let position = 0; position < count; position++) {
+            const address = addresses[position];
+            const index = address >> 2;
+            if (address >= DISPLAY_REGISTER) {
+                this.applyRegisters(line);
+            } else if (
+                words[index] !== shadowWords[index] ||
+                words[index + 1] !== shadowWords[index + 1] ||
+                words[index + 2] !== shadowWords[index + 2] ||
+                words[index + 3] !== shadowWords[index + 3]
+            ) {
                 this.applyBlock(address, line);
-                return;
             }
         }
+        this.dirtyBlocks.clear();
+    }
+
+    /** The passes keep their own copies of these registers, so they need no shadow. */
+    applyRegisters(line) {
+        const {bytes} = this.memory;
+        const displayFlags = bytes[DISPLAY_REGISTER] & ~this.hiddenLayers;
+        const areSpritesVisible = (displayFlags & DisplayFlag.SPRITES) !== 0;
+        if (areSpritesVisible !== this.spritePass.isVisible) {
+            this.advancePixelsTo(line);
+            this.spritePass.setVisible(areSpritesVisible);
+        }
+        this.planePass.applyRegisters(line, bytes, displayFlags);
     }
 
     applyBlock(address, line) {
@@ -106,17 +123,10 @@ export class VideoChip {
             this.applyGraphicsBlock(address, line);
         } else if (address < COLORS_START) {
             this.applySpriteBlock(address, line);
-        } else if (address < DISPLAY_REGISTER) {
+        } else {
             this.colorPass.advanceTo(line);
             this.copyBlock(address);
             this.colorPass.invalidate();
-        } else {
-            this.planePass.advanceTo(line);
-            if (this.memory.bytes[DISPLAY_REGISTER] !== this.shadow.bytes[DISPLAY_REGISTER]) {
-                this.spritePass.advanceTo(line);
-            }
-            this.copyBlock(address);
-            this.readRegisters();
         }
     }
 
@@ -169,11 +179,5 @@ export class VideoChip {
             }
         }
         return changedMask;
-    }
-
-    readRegisters() {
-        const displayFlags = this.shadow.bytes[DISPLAY_REGISTER] & ~this.hiddenLayers;
-        this.planePass.readRegisters(displayFlags);
-        this.spritePass.setVisible((displayFlags & DisplayFlag.SPRITES) !== 0);
     }
 }

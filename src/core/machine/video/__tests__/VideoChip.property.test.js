@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {FRAME_STRIDE, SCREEN_HEIGHT} from '../../frame';
+import {SCREEN_HEIGHT, SCREEN_WIDTH, convertFrameToColors} from '../../frame';
 import {Machine} from '../../Machine';
 import {Memory} from '../../Memory';
 import {CHARACTERS_START, COLORS_START, DISPLAY_REGISTER, PLANES_START, RASTER_REGISTER, SPRITES_START, WORKING_RAM_START} from '../../registers';
@@ -7,6 +7,7 @@ import {VideoChip} from '../VideoChip';
 
 const RUN_COUNT = 100 * Number(process.env.PROPERTY_SCALE ?? 1);
 const FONT_START = 0x8c00;
+const DISTINCT_COLORS = Uint8Array.from({length: 32}, (_, index) => index);
 
 const range = (min, max) => fc.integer({min, max});
 const byte = range(0, 255);
@@ -53,7 +54,7 @@ function renderFreshFrame(memoryBytes) {
     memory.bytes.set(memoryBytes);
     const video = new VideoChip(memory);
     video.renderFrame();
-    return video.frame;
+    return convertFrameToColors(video.frame);
 }
 
 /** Runs one frame, and returns the lines that differ from what a new chip draws for the memory at that line. */
@@ -68,13 +69,15 @@ function findWrongLines(machine, interrupts) {
     }
     machine.video.endFrame();
 
-    const getRow = (frame, line) => frame.subarray(line * FRAME_STRIDE, (line + 1) * FRAME_STRIDE);
-    return [...freshFrames.keys()].filter((line) => Buffer.compare(getRow(freshFrames[line], line), getRow(machine.video.frame, line)) !== 0);
+    const actualFrame = convertFrameToColors(machine.video.frame);
+    const getRow = (frame, line) => frame.subarray(line * SCREEN_WIDTH, (line + 1) * SCREEN_WIDTH);
+    return [...freshFrames.keys()].filter((line) => Buffer.compare(getRow(freshFrames[line], line), getRow(actualFrame, line)) !== 0);
 }
 
 it('draws each line as a new video chip does on the same memory', () => {
     const property = fc.property(frames, (interruptsByFrame) => {
         const machine = new Machine();
+        machine.memory.writeBytes(COLORS_START, DISTINCT_COLORS);
         machine.map.setSource(0, 20, 20);
 
         for (const interrupts of interruptsByFrame) {
