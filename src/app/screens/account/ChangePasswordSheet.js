@@ -30,7 +30,14 @@ function ChangePasswordForm({onClose}) {
                 submitBehavior="submit"
                 onSubmitEditing={() => form.setFocus('newPassword')}
             />
-            <PasswordField isNew control={form.control} name="newPassword" label={t('changePassword.new')} enterKeyHint="done" onSubmitEditing={form.submitForm} />
+            <PasswordField
+                isNew
+                control={form.control}
+                name="newPassword"
+                label={t('changePassword.new')}
+                enterKeyHint="done"
+                onSubmitEditing={form.submitForm}
+            />
             {form.formError && <FieldError>{form.formError}</FieldError>}
             <ButtonRow>
                 <Button variant="secondary" label={t('common:cancel')} onPress={onClose} />

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {CodeText, Header, ListCard, ListRow, Screen, ScrollContent, SectionLabel, SegmentedControl, Slider, Switch} from 'app/components';
 import {useStorageAction} from 'app/hooks/useStorageAction';
 import {useSettings} from 'app/providers/SettingsProvider';
+import {AccountSettingsRow} from 'app/screens/account/AccountSettingsRow';
 import {SyncSettingsRow} from 'app/screens/sync/SyncSettingsRow';
 import {summarizePlayerKeys} from './describeKeys';
 import {FontSizeStepper} from './FontSizeStepper';
@@ -25,6 +26,7 @@ export function SettingsScreen({navigation}) {
             <ScrollContent>
                 <SectionLabel>{t('account')}</SectionLabel>
                 <ListCard>
+                    <AccountSettingsRow />
                     <SyncSettingsRow />
                 </ListCard>
                 <SectionLabel>{t('editor')}</SectionLabel>
