@@ -27,17 +27,14 @@ function compileForOperand(compiler, node) {
     });
 }
 
-function compileAscendingNext(counter, {constant: limit, evaluate: getLimit}, step, body, exit) {
+// Rounding cannot lift a sum above a limit that is itself a float32, so the stored counter is read back only near the end.
+function compileAscendingNext(counter, {constant: limit, cell, evaluate}, step, body, exit) {
     if (limit !== undefined) {
-        return () => {
-            counter[0] += step;
-            return counter[0] > limit ? exit : body;
-        };
+        return () => ((counter[0] += step) > limit && counter[0] > limit ? exit : body);
     }
     return () => {
-        const currentLimit = getLimit();
-        counter[0] += step;
-        return counter[0] > currentLimit ? exit : body;
+        const currentLimit = cell ? cell[0] : evaluate();
+        return (counter[0] += step) > currentLimit && counter[0] > currentLimit ? exit : body;
     };
 }
 

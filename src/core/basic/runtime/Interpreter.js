@@ -131,21 +131,24 @@ export class Interpreter {
         observer.recordCycles(statement, this.meter.cycles - previousCycles);
     }
 
-    // The dispatch loop. It runs at least one instruction, and counts in locals, which Hermes keeps in registers unless there is a `try`.
+    // The dispatch loop. It runs at least one instruction, and counts in locals because Hermes keeps those in registers.
     runSlice(sliceLimit) {
         const {state, meter} = this;
         let {instruction} = state;
         let cycles = 0;
         let statementCount = 0;
         meter.sliceLimit = sliceLimit;
-        do {
-            cycles += instruction.cycles;
-            statementCount++;
-            instruction = instruction.execute();
+        try {
+            do {
+                cycles += instruction.cycles;
+                statementCount++;
+                instruction = instruction.execute();
+            } while (cycles < meter.sliceLimit);
+        } finally {
             state.instruction = instruction;
-        } while (cycles < meter.sliceLimit);
-        meter.cycles += cycles;
-        meter.work += statementCount;
+            meter.cycles += cycles;
+            meter.work += statementCount;
+        }
     }
 
     recordError(error) {
