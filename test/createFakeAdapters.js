@@ -1,6 +1,7 @@
 import {createFakeApiAdapters} from './api/createFakeApiAdapters';
 import {createFakeConsoleAdapters} from './console/createFakeConsoleAdapters';
 import {createFakeEditorAdapters} from './editor/createFakeEditorAdapters';
+import {createFakeGalleryAdapters} from './gallery/createFakeGalleryAdapters';
 import {createFakeSharingAdapters} from './sharing/createFakeSharingAdapters';
 import {createFakeStorageAdapters} from './storage/createFakeStorageAdapters';
 
@@ -10,6 +11,7 @@ export function createFakeAdapters() {
         ...createFakeApiAdapters(),
         ...createFakeConsoleAdapters(),
         ...createFakeEditorAdapters(),
+        ...createFakeGalleryAdapters(),
         ...createFakeSharingAdapters(),
         ...createFakeStorageAdapters(),
         imageScaler: {enlargeImage: async (uri) => uri},

@@ -1,6 +1,7 @@
 import {createBrowserApiAdapters} from './api/createBrowserApiAdapters';
 import {createBrowserConsoleAdapters} from './console/createBrowserConsoleAdapters';
 import {createBrowserEditorAdapters} from './editor/createBrowserEditorAdapters';
+import {createBrowserGalleryAdapters} from './gallery/createBrowserGalleryAdapters';
 import {createBrowserSharingAdapters} from './sharing/createBrowserSharingAdapters';
 import {createBrowserStorageAdapters} from './storage/createBrowserStorageAdapters';
 import {createSkiaImageScaler} from 'infra/images/skiaImageScaler';
@@ -11,6 +12,7 @@ export function createBrowserAdapters() {
         ...createBrowserApiAdapters(),
         ...createBrowserConsoleAdapters(),
         ...createBrowserEditorAdapters(),
+        ...createBrowserGalleryAdapters(),
         ...createBrowserSharingAdapters(),
         ...createBrowserStorageAdapters(),
         imageScaler: createSkiaImageScaler(),

@@ -1,6 +1,7 @@
 import {createNativeApiAdapters} from 'infra/api/createNativeApiAdapters';
 import {createNativeConsoleAdapters} from 'infra/console/createNativeConsoleAdapters';
 import {createNativeEditorAdapters} from 'infra/editor/createNativeEditorAdapters';
+import {createNativeGalleryAdapters} from 'infra/gallery/createNativeGalleryAdapters';
 import {createNativeSharingAdapters} from 'infra/sharing/createNativeSharingAdapters';
 import {createNativeStorageAdapters} from 'infra/storage/createNativeStorageAdapters';
 import {createSkiaImageScaler} from 'infra/images/skiaImageScaler';
@@ -11,6 +12,7 @@ export function createNativeAdapters() {
         ...createNativeApiAdapters(),
         ...createNativeConsoleAdapters(),
         ...createNativeEditorAdapters(),
+        ...createNativeGalleryAdapters(),
         ...createNativeSharingAdapters(),
         ...createNativeStorageAdapters(),
         imageScaler: createSkiaImageScaler(),

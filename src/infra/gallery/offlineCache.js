@@ -10,7 +10,10 @@ export const MAX_STORED_SCREENSHOT_LENGTH = 1500000;
 
 // The latest refresh may have failed; the stored feed is the data from before it.
 function buildStoredFeed(query) {
-    return {...query, state: {...query.state, data: keepFirstPage(query.state.data), status: 'success', error: null, fetchFailureReason: null, fetchMeta: null}};
+    return {
+        ...query,
+        state: {...query.state, data: keepFirstPage(query.state.data), status: 'success', error: null, fetchFailureReason: null, fetchMeta: null},
+    };
 }
 
 function selectStoredScreenshots(queries, feeds) {
