@@ -78,9 +78,15 @@ export class Background {
         return this.scrollPlane(this.state.plane, x1, y1, x2, y2, deltaX, deltaY);
     }
 
-    /** Zeroes a plane and returns the extra cycles. */
+    /** Zeroes a plane and returns the extra cycles. Programs do this in every frame, mostly to empty cells, so only the others are marked. */
     clearPlane(plane) {
-        this.memory.fill(getCellAddress(plane, 0, 0), PLANE_BYTES, 0);
+        const {words, dirtyBlocks} = this.memory;
+        for (let index = getCellAddress(plane, 0, 0) >> 2, end = index + PLANE_BYTES / 4; index < end; index++) {
+            if (words[index] !== 0) {
+                words[index] = 0;
+                dirtyBlocks.add(index * 4);
+            }
+        }
         return PLANE_BYTES;
     }
 

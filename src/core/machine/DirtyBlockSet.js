@@ -21,9 +21,16 @@ export class DirtyBlockSet {
 
     /** Adds the blocks that overlap the addresses from `start` up to, but excluding, `end`. */
     addRange(start, end) {
-        for (let address = start; address < end; address = ((address >> BLOCK_SHIFT) + 1) << BLOCK_SHIFT) {
-            this.add(address);
+        const {flags, addresses} = this;
+        const lastBlock = (end - 1) >> BLOCK_SHIFT;
+        let {count} = this;
+        for (let block = start >> BLOCK_SHIFT; block <= lastBlock; block++) {
+            if (flags[block] === 0) {
+                flags[block] = 1;
+                addresses[count++] = block << BLOCK_SHIFT;
+            }
         }
+        this.count = count;
     }
 
     clear() {

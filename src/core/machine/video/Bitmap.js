@@ -1,5 +1,5 @@
 // A pixel is a byte: the color in bits 0-1, the palette in bits 2-4, priority in bit 5 and opacity in bit 6. Bit 7 marks a position
-// where a sprite was opaque under `BlendMode.SPRITE`. A transparent pixel is 0, which selects the backdrop.
+// where `blendSpriteRow` met an opaque sprite. A transparent pixel is 0, which selects the backdrop.
 // A word is four pixels, with the leftmost one in the low byte.
 
 /** A bitmap of pixels, with views for copying one, four or eight of them at a time. */

@@ -1,23 +1,7 @@
 import {SCREEN_WIDTH} from '../frame';
 
-// Each flag of a pixel, repeated for the four pixels of a word.
-const PRIORITY_FLAGS = 0x20202020;
-const OPAQUE_FLAGS = 0x40404040;
-// 0x7f / 0x40: multiplying by it widens each opaque flag to a mask of its pixel.
-const FLAG_TO_MASK = 1.984375;
 // Holds a row of 16 × 16 cells.
 const CAPACITY_BYTES = 0x2100;
-
-/** How an opaque pixel of an overlay meets the target. */
-export const BlendMode = Object.freeze({
-    /** It is always drawn. This is the fastest mode. */
-    REPLACE: 0,
-    /** It is drawn unless the target has priority and it has none. */
-    PLANE: 1,
-    /** Like PLANE, but only the first sprite that is opaque at a position counts, drawn or not. */
-    SPRITE: 2,
-});
-const {REPLACE, SPRITE} = BlendMode;
 
 /**
  * An image that is drawn over screen lines a word at a time. `load` copies it so that its words line up with the screen's,
@@ -43,9 +27,9 @@ export class Overlay {
      * Draws the part of the image within a screen rectangle, which is widened to whole words and clipped to the screen's width.
      * @param {import('./Bitmap').Bitmap} target
      * @param {number} x The position given to `load`, plus any multiple of 4.
-     * @param {number} mode A `BlendMode`.
+     * @param {import('./blendRow').BlendRow} blendRow
      */
-    draw(target, x, left, right, top, bottom, mode) {
+    draw(target, x, left, right, top, bottom, blendRow) {
         const {words, wordStride} = this;
         const targetWords = target.words;
         const targetStride = target.stride >> 2;
@@ -56,29 +40,7 @@ export class Overlay {
         let sourceRow = (top - this.y) * wordStride + firstColumn - (x >> 2);
 
         for (; targetRow < targetEnd; targetRow += targetStride, sourceRow += wordStride) {
-            if (mode !== REPLACE) {
-                blendRowByPriority(targetWords, targetRow, words, sourceRow, columnCount, mode === SPRITE ? OPAQUE_FLAGS : 0);
-                continue;
-            }
-            for (let index = targetRow, end = targetRow + columnCount, distance = sourceRow - targetRow; index < end; index++) {
-                const front = words[index + distance];
-                if (front !== 0) {
-                    const opaqueFlags = front & OPAQUE_FLAGS;
-                    targetWords[index] = opaqueFlags === OPAQUE_FLAGS ? front : front + (targetWords[index] & ((OPAQUE_FLAGS - opaqueFlags) * FLAG_TO_MASK));
-                }
-            }
-        }
-    }
-}
-
-function blendRowByPriority(targetWords, targetRow, sourceWords, sourceRow, columnCount, spriteFlags) {
-    for (let index = targetRow, end = targetRow + columnCount, distance = sourceRow - targetRow; index < end; index++) {
-        const front = sourceWords[index + distance];
-        if (front !== 0) {
-            const back = targetWords[index];
-            const hiddenFlags = (back >> 1) | ((back & ~front & PRIORITY_FLAGS) << 1);
-            const mask = (front & OPAQUE_FLAGS & ~hiddenFlags) * FLAG_TO_MASK;
-            targetWords[index] = (back & ~mask) | (front & mask) | ((front & spriteFlags) << 1);
+            blendRow(targetWords, targetRow, targetRow + columnCount, words, sourceRow);
         }
     }
 }

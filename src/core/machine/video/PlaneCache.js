@@ -80,9 +80,7 @@ export class PlaneCache {
             const offset = rowOffset + (column << cellShift);
             const count = tileCount === 1 && cells[rowStart + column + 1] === cell ? this.measureRun(rowStart + column, mask >>> column) : 1;
             const isOpaque =
-                tileCount === 1
-                    ? tiles.drawTile(bitmap, offset, cell & 0xff, cell >> 8, count)
-                    : tiles.drawImage(bitmap, offset, cell & 0xff, cell >> 8, tileCount);
+                tileCount === 1 ? tiles.drawTile(bitmap, offset, cell & 0xff, cell >> 8, count) : this.drawLargeCell(offset, cell & 0xff, cell >> 8);
             const runMask = ((1 << count) - 1) << column;
             if (isOpaque) {
                 opaqueMask |= runMask;
@@ -94,6 +92,12 @@ export class PlaneCache {
         this.priorityMasks[row] = priorityMask;
         this.staleMasks[row] &= ~columnMask;
         this.revisions[row]++;
+    }
+
+    drawLargeCell(offset, character, attributes) {
+        const {tiles, bitmap, tileCount} = this;
+        const isTopOpaque = tiles.drawImageRow(bitmap, offset, character, attributes, tileCount, 0);
+        return tiles.drawImageRow(bitmap, offset, character, attributes, tileCount, 1) || isTopOpaque;
     }
 
     /** Returns how many equal cells from `index` on to draw together. Bit `n` of `staleMask` belongs to cell `index + n`. */

@@ -1,7 +1,8 @@
 import {SCREEN_HEIGHT, SCREEN_WIDTH} from '../frame';
 import {PLANES_START, PLANE_BYTES} from '../registers';
 import {Bitmap} from './Bitmap';
-import {BlendMode, Overlay} from './Overlay';
+import {blendOpaqueRow, blendPlaneRow} from './blendRow';
+import {Overlay} from './Overlay';
 import {PlaneViewport} from './PlaneViewport';
 import {ScanlinePass} from './ScanlinePass';
 
@@ -74,7 +75,7 @@ export class PlanePass extends ScanlinePass {
         if (backKey !== 0) {
             back.copyBand(bitmap, top, bottom);
             if (frontKey !== 0) {
-                front.blendBand(bitmap, top, bottom, this.overlay, hasBackPriority ? BlendMode.PLANE : BlendMode.REPLACE);
+                front.blendBand(bitmap, top, bottom, this.overlay, hasBackPriority ? blendPlaneRow : blendOpaqueRow);
             }
         } else if (frontKey !== 0) {
             front.copyBand(bitmap, top, bottom);

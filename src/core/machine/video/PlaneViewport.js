@@ -103,7 +103,7 @@ export class PlaneViewport {
     }
 
     /** Draws each run of opaque cells over the lines from `top` up to `bottom`, through `overlay`. */
-    blendBand(target, top, bottom, overlay, mode) {
+    blendBand(target, top, bottom, overlay, blendRow) {
         const {cache, scrollX, bandRow} = this;
         const {cellShift} = cache;
         overlay.load(cache.cellRows[bandRow], cache.bitmap.stride, -scrollX, this.bandEnd - (1 << cellShift));
@@ -114,7 +114,7 @@ export class PlaneViewport {
             const runLeft = (31 - Math.clz32(lowestBit)) << cellShift;
             const runRight = (32 - Math.clz32(mask ^ remainingMask)) << cellShift;
             const x = runRight <= scrollX ? cache.side - scrollX : -scrollX;
-            overlay.draw(target, x, x + runLeft, x + runRight, top, bottom, mode);
+            overlay.draw(target, x, x + runLeft, x + runRight, top, bottom, blendRow);
             mask = remainingMask;
         }
     }

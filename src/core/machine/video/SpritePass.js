@@ -2,7 +2,8 @@ import {SCREEN_HEIGHT} from '../frame';
 import {SPRITE_COUNT} from '../registers';
 import {createDecodedSprite, decodeSprite} from '../spriteWord';
 import {Bitmap} from './Bitmap';
-import {BlendMode, Overlay} from './Overlay';
+import {blendOpaqueRow, blendSpriteRow} from './blendRow';
+import {Overlay} from './Overlay';
 import {ScanlinePass} from './ScanlinePass';
 
 const MAX_SPRITE_SIDE = 32;
@@ -33,6 +34,8 @@ export class SpritePass extends ScanlinePass {
         this.images = this.atlas.createStripViews(MAX_SPRITE_SIDE);
         /** The character and attributes that each image was drawn with. */
         this.imageKeys = new Int32Array(SPRITE_COUNT).fill(NO_IMAGE);
+        /** The rows of tiles in each image that are drawn. A raster handler may change a sprite before the others show. */
+        this.imageRowMasks = new Uint8Array(SPRITE_COUNT);
         this.tileVersion = 0;
         this.staleLines = new Uint8Array(SCREEN_HEIGHT);
         /** Set when a line is written. The owner resets it. */
@@ -93,30 +96,35 @@ export class SpritePass extends ScanlinePass {
 
     /** Where no cell has priority, drawing the sprites in descending order is enough to put the lowest index in front. */
     drawSprites(top, bottom, hasPriorityCells) {
-        const {sprites, onScreenIndices, overlay, frame} = this;
+        const {sprites, onScreenIndices} = this;
         const count = this.isVisible ? this.onScreenCount : 0;
-        const mode = hasPriorityCells ? BlendMode.SPRITE : BlendMode.REPLACE;
+        const blendRow = hasPriorityCells ? blendSpriteRow : blendOpaqueRow;
         for (let position = 0; position < count; position++) {
             const index = onScreenIndices[hasPriorityCells ? position : count - 1 - position];
-            const sprite = sprites[index];
-            const {y, side} = sprite;
+            const {y, side} = sprites[index];
             if (y < bottom && y + side > top) {
-                const {x} = sprite;
-                overlay.load(this.getImage(index, sprite), IMAGE_STRIDE, x, y);
-                overlay.draw(frame, x, x, x + side, y > top ? y : top, y + side < bottom ? y + side : bottom, mode);
+                this.drawSprite(index, y > top ? y : top, y + side < bottom ? y + side : bottom, blendRow);
             }
         }
     }
 
-    getImage(index, {character, attributes, side}) {
-        const image = this.images[index];
+    drawSprite(index, top, bottom, blendRow) {
+        const {x, y, side, character, attributes} = this.sprites[index];
+        const {imageRowMasks, overlay} = this;
         const key = character | (attributes << 8);
         if (this.imageKeys[index] !== key) {
             this.imageKeys[index] = key;
-            image.fill(0);
-            this.tiles.drawImage(this.atlas, index * MAX_SPRITE_SIDE * IMAGE_STRIDE, character, attributes, side >> 3);
+            imageRowMasks[index] = 0;
+            this.images[index].fill(0);
         }
-        return image;
+        for (let row = (top - y) >> 3; y + row * 8 < bottom; row++) {
+            if ((imageRowMasks[index] & (1 << row)) === 0) {
+                imageRowMasks[index] |= 1 << row;
+                this.tiles.drawImageRow(this.atlas, index * MAX_SPRITE_SIDE * IMAGE_STRIDE, character, attributes, side >> 3, row);
+            }
+        }
+        overlay.load(this.images[index], IMAGE_STRIDE, x, y);
+        overlay.draw(this.frame, x, x, x + side, top, bottom, blendRow);
     }
 
     invalidateSprite({isOnScreen, y, side}) {

@@ -63,25 +63,23 @@ export class TileCache {
     }
 
     /**
-     * Overwrites a square of `target` with an image of `tileCount` × `tileCount` tiles.
+     * Overwrites part of `target` with one row of an image of `tileCount` × `tileCount` tiles.
      * @param {Bitmap} target
-     * @param {number} offset Byte offset of the top-left pixel, a multiple of 8.
+     * @param {number} offset Byte offset of the image's top-left pixel, a multiple of 8.
      * @returns {boolean} Whether any pixel is opaque.
      */
-    drawImage(target, offset, character, attributes, tileCount) {
+    drawImageRow(target, offset, character, attributes, tileCount, row) {
+        const rowCharacter = character + (attributes & FLIP_Y ? tileCount - 1 - row : row) * CHARACTERS_PER_ROW;
+        const rowOffset = offset + row * TILE_SIDE * target.stride;
         let isOpaque = false;
-        for (let row = 0; row < tileCount; row++) {
-            const rowCharacter = character + (attributes & FLIP_Y ? tileCount - 1 - row : row) * CHARACTERS_PER_ROW;
-            for (let column = 0; column < tileCount; column++) {
-                const tileOffset = offset + (row * target.stride + column) * TILE_SIDE;
-                const tileCharacter = rowCharacter + (attributes & FLIP_X ? tileCount - 1 - column : column);
-                isOpaque = this.drawTile(target, tileOffset, tileCharacter, attributes, 1) || isOpaque;
-            }
+        for (let column = 0; column < tileCount; column++) {
+            const tileCharacter = rowCharacter + (attributes & FLIP_X ? tileCount - 1 - column : column);
+            isOpaque = this.drawTile(target, rowOffset + column * TILE_SIDE, tileCharacter, attributes, 1) || isOpaque;
         }
         return isOpaque;
     }
 
-    /** Like `drawImage` for one tile, which is repeated `repeatCount` times to the right. */
+    /** Like `drawImageRow` for one tile, which is repeated `repeatCount` times to the right. */
     drawTile(target, offset, character, attributes, repeatCount) {
         const variant = (attributes & (PALETTE | FLIP_X)) | ((attributes & PRIORITY) >> 1);
         const firstRow = (character * VARIANT_COUNT + variant) * TILE_SIDE;
@@ -97,11 +95,14 @@ export class TileCache {
             index += (TILE_SIDE - 1) * step;
             step = -step;
         }
-        for (let row = firstRow, end = firstRow + TILE_SIDE; row < end; row++, index += step) {
-            if (repeatCount > 1) {
-                targetOctets.fill(tileRows[row], index, index + repeatCount);
-            } else {
+        const endRow = firstRow + TILE_SIDE;
+        if (repeatCount === 1) {
+            for (let row = firstRow; row < endRow; row++, index += step) {
                 targetOctets[index] = tileRows[row];
+            }
+        } else {
+            for (let row = firstRow; row < endRow; row++, index += step) {
+                targetOctets.fill(tileRows[row], index, index + repeatCount);
             }
         }
         return this.opaqueFlags[character] !== 0;
