@@ -4,11 +4,11 @@ import generateBuiltInPrograms from '../scripts/generators/builtInPrograms';
 import {encodeArchive} from 'core/program/archive';
 import {parseNxText} from 'core/program/nxFormat';
 
-function writeArchive(outputDirectory, {id, name, kind, summary, nxText, thumbnailBase64}) {
+function writeArchive(outputDirectory, {id, name, kind, description, nxText, thumbnailBase64}) {
     const fileName = `${id}.dotcade`;
     const program = {...parseNxText(nxText), name, kind, thumbnail: Buffer.from(thumbnailBase64, 'base64'), originId: null};
     fs.writeFileSync(path.join(outputDirectory, fileName), encodeArchive(program));
-    return {fileName, description: `${summary}. One of the examples that come with Dotcade.`};
+    return {fileName, description};
 }
 
 /**

@@ -29,7 +29,6 @@ export const test = base.extend({
         await provide(await context.newPage());
     },
 
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async server({}, provide) {
         const server = await startFakeServer({isSeeded: true});
         await provide(server);

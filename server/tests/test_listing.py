@@ -1,6 +1,8 @@
+import re
+
 import pytest
 
-from dotcade_server.web.listing import MAX_CHARACTERS, MAX_LINES, build_listing
+from dotcade_server.web.listing import MAX_CHARACTERS, MAX_LINES, build_listing, render_line
 
 
 @pytest.mark.parametrize(
@@ -14,17 +16,13 @@ from dotcade_server.web.listing import MAX_CHARACTERS, MAX_LINES, build_listing
     ],
 )
 def test_tokens_are_styled(line, expected):
-    (tokens,) = build_listing(line).lines
+    spans = re.findall(r'<span class="(\w+)">(.*?)</span>', render_line(line))
 
-    assert [token for token in tokens if token.style] == expected
+    assert [(text, style) for style, text in spans] == expected
 
 
-def test_tokens_keep_every_character():
-    line = '\t é👾 #@ PRINT "UNTERMINATED'
-
-    (tokens,) = build_listing(line).lines
-
-    assert "".join(token.text for token in tokens) == line
+def test_other_characters_are_kept_and_escaped():
+    assert render_line("\t é👾 <b>&") == "\t é👾 &lt;b&gt;&amp;"
 
 
 @pytest.mark.parametrize(("line_count", "expected"), [(MAX_LINES, False), (MAX_LINES + 1, True)])

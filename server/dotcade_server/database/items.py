@@ -106,12 +106,8 @@ class SqlItemRepository(SqlRepository):
             # Of concurrent duplicates, only one changes a row, so only that one moves the count.
             changed_count = len(transaction.execute(change.returning(LikeRow.item_id)).all())
             like_count = ItemRow.like_count + (changed_count if is_liked else -changed_count)
-            return (
-                transaction.scalars(
-                    update(ItemRow).filter_by(id=item_id).values(like_count=like_count).returning(ItemRow.like_count)
-                ).first()
-                or 0
-            )
+            update_count = update(ItemRow).filter_by(id=item_id).values(like_count=like_count)
+            return transaction.scalar(update_count.returning(ItemRow.like_count)) or 0
 
     def _load_items(self, statement: Select[ItemRow, str]) -> list[Item]:
         with self._begin_transaction() as transaction:

@@ -1,10 +1,13 @@
-"""Splits BASIC source into styled tokens for an item's page. The template escapes their text."""
+"""Renders BASIC source as highlighted HTML for an item's page."""
 
+import html
 import json
 import re
 from dataclasses import dataclass
+from functools import lru_cache
 from pathlib import Path
-from typing import NamedTuple
+
+from markupsafe import Markup
 
 # These bound the size and the rendering time of a page. The whole source is a link away.
 MAX_LINES = 1000
@@ -13,6 +16,7 @@ MAX_CHARACTERS = 32 * 1024
 # Written by `npm run generate:api` from the app's highlighter.
 STYLE_BY_WORD: dict[str, str] = json.loads(Path(__file__).with_name("word_styles.json").read_bytes())
 
+# The last alternative matches any character, so none reaches the page without being escaped.
 TOKEN_PATTERN = re.compile(
     r"""
       (?P<comment> (?:'|REM\b).* )
@@ -26,28 +30,30 @@ TOKEN_PATTERN = re.compile(
 )
 
 
-class Token(NamedTuple):
-    text: str
-    style: str | None
-
-
 @dataclass(frozen=True)
 class Listing:
-    lines: list[list[Token]]
-    total_line_count: int
+    markup: Markup
+    line_count: int
     is_truncated: bool
 
 
-def _get_style(match: re.Match[str]) -> str | None:
-    word_style = STYLE_BY_WORD.get(match[0].strip(" \t:").upper())
-    return word_style or (None if match.lastgroup in ("word", "plain") else match.lastgroup)
+def _render_token(match: re.Match[str]) -> str:
+    style = STYLE_BY_WORD.get(match[0].strip(" \t:").upper(), match.lastgroup)
+    text = html.escape(match[0], quote=False)
+    return text if style in ("word", "plain") else f'<span class="{style}">{text}</span>'
 
 
+def render_line(line: str) -> str:
+    return TOKEN_PATTERN.sub(_render_token, line)
+
+
+# Highlighting is most of a page's cost, and a shared link brings many requests for one item.
+@lru_cache(maxsize=32)
 def build_listing(source_code: str) -> Listing:
     text = source_code.rstrip()
-    lines = text[:MAX_CHARACTERS].split("\n")[:MAX_LINES] if text else []
+    lines = text[:MAX_CHARACTERS].split("\n")[:MAX_LINES]
     return Listing(
-        lines=[[Token(match[0], _get_style(match)) for match in TOKEN_PATTERN.finditer(line)] for line in lines],
-        total_line_count=text.count("\n") + 1,
+        markup=Markup("\n".join(f'<span class="line">{render_line(line)}</span>' for line in lines)),
+        line_count=text.count("\n") + 1 if text else 0,
         is_truncated="\n".join(lines) != text,
     )

@@ -41,6 +41,16 @@ def prepare_database(database_url: str) -> Database:
     return database
 
 
+def _drop_database(url: URL) -> None:
+    # DROP DATABASE WITH (FORCE) is refused to an unprivileged role while autovacuum is connected.
+    close_own_connections = text(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = :name AND usename = current_user"
+    )
+    with _connect_to_maintenance_database(url) as connection:
+        connection.execute(close_own_connections, {"name": url.database})
+        connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {url.database}")
+
+
 @contextmanager
 def create_temporary_database() -> Iterator[Database]:
     """Yield a new, migrated database with a unique name. The database that DATABASE_URL names is not touched."""
@@ -50,5 +60,4 @@ def create_temporary_database() -> Iterator[Database]:
         yield database
         database.engine.dispose()
     finally:
-        with _connect_to_maintenance_database(url) as connection:
-            connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {url.database} WITH (FORCE)")
+        _drop_database(url)

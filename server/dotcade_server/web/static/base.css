@@ -77,7 +77,7 @@ body {
         Inter,
         'Segoe UI',
         Roboto,
-        system-ui,
+        Arial,
         sans-serif;
     overflow-wrap: anywhere;
     -webkit-text-size-adjust: 100%;
@@ -270,6 +270,7 @@ h1 {
 
 .state-view p {
     max-width: 320px;
+    text-wrap: balance;
     margin-bottom: 12px;
     color: var(--text-secondary);
 }

@@ -21,7 +21,7 @@
     <form class="search" action="/" role="search">
       {% block search_filters %}{% endblock %}
       <button aria-label="Search">{{ icon("search") }}</button>
-      <input type="search" name="q" maxlength="100" placeholder="Search the gallery" aria-label="Search the gallery"
+      <input type="search" name="q" maxlength="100" placeholder="Search" aria-label="Search the gallery"
              value="{% block search_text %}{% endblock %}">
     </form>
   </header>

@@ -21,6 +21,10 @@
 <time datetime="{{ timestamp.isoformat(timespec='seconds') }}">{{ format_date(timestamp) }}</time>
 {%- endmacro %}
 
+{% macro statistic(count, singular, plural) %}
+<div><dt>{{ singular if count == 1 else plural }}</dt><dd>{{ "{:,}".format(count) }}</dd></div>
+{%- endmacro %}
+
 {% macro cartridge(item) %}
 <a class="cartridge" href="/gallery/{{ item.id }}">
   <img class="pixel-art" src="{{ item.screenshot_url }}" width="160" height="128" alt="" loading="lazy">

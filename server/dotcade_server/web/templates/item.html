@@ -1,5 +1,5 @@
 {% extends "base.html" %}
-{% from "components.html" import date, icon, kind_tag %}
+{% from "components.html" import date, icon, kind_tag, statistic %}
 {% set app_url = "dotcade://gallery/" ~ item.id %}
 {% set list_url = "/?tab=" ~ ("assets" if item.kind == "asset" else "programs") %}
 
@@ -44,37 +44,29 @@
     {% endif %}
     {% if item.description %}<p class="user-text" dir="auto">{{ item.description }}</p>{% endif %}
     <dl class="statistics">
-      {% for label, count in [("Likes", item.likes), ("Comments", item.comment_count), ("Remixes", item.remix_count)] %}
-      <div><dt>{{ label }}</dt><dd>{{ "{:,}".format(count) }}</dd></div>
-      {% endfor %}
+      {{ statistic(item.likes, "Like", "Likes") }}
+      {{ statistic(item.comment_count, "Comment", "Comments") }}
+      {{ statistic(item.remix_count, "Remix", "Remixes") }}
     </dl>
     <div class="actions">
       <a class="button primary" href="{{ app_url }}">{{ icon("play") }}Open in Dotcade</a>
       <a class="button" href="/files/{{ item.id }}/program.dotcade">{{ icon("download") }}Download</a>
     </div>
-    <p class="note">Open this page on a phone with the Dotcade app to play, like, comment or report.</p>
+    <p class="note">To play, like, comment or report, you need the Dotcade app on your phone.</p>
   </div>
 
   <section class="source" aria-labelledby="source-heading">
     <header>
       <h2 id="source-heading">
         Source
-        {% if listing.lines %}
-        · {{ "{:,}".format(listing.total_line_count) }} {{ "line" if listing.total_line_count == 1 else "lines" }}
+        {% if listing.line_count %}
+        · {{ "{:,}".format(listing.line_count) }} {{ "line" if listing.line_count == 1 else "lines" }}
         {% endif %}
       </h2>
-      {% if listing.lines %}<a href="/files/{{ item.id }}/source.txt">Plain text</a>{% endif %}
+      {% if listing.line_count %}<a href="/files/{{ item.id }}/source.txt">Plain text</a>{% endif %}
     </header>
-    {% if listing.lines %}
-    <pre class="panel" tabindex="0"><code>
-      {%- for line in listing.lines -%}
-        <span class="line">
-          {%- for text, style in line -%}
-            {% if style %}<span class="{{ style }}">{{ text }}</span>{% else %}{{ text }}{% endif %}
-          {%- endfor -%}
-        </span>{{ "\n" }}
-      {%- endfor -%}
-    </code></pre>
+    {% if listing.line_count %}
+    <pre class="panel" tabindex="0"><code>{{ listing.markup }}</code></pre>
     {% else %}
     <p class="panel placeholder">There is no code here, only data such as art and sound.</p>
     {% endif %}
