@@ -14,6 +14,7 @@ import {AccountSync} from './AccountSync';
  * @property {import('infra/api/Session').Session} session
  * @property {import('infra/storage/SettingsStore').SettingsStore} settingsStore
  * @property {() => number} [getNow] Returns the time in milliseconds.
+ * @property {Pick<typeof globalThis, 'setTimeout' | 'clearTimeout'>} [timers]
  */
 
 /**
@@ -30,6 +31,7 @@ export const UPLOAD_DELAY_MS = 2000;
 /** Decides when to sync and for which account, and reports the status. */
 export class SyncEngine extends Observable {
     #dependencies;
+    #timers;
     #accountSwitch;
     #accountSync = null;
     #mutex = new Mutex();
@@ -41,9 +43,10 @@ export class SyncEngine extends Observable {
     #status = {state: 'signedOut', lastSyncedAt: null, errorKind: null, refusedPrograms: []};
 
     /** @param {SyncDependencies} dependencies */
-    constructor({getNow = () => Date.now(), ...dependencies}) {
+    constructor({getNow = () => Date.now(), timers = globalThis, ...dependencies}) {
         super();
         this.#dependencies = {...dependencies, getNow};
+        this.#timers = timers;
         this.#accountSwitch = new AccountSwitch(dependencies);
     }
 
@@ -123,8 +126,8 @@ export class SyncEngine extends Observable {
     }
 
     #closeAccount() {
-        clearTimeout(this.#uploadTimer);
-        clearTimeout(this.#retryTimer);
+        this.#timers.clearTimeout(this.#uploadTimer);
+        this.#timers.clearTimeout(this.#retryTimer);
         this.#accountSync?.cancelRequests();
         this.#accountSync = null;
         this.#uploadTimer = null;
@@ -139,7 +142,7 @@ export class SyncEngine extends Observable {
 
     #scheduleUpload() {
         if (this.#accountSync !== null && this.#uploadTimer === null) {
-            this.#uploadTimer = setTimeout(() => {
+            this.#uploadTimer = this.#timers.setTimeout(() => {
                 this.#uploadTimer = null;
                 if (this.#accountSync.hasLocalWork()) {
                     this.#queuePass();
@@ -159,7 +162,7 @@ export class SyncEngine extends Observable {
     }
 
     async #runAndReportPass(accountSync) {
-        clearTimeout(this.#retryTimer);
+        this.#timers.clearTimeout(this.#retryTimer);
         const {state, error} = await this.#runPass(accountSync).catch((passError) => ({state: 'failed', error: passError}));
         if (accountSync !== this.#accountSync) {
             return;
@@ -167,7 +170,7 @@ export class SyncEngine extends Observable {
         this.#failureCount = error ? this.#failureCount + 1 : 0;
         if (error) {
             const delayMs = getRetryDelay({failureCount: this.#failureCount, retryAfterSeconds: error.retryAfterSeconds}, Math.random());
-            this.#retryTimer = setTimeout(() => this.#queuePass(), delayMs);
+            this.#retryTimer = this.#timers.setTimeout(() => this.#queuePass(), delayMs);
         }
         this.#setStatus(state, error ? (error.kind ?? 'storage') : null);
     }
