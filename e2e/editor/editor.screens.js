@@ -1,7 +1,7 @@
 import {chooseEditorMenuItem, createProgram, getCodeField, pasteText, toggleBreakpoint} from '../support/editor';
 import {getButton, pressSheetButton} from '../support/library';
 import {test} from '../support/test';
-import {GAME_SOURCE, openSource} from './programs';
+import {GAME_SOURCE, openExampleSource, openSource} from './programs';
 
 const ORIGIN = {originId: '7b0c2f6e-52a1-4c58-9d0e-3f1a6b8c9d20', originTitle: 'Hill Runner', originHandle: 'test_author'};
 
@@ -93,4 +93,9 @@ test('a failed save and the longest names', {tag: '@layout'}, async ({page, capt
     await getButton(page, 'Back').click();
     await getButton(page, 'Leave').waitFor();
     await captureScreen('editor-leave');
+});
+
+test('a read-only program', {tag: '@layout'}, async ({page, captureScreen}) => {
+    await openExampleSource(page);
+    await captureScreen('editor-read-only');
 });

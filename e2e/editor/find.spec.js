@@ -1,7 +1,7 @@
 import {expectEditorText, focusCode, getActiveLine, getEditorFrame} from '../support/editor';
 import {getButton} from '../support/library';
 import {expect, test} from '../support/test';
-import {openSource} from './programs';
+import {openSource, SOURCES_BY_SIZE} from './programs';
 
 const SOURCE = 'lives=3\nLIVES=LIVES-1';
 
@@ -79,4 +79,12 @@ test.describe('find and replace', {tag: '@editor'}, () => {
 
         await expect(getEditorFrame(page).locator('.cm-searchMatch')).toHaveCount(0);
     });
+});
+
+test('a match far down a long program scrolls into view', {tag: '@editor'}, async ({page}) => {
+    await openSource(page, SOURCES_BY_SIZE['3,750 lines']);
+
+    await findText(page, 'SPEED_600');
+
+    await expect(getEditorFrame(page).locator('.cm-searchMatch-selected')).toBeInViewport({ratio: 1});
 });

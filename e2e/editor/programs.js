@@ -1,6 +1,6 @@
 import {MAX_SOURCE_BYTES} from 'core/program/limits';
 import {getCodeField} from '../support/editor';
-import {getProgramCards, receiveProgram} from '../support/library';
+import {getButton, getProgramCards, pressSheetButton, receiveProgram} from '../support/library';
 
 /** A short game with a label, nested blocks and two SUBs. */
 export const GAME_SOURCE = `' HOP HILL
@@ -71,4 +71,14 @@ export async function openSource(page, sourceCode, fields) {
     const program = {name: 'Hop Hill', sourceCode, ...fields};
     await receiveProgram(page, program);
     await openProgram(page, program.name);
+}
+
+/**
+ * Opens the built-in example Raster Wave, which is read-only, from the empty Library.
+ * @param {import('@playwright/test').Page} page
+ */
+export async function openExampleSource(page) {
+    await getButton(page, /^Raster Wave/).click();
+    await pressSheetButton(page, 'View Source');
+    await getCodeField(page).waitFor();
 }

@@ -2,9 +2,10 @@ import {StateEffect, StateField} from '@codemirror/state';
 import {ViewPlugin} from '@codemirror/view';
 import {NO_SYMBOLS} from 'core/editing/symbols';
 import {setError} from './errorMarker';
-import {PageEvent} from './protocol';
 
-const ANALYSIS_DELAY_MS = 600;
+const ANALYSIS_DELAY_MS = 500;
+// The line that is being typed is usually just unfinished, so its error waits for a longer pause.
+const CURSOR_LINE_ERROR_DELAY_MS = 3000;
 
 const setSymbols = StateEffect.define();
 
@@ -17,10 +18,9 @@ export const symbolsField = StateField.define({
 /**
  * Has the source checked and its names collected at the start and after each pause in typing.
  * @param {Worker} worker Runs analysisWorker.js.
- * @param {(type: PageEvent, payload?: object) => void} postEvent
  * @returns {import('@codemirror/state').Extension}
  */
-export function createAnalysis(worker, postEvent) {
+export function createAnalysis(worker) {
     const plugin = ViewPlugin.define((view) => {
         let latestRequestId = 0;
         let timeout = null;
@@ -31,10 +31,16 @@ export function createAnalysis(worker, postEvent) {
             timeout = setTimeout(() => worker.postMessage({requestId, sourceCode: view.state.doc.toString()}), delayMs);
         }
 
+        function showResult(error, symbols) {
+            const {doc, selection} = view.state;
+            const isLineBeingTyped = view.hasFocus && error?.line === doc.lineAt(selection.main.head).number;
+            view.dispatch({effects: setSymbols.of(symbols)});
+            timeout = setTimeout(() => view.dispatch({effects: setError.of(error)}), isLineBeingTyped ? CURSOR_LINE_ERROR_DELAY_MS : 0);
+        }
+
         worker.onmessage = ({data: {requestId, error, symbols}}) => {
             if (requestId === latestRequestId) {
-                view.dispatch({effects: [setError.of(error), setSymbols.of(symbols)]});
-                postEvent(PageEvent.SOURCE_CHECKED, {error});
+                showResult(error, symbols);
             }
         };
         scheduleAnalysis(0);

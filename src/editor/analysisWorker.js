@@ -2,12 +2,8 @@
 import {checkSource} from 'core/basic/checkSource';
 import {collectSymbols} from 'core/editing/symbols';
 
-// Structured cloning drops the custom properties of an Error.
-function serializeError({code, line, column, parameters, suggestion}) {
-    return {code, line, column, parameters, suggestion};
-}
-
 self.onmessage = ({data: {requestId, sourceCode}}) => {
     const error = checkSource(sourceCode);
-    self.postMessage({requestId, error: error && serializeError(error), symbols: collectSymbols(sourceCode)});
+    // Structured cloning would drop the custom properties of an Error.
+    self.postMessage({requestId, error: error && {...error}, symbols: collectSymbols(sourceCode)});
 };

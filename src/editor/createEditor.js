@@ -1,17 +1,20 @@
 import {history} from '@codemirror/commands';
+import {searchPanelOpen} from '@codemirror/search';
 import {EditorState} from '@codemirror/state';
 import {EditorView, highlightActiveLine, highlightActiveLineGutter, highlightSpecialChars, placeholder} from '@codemirror/view';
 import {createAnalysis} from './analysis';
 import {createBasicLanguage} from './basicLanguage';
 import {breakpointGutter, setBreakpoints} from './breakpoints';
 import {EDITOR_COMMANDS, goToLine, insertText, replaceText} from './commands';
-import {errorMarker} from './errorMarker';
+import {errorMarker, setError} from './errorMarker';
 import {highlighting} from './highlighting';
 import {createInput} from './input';
 import {PageEvent, PageRequest} from './protocol';
 import {createReporting} from './reporting';
 import {headlessSearch, setSearch} from './search';
 import {sizeLimit} from './sizeLimit';
+
+const CURSOR_MARGINS = {bottom: 12};
 
 // CodeMirror's EditContext input path, which only Android takes, is unreliable with some keyboards.
 EditorView.EDIT_CONTEXT = false;
@@ -40,7 +43,7 @@ function createState({text, textVersion, isReadOnly, cursorOffset, labels}, {ana
             createEditability(isReadOnly, postEvent),
             createInput(postEvent),
             createBasicLanguage(text),
-            createAnalysis(analysisWorker, postEvent),
+            createAnalysis(analysisWorker),
             createReporting(postEvent, textVersion),
             sizeLimit,
             history(),
@@ -53,6 +56,7 @@ function createState({text, textVersion, isReadOnly, cursorOffset, labels}, {ana
             highlightSpecialChars(),
             placeholder(labels.placeholder),
             EditorView.lineWrapping,
+            EditorView.scrollMargins.of(() => CURSOR_MARGINS),
             EditorView.contentAttributes.of({'aria-label': labels.content, tabindex: '0'}),
         ],
     });
@@ -76,6 +80,7 @@ export function createEditor({parent, analysisWorker, postEvent}) {
         [PageRequest.REPLACE_TEXT]: (request) => replaceText(view, request),
         [PageRequest.SET_APPEARANCE]: applyAppearance,
         [PageRequest.SET_BREAKPOINTS]: ({lines}) => view.dispatch({effects: setBreakpoints.of(lines)}),
+        [PageRequest.SET_ERROR]: ({error}) => view.dispatch({effects: setError.of(error)}),
         [PageRequest.SET_SEARCH]: (request) => setSearch(view, request),
         [PageRequest.GO_TO_LINE]: (request) => goToLine(view, request),
         [PageRequest.INSERT_TEXT]: (request) => insertText(view, request),
@@ -85,7 +90,7 @@ export function createEditor({parent, analysisWorker, postEvent}) {
     return {
         handleRequest: (request) => requestHandlers[request.type](request),
         revealCursor() {
-            if (view.hasFocus) {
+            if (view.hasFocus || searchPanelOpen(view.state)) {
                 view.dispatch({scrollIntoView: true});
             }
         },

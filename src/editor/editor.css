@@ -58,7 +58,7 @@ body .cm-editor {
     }
 
     .cm-panels {
-        display: none;
+        border: none;
     }
 
     .cm-gutters {

@@ -13,6 +13,8 @@ export const PageRequest = Object.freeze({
     SET_APPEARANCE: 'setAppearance',
     /** `{lines}` */
     SET_BREAKPOINTS: 'setBreakpoints',
+    /** `{error}`. Marks an error without waiting for the page's own check. */
+    SET_ERROR: 'setError',
     /** `{query, replacement}`. An empty query ends the search. */
     SET_SEARCH: 'setSearch',
     /** `{line, column?}`, both 1-based. */
@@ -38,8 +40,8 @@ export const PageEvent = Object.freeze({
     CURSOR_MOVED: 'cursorMoved',
     /** `{completions, hint, command, canUndo, canRedo}` */
     CONTEXT_CHANGED: 'contextChanged',
-    /** `{error}`: the fields of the first BasicError, or null. */
-    SOURCE_CHECKED: 'sourceChecked',
+    /** `{error}`: the fields of the BasicError that is marked, or null. */
+    ERROR_CHANGED: 'errorChanged',
     /** `{lines}` */
     BREAKPOINTS_CHANGED: 'breakpointsChanged',
     /** `{matchCount, matchNumber, isCountCapped}`. `matchNumber` is 0 unless a match is selected. */

@@ -4,6 +4,7 @@ import {EditorView} from '@codemirror/view';
 import {hasEntryHeader} from 'core/editing/moveEntriesToDisk';
 import {breakpointsField} from './breakpoints';
 import {getCursorContext} from './cursorContext';
+import {errorField} from './errorMarker';
 import {PageEvent} from './protocol';
 import {countMatches} from './search';
 import {editRefused} from './sizeLimit';
@@ -67,6 +68,9 @@ export function createReporting(postEvent, initialTextVersion) {
         }
         if (state.field(breakpointsField) !== startState.field(breakpointsField)) {
             postEvent(PageEvent.BREAKPOINTS_CHANGED, {lines: state.field(breakpointsField)});
+        }
+        if (state.field(errorField) !== startState.field(errorField)) {
+            postEvent(PageEvent.ERROR_CHANGED, {error: state.field(errorField)});
         }
         if (searchPanelOpen(state) && getSearchQuery(state).valid) {
             postEvent(PageEvent.MATCHES_CHANGED, countMatches(state));

@@ -10,25 +10,24 @@ import {getOpenLiteral, getStatementPrefix} from './lineCode';
 
 const MAX_COMPLETIONS = 12;
 const STARTER_NAMES = ['PRINT', 'IF', 'FOR', 'DO', 'SPRITE', 'WAIT VBL', 'CALL'];
-const OPERATOR_NAMES = ['THEN', 'TO', 'AND', 'OR', 'STEP', 'ELSE', 'MOD', 'XOR'];
+const INFIX_NAMES = ['THEN', 'TO', 'AND', 'OR', 'STEP', 'ELSE', 'MOD', 'XOR', 'PAL', 'FLIP', 'PRIO', 'SIZE', 'CHAR', 'SOUND'];
 const LAST_WORD = /[$%]?[\w.]*\$?$/;
 
-function getSuffix({name, signatures}) {
-    if (signatures.includes(name)) {
-        return '';
-    }
-    return signatures.some((signature) => signature.startsWith(`${name}(`)) ? '(' : ' ';
+// The label is every keyword before the first parameter, so KEYBOARD ON and KEYBOARD OFF are separate candidates.
+function createCandidate(signature) {
+    const [, label, suffix] = /([A-Z][A-Z.$]*(?: [A-Z]+)*)\]?([ (]?)/.exec(signature);
+    return {label, suffix};
 }
 
 function listCommands(kind) {
     return COMMAND_CATALOG.filter((command) => command.kind === kind)
-        .map((command) => ({label: command.name, suffix: getSuffix(command)}))
+        .flatMap(({signatures}) => signatures.map(createCandidate))
         .sort((first, second) => (first.label < second.label ? -1 : 1));
 }
 
 const STATEMENTS = listCommands('statement');
 const FUNCTIONS = [...listCommands('function'), {label: 'NOT', suffix: ' '}];
-const OPERATORS = OPERATOR_NAMES.map((label) => ({label, suffix: ' '}));
+const INFIX_KEYWORDS = INFIX_NAMES.map((label) => ({label, suffix: ' '}));
 const STARTERS = STARTER_NAMES.flatMap((name) => STATEMENTS.filter(({label}) => label === name));
 
 function listOutlineNames({outline}, kind) {
@@ -52,7 +51,7 @@ function listWordCandidates(precedingCode, word, symbols) {
     }
     const argumentCode = precedingCode.replace(/^[\w.]+/, '');
     const mayFollowOperand = /[\w$)"]\s+$/.test(argumentCode);
-    return mayFollowOperand ? [...OPERATORS, ...variables, ...FUNCTIONS] : [...variables, ...FUNCTIONS];
+    return mayFollowOperand ? [...INFIX_KEYWORDS, ...variables, ...FUNCTIONS] : [...variables, ...FUNCTIONS];
 }
 
 function matchCandidates(candidates, typedText) {

@@ -11,7 +11,7 @@ import {NO_SYMBOLS} from './symbols';
 
 // In a signature, keywords are in upper case and parameters start in lower case.
 const SIGNATURE_PARAMETER = /\b[a-z]\w*\$?/g;
-const WORD = /\b[A-Z][A-Z.]*\b/g;
+const KEYWORD = /\b[A-Z]+\b|=/g;
 const NAME_CHARACTER = /[\w.$]/;
 const COMMANDS_LONGEST_FIRST = [...COMMAND_CATALOG].sort((first, second) => second.name.length - first.name.length);
 
@@ -59,12 +59,13 @@ function findEnclosingCall(statement, symbols) {
 
 // The active parameter is counted in commas from the last keyword that both the arguments and the signature have, such as TO.
 function matchSignature(signature, nameLength, argumentCode) {
-    const keywords = [...signature.matchAll(WORD)].filter((match) => match.index >= nameLength);
+    const keywords = [...signature.matchAll(KEYWORD)].filter((match) => match.index >= nameLength);
     const findKeyword = (word) => keywords.find((keyword) => keyword[0] === word);
-    const typedKeyword = [...argumentCode.matchAll(WORD)].filter((match) => findKeyword(match[0])).pop();
+    const typedKeyword = [...argumentCode.matchAll(KEYWORD)].filter((match) => findKeyword(match[0])).pop();
     const signatureOffset = typedKeyword ? findKeyword(typedKeyword[0]).index : 0;
     const commaCount = argumentCode.slice(typedKeyword?.index ?? 0).split(',').length - 1;
-    const parameter = [...signature.matchAll(SIGNATURE_PARAMETER)].filter((match) => match.index >= signatureOffset)[commaCount];
+    const parameters = [...signature.matchAll(SIGNATURE_PARAMETER)].filter((match) => match.index >= signatureOffset);
+    const parameter = parameters[signature.includes('...') ? Math.min(commaCount, parameters.length - 1) : commaCount];
     const activeRange = parameter ? {from: parameter.index, to: parameter.index + parameter[0].length} : null;
     return {signature, activeRange, hasKeyword: typedKeyword !== undefined};
 }

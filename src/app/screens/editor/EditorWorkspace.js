@@ -28,6 +28,7 @@ export function EditorWorkspace({openProgram}) {
     const {params} = useRoute();
     const [page] = useState(() => new PageConnection());
     const [sheetName, setSheetName] = useState(null);
+    const [searchQuery, setSearchQuery] = useState('');
     const [error, setError] = useState(null);
     const [refusedRunCount, setRefusedRunCount] = useState(0);
     const saveStatus = useBufferStorage(openProgram);
@@ -44,7 +45,7 @@ export function EditorWorkspace({openProgram}) {
     }
 
     function showCompileError(compileError) {
-        setError(compileError);
+        page.sendRequest(PageRequest.SET_ERROR, {error: compileError});
         setRefusedRunCount((count) => count + 1);
         goToLine(compileError);
     }
@@ -58,7 +59,7 @@ export function EditorWorkspace({openProgram}) {
         }
     }
 
-    usePageEvent(page, PageEvent.SOURCE_CHECKED, (payload) => setError(payload.error));
+    usePageEvent(page, PageEvent.ERROR_CHANGED, (payload) => setError(payload.error));
     usePageEvent(page, PageEvent.ENTRIES_PASTED, () => openSheet('moveEntries'));
     useShortcuts(page, {run: runProgram, find: startFinding, save: buffer.saveNow, goToLine: () => openSheet('goToLine'), escape: startBrowsing});
 
@@ -84,7 +85,7 @@ export function EditorWorkspace({openProgram}) {
             <CodeView page={page} openProgram={openProgram} />
             {error && <ErrorBar key={refusedRunCount} error={error} isCompact={mode !== 'browsing'} onPress={startFixingError} />}
             {mode === 'typing' && <TypingBar page={page} onHideKeyboard={startBrowsing} />}
-            {mode === 'finding' && <FindBar page={page} canReplace={!isReadOnly} onClose={startBrowsing} />}
+            {mode === 'finding' && <FindBar page={page} query={searchQuery} onChangeQuery={setSearchQuery} canReplace={!isReadOnly} onClose={startBrowsing} />}
             {mode === 'browsing' && (
                 <EditorToolbar page={page} openProgram={openProgram} onRun={runProgram} onShare={() => runAfterSave(() => openSheet('send'))} />
             )}

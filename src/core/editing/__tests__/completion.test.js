@@ -53,6 +53,9 @@ describe('getCompletions', () => {
         ['CALL SH', 'SHOOT('],
         ['LOCA', 'LOCATE '],
         ['WEN', 'WEND'],
+        ['X=RN', 'RND'],
+        ['KEYBOARD OP', 'KEYBOARD OPTIONAL'],
+        ['SPRITE 0 FL', 'FLIP '],
     ])('completes %s to %j', (linePrefix, expected) => {
         expect(getCompletions(linePrefix, SYMBOLS)[0].insertText).toBe(expected);
     });

@@ -1,7 +1,7 @@
 import {createNavigationContainerRef, NavigationContainer, StackActions} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {AppState, Button, DeviceEventEmitter} from 'react-native';
+import {AppState, Button, DeviceEventEmitter, Platform} from 'react-native';
 import {AUTOSAVE_DELAY_MS} from 'core/editing/SourceBuffer';
 import 'app/i18n';
 import {AppProviders} from 'app/providers/AppProviders';
@@ -163,6 +163,11 @@ describe('Run', () => {
 });
 
 describe('navigation', () => {
+    // On iOS a menu action waits for the modal's onDismiss, which Jest's Modal never calls.
+    beforeEach(() => {
+        jest.replaceProperty(Platform, 'OS', 'android');
+    });
+
     it.each([
         ['Data', 'ProgramData'],
         ['Version history', 'History'],

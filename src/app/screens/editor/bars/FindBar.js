@@ -41,11 +41,15 @@ function MatchCount({matches: {matchCount, matchNumber, isCountCapped}}) {
 
 /**
  * Find and replace. The search lasts while the bar is mounted.
- * @param {{page: import('../page/PageConnection').PageConnection, canReplace: boolean, onClose: () => void}} props
+ * @param {object} props
+ * @param {import('../page/PageConnection').PageConnection} props.page
+ * @param {string} props.query
+ * @param {boolean} props.canReplace
+ * @param {(query: string) => void} props.onChangeQuery
+ * @param {() => void} props.onClose
  */
-export function FindBar({page, canReplace, onClose}) {
+export function FindBar({page, query, canReplace, onChangeQuery, onClose}) {
     const {t} = useTranslation('editor');
-    const [query, setQuery] = useState('');
     const [replacement, setReplacement] = useState('');
     const [matches, setMatches] = useState(null);
     const hasResult = query !== '' && matches !== null;
@@ -66,11 +70,12 @@ export function FindBar({page, canReplace, onClose}) {
         <View style={styles.row}>
             <CodeField
                 autoFocus
+                selectTextOnFocus
                 label={t('find.title')}
                 enterKeyHint="search"
                 value={query}
                 trailing={hasResult && <MatchCount matches={matches} />}
-                onChangeText={setQuery}
+                onChangeText={onChangeQuery}
                 onKeyPress={closeOnEscape}
                 onSubmitEditing={() => !disabled && page.runCommand('findNext')}
             />

@@ -6,6 +6,9 @@ import {TOUCH_TARGET} from 'app/theme';
 import {PageRequest} from 'editor/protocol';
 import {useCursorContext} from '../page/useCursorContext';
 
+// The best completion has the look of a selected chip, but is no radio button.
+const BUTTON_ROLE = {role: 'button', 'aria-checked': undefined};
+
 function ParameterHint({hint: {signature, activeRange}, style}) {
     const {from, to} = activeRange ?? {from: 0, to: 0};
 
@@ -51,8 +54,15 @@ export function SuggestionRow({page}) {
             keyboardShouldPersistTaps="always"
             showsHorizontalScrollIndicator={false}
             contentContainerStyle={styles.chips}>
-            {completions.map((completion) => (
-                <Chip isCode key={completion.label} label={completion.label} onPress={() => applyCompletion(completion)} />
+            {completions.map((completion, index) => (
+                <Chip
+                    isCode
+                    key={completion.label}
+                    isSelected={index === 0}
+                    {...BUTTON_ROLE}
+                    label={completion.label}
+                    onPress={() => applyCompletion(completion)}
+                />
             ))}
             {hint && <ParameterHint hint={hint} style={styles.trailingHint} />}
         </ScrollView>
