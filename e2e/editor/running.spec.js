@@ -6,7 +6,6 @@ import {
     focusCode,
     getActiveLine,
     getBreakpoints,
-    getCodeField,
     getEditorFrame,
     runProgram,
     toggleBreakpoint,

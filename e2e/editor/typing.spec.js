@@ -115,7 +115,7 @@ test.describe('typing', {tag: '@editor'}, () => {
 
             await expectEditorText(page, `${sourceCode}CLS`);
             expect(await getCodeField(page).locator('*').count()).toBeLessThan(1500);
-            expect((await getCodeField(page).textContent()).length).toBeLessThan(30000);
+            expect((await getCodeField(page).textContent()).length).toBeLessThan(10000);
         });
     }
 });

@@ -13,6 +13,7 @@ import {PageEvent, PageRequest} from './protocol';
 import {createReporting} from './reporting';
 import {headlessSearch, setSearch} from './search';
 import {sizeLimit} from './sizeLimit';
+import {wrapping} from './wrapping';
 
 const CURSOR_MARGINS = {bottom: 12};
 
@@ -55,7 +56,7 @@ function createState({text, textVersion, isReadOnly, cursorOffset, labels}, {ana
             highlightActiveLineGutter(),
             highlightSpecialChars(),
             placeholder(labels.placeholder),
-            EditorView.lineWrapping,
+            wrapping,
             EditorView.scrollMargins.of(() => CURSOR_MARGINS),
             EditorView.contentAttributes.of({'aria-label': labels.content, tabindex: '0'}),
         ],
