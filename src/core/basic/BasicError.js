@@ -97,3 +97,14 @@ export class BasicError extends Error {
         this.suggestion = suggestion;
     }
 }
+
+/**
+ * @param {{line: number, column: number}} position A token, an expression or a statement.
+ * @param {ErrorCode} code
+ * @param {Object<string, string | number | string[]>} [parameters]
+ * @param {string | null} [suggestion]
+ * @returns {BasicError}
+ */
+export function createErrorAt({line, column}, code, parameters = {}, suggestion = null) {
+    return new BasicError(code, parameters, {line, column, suggestion});
+}

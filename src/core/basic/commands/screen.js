@@ -1,13 +1,21 @@
 import {DisplayFlag} from 'core/machine/registers';
+import {checkIndex} from '../compiler/arguments';
 import {compileHandler} from '../compiler/calls';
 import {defineBitFieldStatement, WHOLE_BYTE} from './bitFields';
 
 const {SPRITES, BG0, BG1, BG0_LARGE_CELLS, BG1_LARGE_CELLS} = DisplayFlag;
+const PLANE_COUNT = 2;
+
+// In BG VIEW and CELL SIZE, a fraction such as 0.5 selects BG 1.
+function toPlane(value) {
+    checkIndex('bg', value, PLANE_COUNT);
+    return value === 0 ? 0 : 1;
+}
 
 function defineViewStatements(keyword, bits) {
     return [
         {syntax: `SPRITE VIEW ${keyword}`, name: 'SPRITE VIEW', run: ({machine}) => machine.display.setFlags(SPRITES, bits)},
-        {syntax: `BG VIEW ${keyword} bg:0..1`, name: 'BG VIEW', run: ({machine}, plane) => machine.display.setFlags(BG0 << plane, bits)},
+        {syntax: `BG VIEW ${keyword} bg`, name: 'BG VIEW', run: ({machine}, plane) => machine.display.setFlags(BG0 << toPlane(plane), bits)},
     ];
 }
 
@@ -38,7 +46,11 @@ export const SCREEN_COMMANDS = {
         {syntax: 'SCROLL bg:0..1, x:trunc, y:trunc', run: ({machine}, plane, x, y) => machine.display.setScroll(plane, x, y)},
         ...defineViewStatements('ON', WHOLE_BYTE),
         ...defineViewStatements('OFF', 0),
-        {syntax: 'CELL SIZE bg:0..1, size:0..1', run: ({machine}, plane, size) => machine.display.setFlags(BG0_LARGE_CELLS << plane, size * WHOLE_BYTE)},
+        {
+            syntax: 'CELL SIZE bg, size?:0..1',
+            signature: 'CELL SIZE bg, size',
+            run: ({machine}, plane, size) => machine.display.setFlags(BG0_LARGE_CELLS << toPlane(plane), size ? WHOLE_BYTE : 0),
+        },
         ...[
             {syntax: 'DISPLAY flags:0..255', masks: [WHOLE_BYTE]},
             {

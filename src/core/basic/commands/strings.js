@@ -1,4 +1,5 @@
 import {BasicError, ErrorCode} from '../BasicError';
+import {MAX_STRING_LENGTH} from '../limits';
 import {findSubstring} from '../runtime/findSubstring';
 import {formatNumber, parseNumber, toInteger} from '../runtime/numbers';
 import {SUBSTRING_ASSIGNMENTS} from './substringAssignments';
@@ -10,7 +11,7 @@ function checkCount(name, count) {
     if (count < 0) {
         throw new BasicError(ErrorCode.INVALID_ARGUMENT, {name, value: formatNumber(count), context: 'negativeCount'});
     }
-    return Math.trunc(count);
+    return count < MAX_STRING_LENGTH ? count | 0 : MAX_STRING_LENGTH;
 }
 
 function chargeString({meter, quota}, text, cycles = text.length) {

@@ -1,10 +1,9 @@
-import {ErrorCode} from '../BasicError';
+import {createErrorAt, ErrorCode} from '../BasicError';
 import {compileArgument} from '../compiler/arguments';
 import {compileAssignment, compileIncrement} from '../compiler/assignments';
 import {compileWholeArray} from '../compiler/elements';
 import {createConstant} from '../compiler/operand';
 import {isVisible} from '../compiler/variableErrors';
-import {createErrorAt} from '../lexer/token';
 import {MAX_ARRAY_LENGTH, MAX_DIMENSION_COUNT} from '../limits';
 import {BYTES_PER_ELEMENT} from '../runtime/MemoryQuota';
 import {toInteger} from '../runtime/numbers';

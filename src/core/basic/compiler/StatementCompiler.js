@@ -1,5 +1,6 @@
 import {BasicError, ErrorCode} from '../BasicError';
 import {NodeKind} from '../parser/nodes';
+import {createStackOverflowError} from '../runtime/CallStack';
 import {compileArgument} from './arguments';
 import {compileElementRead, compileElementReference} from './elements';
 import {compileFunctionRun, compileStatementRun} from './invokers';
@@ -113,6 +114,9 @@ export class StatementCompiler {
     claimExistenceCheck(variable) {
         if (this.isPermanent(variable)) {
             return !variable.isDefined;
+        }
+        if (this.scope === this.runtime.overflowScope) {
+            throw createStackOverflowError(this.statement);
         }
         const mayBeMissing = !variable.isParameter && (this.definedLocals & variable.localBit) === 0;
         this.definedLocals |= variable.localBit;

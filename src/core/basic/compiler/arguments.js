@@ -1,5 +1,4 @@
-import {ErrorCode} from '../BasicError';
-import {createErrorAt} from '../lexer/token';
+import {createErrorAt, ErrorCode} from '../BasicError';
 import {formatNumber, MIN_INTEGER, toInteger} from '../runtime/numbers';
 import {truncateOperand} from './operand';
 

@@ -1,7 +1,7 @@
-import {ErrorCode} from '../BasicError';
-import {createErrorAt} from '../lexer/token';
+import {createErrorAt, ErrorCode} from '../BasicError';
 import {BYTES_PER_WORK_UNIT, MAX_CALL_DEPTH} from '../limits';
 import {NodeKind} from '../parser/nodes';
+import {createStackOverflowError} from '../runtime/CallStack';
 import {compileWholeArray} from './elements';
 
 /** @typedef {import('./StatementCompiler').StatementCompiler} StatementCompiler */
@@ -61,6 +61,18 @@ function createCallSite(compiler, name, scope) {
     return {scope, entry, continuation: compiler.linkNext(), kind: 'call', name, statement};
 }
 
+// As in LowRes NX, a call that is nested in 127 others can hold neither a parameter nor a local.
+function selectDeepestSite(compiler, site) {
+    const {callStack, overflowScope} = compiler.runtime;
+    if (callStack.containsGosub()) {
+        return site;
+    }
+    if (site.scope.parameters.length > 0) {
+        throw createStackOverflowError(site.statement);
+    }
+    return createCallSite(compiler, site.name, overflowScope);
+}
+
 /**
  * @param {StatementCompiler} compiler
  * @param {string} name
@@ -75,7 +87,7 @@ export function compileCall(compiler, name, callArguments = []) {
         callArguments.forEach((callArgument) => compileBinder(compiler, callArgument, {cell: []})());
         throw argumentError;
     }
-    const {callStack, overflowScope} = runtime;
+    const {callStack} = runtime;
     const scope = runtime.getInactiveScope(name);
     const binders = callArguments.map((callArgument, index) => compileBinder(compiler, callArgument, scope.parameters[index]));
     const binderCount = binders.length;
@@ -87,8 +99,7 @@ export function compileCall(compiler, name, callArguments = []) {
         for (let index = 0; index < binderCount; index++) {
             binders[index]();
         }
-        const isDeepest = callStack.depth >= LAST_STACK_INDEX && !callStack.containsGosub();
-        return callStack.push(isDeepest ? createCallSite(compiler, name, overflowScope) : site);
+        return callStack.push(callStack.depth < LAST_STACK_INDEX ? site : selectDeepestSite(compiler, site));
     };
 }
 

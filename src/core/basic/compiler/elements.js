@@ -1,5 +1,4 @@
-import {ErrorCode} from '../BasicError';
-import {createErrorAt} from '../lexer/token';
+import {createErrorAt, ErrorCode} from '../BasicError';
 import {formatNumber} from '../runtime/numbers';
 import {createOperand} from './operand';
 import {createMissingVariableError} from './variableErrors';

@@ -1,5 +1,4 @@
-import {ErrorCode} from '../BasicError';
-import {createErrorAt} from '../lexer/token';
+import {createErrorAt, ErrorCode} from '../BasicError';
 import {MIN_INTEGER, toInteger} from '../runtime/numbers';
 import {compileComparison, isComparison} from './comparisons';
 import {createConstant, createOperand, specialize, specializeCommutative, truncateOperand} from './operand';

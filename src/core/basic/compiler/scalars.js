@@ -1,6 +1,3 @@
-import {ErrorCode} from '../BasicError';
-import {createErrorAt} from '../lexer/token';
-import {MAX_CALL_DEPTH} from '../limits';
 import {NodeKind} from '../parser/nodes';
 import {createCellOperand, createOperand} from './operand';
 import {createMissingVariableError, isVisible} from './variableErrors';
@@ -33,12 +30,6 @@ function compileExistenceCheck(compiler, node, variable) {
     };
 }
 
-function compileStackOverflow(node) {
-    return () => {
-        throw createErrorAt(node, ErrorCode.STACK_OVERFLOW, {max: MAX_CALL_DEPTH});
-    };
-}
-
 /**
  * @param {StatementCompiler} compiler
  * @param {Expression} node
@@ -49,9 +40,6 @@ export function compileScalarReference(compiler, node, isCreating) {
     const variable = compiler.resolveVariable(node.value, false);
     if (variable.isParameter) {
         return {variable, cell: null, locate: () => variable.index};
-    }
-    if (compiler.scope === compiler.runtime.overflowScope && !variable.isGlobal && !isCreating) {
-        return {variable, cell: null, locate: compileStackOverflow(node)};
     }
     if (compiler.claimExistenceCheck(variable)) {
         return {variable, cell: null, locate: (isCreating ? compileCreation : compileExistenceCheck)(compiler, node, variable)};

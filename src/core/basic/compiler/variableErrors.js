@@ -1,5 +1,4 @@
-import {ErrorCode} from '../BasicError';
-import {createErrorAt} from '../lexer/token';
+import {createErrorAt, ErrorCode} from '../BasicError';
 import {suggestName, suggestReplacement} from '../suggestions';
 
 /** @typedef {import('../parser/nodes').Expression} Expression */
@@ -30,7 +29,7 @@ export function createMissingVariableError(compiler, node, isArray) {
     if (runtime.mainScope.findVariable(name, isArray)?.isDefined) {
         return createErrorAt(node, isArray ? ErrorCode.ARRAY_NOT_GLOBAL : ErrorCode.VARIABLE_NOT_GLOBAL, {name});
     }
-    const variableNames = [...scope.variables, ...runtime.mainScope.variables].map((variable) => variable.name);
+    const variableNames = [...scope.listLiveVariables(), ...runtime.mainScope.listLiveVariables()].map((variable) => variable.name);
     const candidates = [...variableNames.filter((candidate) => isVisible(compiler, candidate, isArray)), ...runtime.program.functionNames];
     return createErrorAt(
         node,

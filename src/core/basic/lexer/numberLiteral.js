@@ -8,16 +8,20 @@ function parseInteger(text, radix) {
     return fround(value);
 }
 
+// A divisor of 0 marks the integer part. It also wraps to 0 after 31 fraction digits.
 function parseDecimal(text) {
     let value = 0;
-    let index = 0;
-    for (; index < text.length && text[index] !== '.'; index++) {
-        value = fround(fround(value * 10) + Number(text[index]));
-    }
-    let divisor = 1;
-    for (index++; index < text.length; index++) {
-        divisor = (divisor * 10) | 0;
-        value = fround(value + fround(Number(text[index]) / fround(divisor)));
+    let divisor = 0;
+    for (let index = 0; index < text.length; index++) {
+        const character = text[index];
+        if (character === '.') {
+            divisor = 10;
+        } else if (divisor === 0) {
+            value = fround(fround(value * 10) + Number(character));
+        } else {
+            value = fround(value + fround(Number(character) / fround(divisor)));
+            divisor = (divisor * 10) | 0;
+        }
     }
     return value;
 }

@@ -65,7 +65,7 @@ function scanToken(text, start, line, isFirstToken) {
     const character = text[start];
     if (SYMBOLS.has(character)) {
         const isPair = (character === '<' || character === '>') && TWO_CHARACTER_SYMBOLS.has(text.slice(start, start + 2));
-        return createToken(TokenType.SYMBOL, text, start, start + (isPair ? 2 : 1), line);
+        return {type: TokenType.SYMBOL, text: isPair ? text.slice(start, start + 2) : character, line, column: start + 1};
     }
     if (DIGITS.has(character === '.' ? text[start + 1] : character)) {
         return createToken(TokenType.NUMBER, text, start, findDecimalEnd(text, start), line);

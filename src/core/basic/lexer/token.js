@@ -1,5 +1,3 @@
-import {BasicError} from '../BasicError';
-
 /** @enum {string} */
 export const TokenType = Object.freeze({
     KEYWORD: 'keyword',
@@ -20,14 +18,3 @@ export const TokenType = Object.freeze({
  * @property {number} line 1-based.
  * @property {number} column 1-based.
  */
-
-/**
- * @param {{line: number, column: number}} position A token, an expression or a statement.
- * @param {import('../BasicError').ErrorCode} code
- * @param {Object<string, string | number>} [parameters]
- * @param {string | null} [suggestion]
- * @returns {BasicError}
- */
-export function createErrorAt({line, column}, code, parameters = {}, suggestion = null) {
-    return new BasicError(code, parameters, {line, column, suggestion});
-}

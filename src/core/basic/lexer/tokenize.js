@@ -1,9 +1,9 @@
 import {normalizeText} from 'core/program/text';
-import {ErrorCode} from '../BasicError';
+import {createErrorAt, ErrorCode} from '../BasicError';
 import {suggestReplacement} from '../suggestions';
 import {RESERVED_WORDS} from './keywords';
 import {scanLine} from './scanLine';
-import {createErrorAt, TokenType} from './token';
+import {TokenType} from './token';
 
 const NON_ASCII_CHARACTER = /[\u0080-\uFFFF]/;
 const OPERATORS_BY_FOREIGN_SYMBOL = {'!': '<>', '&': 'AND', '|': 'OR', '?': 'PRINT', '[': '(', ']': ')'};
@@ -31,32 +31,36 @@ function addUniqueName(names, name, token, errorCode) {
     names.add(name);
 }
 
-function addToken({tokens, labelNames, subNames}, token) {
-    switch (token.type) {
-        case TokenType.SYMBOL:
-            break;
-        case TokenType.NAME:
-            if (tokens.length > 0 && tokens[tokens.length - 1].text === 'SUB') {
-                addUniqueName(subNames, token.text, token, ErrorCode.DUPLICATE_SUB);
-            }
-            break;
-        case TokenType.KEYWORD:
-            if (RESERVED_WORDS.has(token.text)) {
-                throw createErrorAt(token, ErrorCode.RESERVED_KEYWORD, {name: token.text}, suggestReplacement(token.text));
-            }
-            break;
-        case TokenType.STRING:
-            checkString(token);
-            break;
-        case TokenType.LABEL:
-            addUniqueName(labelNames, token.text.slice(0, -1), token, ErrorCode.DUPLICATE_LABEL);
-            break;
-        case TokenType.COMMENT:
-            return;
-        case TokenType.INVALID:
-            throw createInvalidTokenError(token);
+function checkKeyword(token, nextToken, subNames) {
+    if (RESERVED_WORDS.has(token.text)) {
+        throw createErrorAt(token, ErrorCode.RESERVED_KEYWORD, {name: token.text}, suggestReplacement(token.text));
     }
-    tokens.push(token);
+    if (token.text === 'SUB' && nextToken?.type === TokenType.NAME) {
+        addUniqueName(subNames, nextToken.text, nextToken, ErrorCode.DUPLICATE_SUB);
+    }
+}
+
+function addLineTokens({tokens, labelNames, subNames}, lineTokens) {
+    const {KEYWORD, STRING, LABEL, COMMENT, INVALID} = TokenType;
+    for (let index = 0; index < lineTokens.length; index++) {
+        const token = lineTokens[index];
+        switch (token.type) {
+            case KEYWORD:
+                checkKeyword(token, lineTokens[index + 1], subNames);
+                break;
+            case STRING:
+                checkString(token);
+                break;
+            case LABEL:
+                addUniqueName(labelNames, token.text.slice(0, -1), token, ErrorCode.DUPLICATE_LABEL);
+                break;
+            case COMMENT:
+                return;
+            case INVALID:
+                throw createInvalidTokenError(token);
+        }
+        tokens.push(token);
+    }
 }
 
 /**
@@ -70,7 +74,7 @@ export function tokenize(sourceCode) {
     const lines = normalizeText(sourceCode).split('\n');
     lines.forEach((lineText, lineIndex) => {
         const line = lineIndex + 1;
-        scanLine(lineText, line).forEach((token) => addToken(result, token));
+        addLineTokens(result, scanLine(lineText, line));
         result.tokens.push({type: TokenType.END_OF_LINE, text: '', line, column: lineText.length + 1});
     });
     return result;

@@ -1,5 +1,4 @@
-import {ErrorCode} from '../BasicError';
-import {createErrorAt} from '../lexer/token';
+import {createErrorAt, ErrorCode} from '../BasicError';
 import {MAX_BLOCK_UNITS} from '../limits';
 
 /** @typedef {import('./nodes').Statement} Statement */

@@ -1,5 +1,5 @@
-import {ErrorCode} from '../BasicError';
-import {createErrorAt, TokenType} from '../lexer/token';
+import {createErrorAt, ErrorCode} from '../BasicError';
+import {TokenType} from '../lexer/token';
 import {BlockStack} from './BlockStack';
 
 /** @typedef {import('./nodes').Statement} Statement */

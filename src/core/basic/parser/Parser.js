@@ -1,7 +1,7 @@
-import {ErrorCode} from '../BasicError';
+import {createErrorAt, ErrorCode} from '../BasicError';
 import {FUNCTIONS, STATEMENTS} from '../commands';
 import {END_OF_CODE, LABEL} from '../commands/controlFlow';
-import {createErrorAt, TokenType} from '../lexer/token';
+import {TokenType} from '../lexer/token';
 import {suggestName, suggestReplacement} from '../suggestions';
 import {buildCommandTrie, parseCommand} from './commandTrie';
 import {TokenStream} from './TokenStream';

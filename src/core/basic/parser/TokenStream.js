@@ -1,5 +1,5 @@
-import {ErrorCode} from '../BasicError';
-import {createErrorAt, TokenType} from '../lexer/token';
+import {createErrorAt, ErrorCode} from '../BasicError';
+import {TokenType} from '../lexer/token';
 import {suggestName} from '../suggestions';
 
 /** A cursor over a program's tokens. */

@@ -1,6 +1,6 @@
-import {ErrorCode} from '../BasicError';
+import {createErrorAt, ErrorCode} from '../BasicError';
 import {ATTRIBUTE_CLAUSES} from '../commands/bitFields';
-import {createErrorAt, TokenType} from '../lexer/token';
+import {TokenType} from '../lexer/token';
 import {suggestName} from '../suggestions';
 import {checkType, createLiteral, parseExpression, parseReference, parseVariableName} from './expressions';
 import {NodeKind} from './nodes';

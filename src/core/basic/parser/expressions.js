@@ -1,7 +1,7 @@
-import {ErrorCode} from '../BasicError';
+import {createErrorAt, ErrorCode} from '../BasicError';
 import {FUNCTION_KEYWORDS} from '../lexer/keywords';
 import {parseNumberLiteral} from '../lexer/numberLiteral';
-import {createErrorAt, TokenType} from '../lexer/token';
+import {TokenType} from '../lexer/token';
 import {MAX_DIMENSION_COUNT, MAX_EXPRESSION_HEIGHT, MAX_EXPRESSION_NESTING} from '../limits';
 import {suggestName} from '../suggestions';
 import {createNode, NodeKind} from './nodes';

@@ -1,4 +1,4 @@
-import {BasicError, ErrorCode} from '../BasicError';
+import {BasicError, createErrorAt, ErrorCode} from '../BasicError';
 import {MAX_CALL_DEPTH} from '../limits';
 
 /**
@@ -11,6 +11,14 @@ import {MAX_CALL_DEPTH} from '../limits';
  * @property {import('../compiler/CodeCache').Instruction} entry
  * @property {import('../compiler/CodeCache').Instruction | null} continuation Where the caller continues; null for a handler.
  */
+
+/**
+ * @param {import('../parser/nodes').Statement} statement
+ * @returns {BasicError}
+ */
+export function createStackOverflowError(statement) {
+    return createErrorAt(statement, ErrorCode.STACK_OVERFLOW, {max: MAX_CALL_DEPTH});
+}
 
 function leaveScope(scope) {
     const {locals} = scope;
@@ -35,7 +43,7 @@ export class CallStack {
      */
     push(site) {
         if (this.depth === MAX_CALL_DEPTH) {
-            throw new BasicError(ErrorCode.STACK_OVERFLOW, {max: MAX_CALL_DEPTH}, site.statement);
+            throw createStackOverflowError(site.statement);
         }
         this.sites[this.depth++] = site;
         if (site.scope !== null) {

@@ -56,7 +56,7 @@ export class Runtime {
         /** Holds the globals too: GLOBAL only marks a variable of the main program. */
         this.mainScope = this.createScope([]);
         this.mainScope.isActive = true;
-        /** The scope of a call that is nested MAX_CALL_DEPTH deep, in which no scalar can be read. */
+        /** The scope of a call that is nested MAX_CALL_DEPTH deep, which can hold no variable. */
         this.overflowScope = this.createScope([]);
         this.callScopesBySubName = new Map();
         this.handlerScopesBySubName = new Map();

@@ -38,10 +38,9 @@ export function readCallStack({state, callStack}) {
  */
 export function readVariables({state, mainScope}) {
     const {scope} = state.instruction;
-    const listDefined = ({variables}) => variables.filter((variable) => variable.isDefined);
-    const locals = scope === mainScope ? [] : listDefined(scope);
+    const locals = scope === mainScope ? [] : scope.listLiveVariables();
     return [
         ...locals.map((variable) => describeVariable(variable, variable.isParameter ? 'parameter' : 'local')),
-        ...listDefined(mainScope).map((variable) => describeVariable(variable, variable.isGlobal ? 'global' : 'main')),
+        ...mainScope.listLiveVariables().map((variable) => describeVariable(variable, variable.isGlobal ? 'global' : 'main')),
     ];
 }
