@@ -59,10 +59,28 @@ describe('a frame', () => {
         ['copied bytes', 'COPY 0,16000 TO $A000', 500],
         ['compared bytes', 'IF S$=S$ THEN A=1', 16],
         ['searched bytes', 'A=INSTR(S$,LEFT$(S$,99)+"B")', 16],
+        ['tested sprites', 'A=SPRITE HIT(0)', 8000],
+        ['the length of a statement', `A=N${'+N'.repeat(640)}`, 25000],
     ])('counts %s as work', (_, statement, maxIterationCount) => {
         const {emulator} = runProgram(`${EARN_CYCLES}: ${BUILD_HALF_MEGABYTE}\nDO: N=N+1: ${statement}\nLOOP`, 1);
 
         expect(readVariable(emulator, 'N')).toBeLessThanOrEqual(maxIterationCount);
+    });
+
+    it('counts skipped control codes as work', () => {
+        const {emulator} = runProgram(`${EARN_CYCLES}: S$=CHR$(1): FOR I=1 TO 19: S$=S$+S$: NEXT\nDO: N=N+1: TEXT 0,0,S$: LOOP`, 1);
+
+        expect(readVariable(emulator, 'N')).toBeLessThanOrEqual(16);
+    });
+
+    it.each([
+        ['overwrites single characters of', 'MID$(S$,9,1)="B"'],
+        ['finds an early match in', 'A=INSTR(S$,"A")'],
+        ['compares a short string with', 'A=S$=CHR$(65)'],
+    ])('is not cut short for a program that %s a long string', (_, statement) => {
+        const {emulator} = runProgram(`S$="A": FOR I=1 TO 16: S$=S$+S$: NEXT\nDO: ${statement}: LOOP`, 12);
+
+        expect(emulator.cycleUsage.main).toBeGreaterThan(CYCLES_PER_FRAME - 10);
     });
 
     it('charges a huge rectangle in full', () => {

@@ -1,9 +1,20 @@
 import {SPRITE_COUNT} from 'core/machine/registers';
+import {BYTES_PER_WORK_UNIT} from '../limits';
 import {ATTRIBUTE_LIST, ATTRIBUTE_LIST_MASKS, ATTRIBUTES_SIGNATURE, defineBitFieldStatement, WHOLE_BYTE} from './bitFields';
 
 const LAST_SPRITE = SPRITE_COUNT - 1;
 
 const writeAttributes = ({machine}, sprite, mask, bits) => machine.sprites.setAttributes(sprite, mask, bits);
+
+// The cost in cycles is the same for any range, so each sprite after the first counts as a unit of work.
+function checkCollision({machine, meter}, sprite, first, last) {
+    const firstIndex = first ?? 0;
+    const lastIndex = last ?? first ?? LAST_SPRITE;
+    if (lastIndex > firstIndex) {
+        meter.chargeWork((lastIndex - firstIndex) * BYTES_PER_WORK_UNIT);
+    }
+    return machine.sprites.checkCollision(sprite, firstIndex, lastIndex) ? -1 : 0;
+}
 
 /** @type {import('.').CommandGroup} */
 export const SPRITE_COMMANDS = {
@@ -27,11 +38,7 @@ export const SPRITE_COMMANDS = {
         {syntax: 'SPRITE.Y(sprite:0..63)', isInteger: true, run: ({machine}, sprite) => machine.sprites.getY(sprite)},
         {syntax: 'SPRITE.C(sprite:0..63)', isInteger: true, run: ({machine}, sprite) => machine.sprites.getCharacter(sprite)},
         {syntax: 'SPRITE.A(sprite:0..63)', isInteger: true, run: ({machine}, sprite) => machine.sprites.getAttributes(sprite)},
-        {
-            syntax: 'SPRITE HIT(sprite:0..63[, first:0..63 [TO last:0..63]])',
-            isInteger: true,
-            run: ({machine}, sprite, first, last) => (machine.sprites.checkCollision(sprite, first ?? 0, last ?? first ?? LAST_SPRITE) ? -1 : 0),
-        },
+        {syntax: 'SPRITE HIT(sprite:0..63[, first:0..63 [TO last:0..63]])', isInteger: true, run: checkCollision},
         {syntax: 'HIT', isInteger: true, run: ({machine}) => machine.sprites.state.lastHit},
     ],
 };

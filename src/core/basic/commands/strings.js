@@ -42,8 +42,12 @@ function getMiddlePart(runtime, text, position, count) {
 
 function findPosition({meter}, text, search, position = 1) {
     const start = toInteger(Math.fround(position - 1));
-    meter.chargeWork(text.length);
-    return search === '' || start < 0 ? 0 : findSubstring(text, search, start) + 1;
+    if (search === '' || start < 0 || start >= text.length) {
+        return 0;
+    }
+    const offset = findSubstring(text, search, start);
+    meter.chargeWork((offset < 0 ? text.length : offset + search.length) - start);
+    return offset + 1;
 }
 
 // LowRes NX reads the character as a signed byte.

@@ -1,3 +1,6 @@
+// LowRes NX overwrites in place, so programs use long strings as buffers. Copying their unchanged part must not end such a program's frame.
+const UNCHANGED_BYTES_DISCOUNT = 64;
+
 const getFirstPosition = () => 1;
 const getUnlimitedCount = () => Infinity;
 
@@ -23,7 +26,7 @@ function compileOverwrite(compiler, {targetNode, positionNode, countNode, replac
         if (length > 0) {
             quota.allocate(text.length);
             meter.charge(length);
-            meter.chargeWork(text.length);
+            meter.chargeWork(text.length / UNCHANGED_BYTES_DISCOUNT);
             variable.values[index] = isRightAligned
                 ? text.slice(0, -length) + replacement.slice(-length)
                 : text.slice(0, offset) + replacement.slice(0, length) + text.slice(offset + length);

@@ -4,6 +4,14 @@ import {formatNumber, parseNumber} from '../runtime/numbers';
 const SCROLL_DELAY_FRAMES = 2;
 const TEXTS_BY_SEPARATOR = {';': '', ',': ' ', '': '\n'};
 
+// Control codes cost no cycles, so skipping many of them counts as work.
+function chargeOutput(meter, text, cycles) {
+    meter.charge(cycles);
+    if (text.length > cycles) {
+        meter.chargeWork(text.length);
+    }
+}
+
 function compilePrintItem(compiler, {node, separator}) {
     const evaluate = compiler.compileValue(node);
     const suffix = TEXTS_BY_SEPARATOR[separator];
@@ -17,7 +25,8 @@ function compilePrint(compiler, items) {
     const next = compiler.linkNext();
     return () => {
         for (let index = 0; index < formatters.length; index++) {
-            meter.charge(machine.text.print(formatters[index]()));
+            const text = formatters[index]();
+            chargeOutput(meter, text, machine.text.print(text));
         }
         if (machine.text.consumeScrollFlag()) {
             runtime.waitFrames(SCROLL_DELAY_FRAMES);
@@ -71,7 +80,7 @@ export const TEXT_COMMANDS = {
             staticCycles: 0,
             compile: compileInput,
         },
-        {syntax: 'TEXT x:floor, y:floor, text$', run: ({machine, meter}, x, y, text) => meter.charge(machine.text.writeText(x, y, text))},
+        {syntax: 'TEXT x:floor, y:floor, text$', run: ({machine, meter}, x, y, text) => chargeOutput(meter, text, machine.text.writeText(x, y, text))},
         {
             syntax: 'NUMBER x:floor, y:floor, number:trunc, digits:trunc',
             run: ({machine, meter}, x, y, value, digitCount) => meter.charge(machine.text.writeNumber(x, y, value, digitCount)),

@@ -1,8 +1,8 @@
-import {BasicError, ErrorCode} from '../BasicError';
 import {NodeKind} from '../parser/nodes';
 import {createStackOverflowError} from '../runtime/CallStack';
 import {compileArgument} from './arguments';
 import {compileElementRead, compileElementReference} from './elements';
+import {addGuards} from './guards';
 import {compileFunctionRun, compileStatementRun} from './invokers';
 import {createConstant, createOperand} from './operand';
 import {compileBinary, compileUnary} from './operators';
@@ -40,7 +40,7 @@ export class StatementCompiler {
     compileStatement() {
         const {command, args} = this.statement;
         const execute = command.compile ? command.compile(this, ...args) : compileStatementRun(this, command.run, this.compileArguments(command, args));
-        return command.isForbiddenInHandler ? this.forbidInHandler(execute) : execute;
+        return addGuards(this.runtime, this.statement, execute);
     }
 
     /**
@@ -170,16 +170,5 @@ export class StatementCompiler {
 
     compileArguments({parameters}, args) {
         return parameters.map((parameter, index) => compileArgument(this, args[index], parameter));
-    }
-
-    forbidInHandler(execute) {
-        const {state} = this.runtime;
-        const {name} = this.statement.command;
-        return () => {
-            if (state.interruptedInstruction !== null) {
-                throw new BasicError(ErrorCode.NOT_ALLOWED_IN_HANDLER, {name});
-            }
-            return execute();
-        };
     }
 }

@@ -43,14 +43,19 @@ function isShortLiteral({constant}) {
     return constant?.length < BYTES_PER_WORK_UNIT;
 }
 
-// Comparing strings costs no cycles, so a long one counts as work.
-function meterString(meter, {evaluate}) {
+// Comparing strings costs no cycles, so long ones count as work. The result is negative, zero or positive.
+function compileStringOrder(meter, getLeft, getRight) {
     return createOperand(() => {
-        const text = evaluate();
-        if (text.length >= BYTES_PER_WORK_UNIT) {
-            meter.chargeWork(text.length);
+        const left = getLeft();
+        const right = getRight();
+        const length = left.length < right.length ? left.length : right.length;
+        if (length >= BYTES_PER_WORK_UNIT) {
+            meter.chargeWork(length);
         }
-        return text;
+        if (left === right) {
+            return 0;
+        }
+        return left < right ? -1 : 1;
     });
 }
 
@@ -83,7 +88,9 @@ export function isComparison(node) {
  */
 export function compileComparison({meter}, node, left, right, yes, no) {
     const mayBeLong = node.operands[0].isString && !isShortLiteral(left) && !isShortLiteral(right);
-    return specializeComparison(node.value, mayBeLong ? meterString(meter, left) : left, right, yes, no);
+    return mayBeLong
+        ? specializeComparison(node.value, compileStringOrder(meter, left.evaluate, right.evaluate), createConstant(0), yes, no)
+        : specializeComparison(node.value, left, right, yes, no);
 }
 
 /**
