@@ -47,8 +47,7 @@ export class Oscillator {
      */
     renderBlock(start, end, frequency, amplitude, pulseThreshold) {
         const {state, waveform, leftChannel, rightChannel} = this;
-        // A silent voice takes the smallest step, so that it needs no segment for each period.
-        const phaseStep = amplitude === 0 ? 1 : (frequency * PHASE_STEP_PER_UNIT) | 0;
+        const phaseStep = (frequency * PHASE_STEP_PER_UNIT + 0.5) | 0;
         const sawtoothSlope = (phaseStep * amplitude) >> PHASE_SHIFT;
         const pulseEdge = (pulseThreshold + 1) * (PERIOD / 256);
         let {phase} = state;
@@ -73,7 +72,8 @@ export class Oscillator {
                 slope = sawtoothSlope;
             }
             const fullCount = ((endPhase - phase + phaseStep - 1) / phaseStep) | 0;
-            const count = fullCount < end - index ? fullCount : end - index;
+            // Silence is one segment, however many periods it spans.
+            const count = amplitude > 0 && fullCount < end - index ? fullCount : end - index;
             const level = (output - CENTER_OUTPUT) * amplitude;
             if (level !== nextLevel || slope !== nextSlope) {
                 leftChannel?.addChange(index, level - nextLevel, slope - nextSlope);
@@ -86,7 +86,7 @@ export class Oscillator {
             if (waveform === NOISE && (phase ^ nextPhase) & NOISE_PERIOD) {
                 state.noise = clockShiftRegister(state.noise);
             }
-            phase = nextPhase < PERIOD ? nextPhase : nextPhase - PERIOD;
+            phase = nextPhase & (PERIOD - 1);
             index += count;
         }
         state.phase = phase;
