@@ -7,7 +7,7 @@ import {useServices} from 'app/providers/ServicesProvider';
 
 /**
  * The Library's actions on programs. Each takes a `ProgramSummary`, except `createProgram`, which takes a kind.
- * @returns {{createProgram: Function, openProgram: Function, playProgram: Function, duplicateProgram: Function}}
+ * @returns {{getUnusedName: (baseName: string) => string, createProgram: Function, openProgram: Function, playProgram: Function, duplicateProgram: Function}}
  */
 export function useProgramActions() {
     const {t} = useTranslation('library');
@@ -45,5 +45,5 @@ export function useProgramActions() {
         return runStorageAction(() => programStore.duplicateProgram(id, getUnusedName(name)));
     }
 
-    return {createProgram, openProgram, playProgram, duplicateProgram};
+    return {getUnusedName, createProgram, openProgram, playProgram, duplicateProgram};
 }

@@ -1,2 +1,4 @@
+import {ProgramDataScreen} from 'app/screens/data/ProgramDataScreen';
+
 /** Screens of this feature, as props of `Stack.Screen`. */
-export const toolsRoutes = [];
+export const toolsRoutes = [{name: 'ProgramData', component: ProgramDataScreen}];
