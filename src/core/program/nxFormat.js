@@ -52,6 +52,11 @@ function parseEntry(text, start, disk) {
     return {entry: {index, comment, bytes: parseHexDigits(digits)}, end};
 }
 
+// In LowRes NX the code ends at an indented entry header, and the text from there to the first real entry is ignored.
+function commentOutIgnoredText(sourceCode) {
+    return sourceCode.replace(/^[ \t]+#\d+:[^]*/m, (ignoredText) => ignoredText.replace(/^(?=.)/gm, "'"));
+}
+
 /**
  * Splits `.nx` text at the first line that starts with `#`. The source keeps its letter case and line numbers, with LF line ends.
  * @param {string} nxText
@@ -69,7 +74,7 @@ export function parseNxText(nxText) {
         dataDisk = setEntry(dataDisk, entry);
         offset = end;
     }
-    return {sourceCode: text.slice(0, sourceLength), dataDisk};
+    return {sourceCode: commentOutIgnoredText(text.slice(0, sourceLength)), dataDisk};
 }
 
 function formatHexRow(bytes) {

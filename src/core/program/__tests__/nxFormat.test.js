@@ -21,6 +21,10 @@ describe('parseNxText', () => {
         expect(parseNxText(text).dataDisk).toEqual(expectedDisk);
     });
 
+    it('keeps an indented entry as comments', () => {
+        expect(parseNxText('END\n  #15:A\n00\n\n#1:B\n01')).toEqual({sourceCode: "END\n'  #15:A\n'00\n\n", dataDisk: [buildEntry(1, [1], 'B')]});
+    });
+
     it('accepts a full disk', () => {
         expect(getDiskSize(parseNxText(`#4:A\n${'00'.repeat(MAX_DISK_BYTES)}`).dataDisk)).toBe(MAX_DISK_BYTES);
     });
