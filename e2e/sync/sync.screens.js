@@ -17,7 +17,7 @@ test('conflict', {tag: '@layout'}, async ({page, openDevice, createAccount, capt
     await page.getByRole('dialog').waitFor();
     await captureScreen('sync-conflict');
 
-    await editProgram(otherPage, name, readExample('raster-wave').sourceCode);
+    await editProgram(otherPage, name, readExample('hop-hill').sourceCode);
     await expectBadge(otherPage, name, 'Synced');
     await returnToApp(page);
     await page.getByText('changed it again').waitFor();

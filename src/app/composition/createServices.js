@@ -1,4 +1,5 @@
 import {AppState} from 'react-native';
+import {createGalleryServices} from 'infra/gallery/createGalleryServices';
 import {createStores} from 'infra/storage/createStores';
 import {createCloudServices} from 'infra/sync/createCloudServices';
 
@@ -18,5 +19,5 @@ export async function createServices(adapters) {
         }
     });
 
-    return {...adapters, ...stores, ...cloudServices};
+    return {...adapters, ...stores, ...cloudServices, ...createGalleryServices({...adapters, ...cloudServices})};
 }

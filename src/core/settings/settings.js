@@ -16,6 +16,7 @@ const settingsSchema = z.object({
     isVibrationEnabled: z.boolean().catch(true),
     syncEnabled: z.boolean().catch(true),
     keyMap: z.object({player1: playerKeysSchema, player2: playerKeysSchema}).catch(DEFAULT_KEY_MAP),
+    blockedAuthors: z.array(z.object({id: z.string(), handle: z.string()})).catch([]),
 });
 
 /** @typedef {z.infer<typeof settingsSchema>} Settings */

@@ -2,7 +2,15 @@ import {DEFAULT_KEY_MAP} from 'core/input/keyMap';
 import {parseSettings} from '../settings';
 
 it('has a default for every setting', () => {
-    expect(parseSettings({})).toEqual({fontSize: 14, volume: 80, theme: 'auto', isVibrationEnabled: true, syncEnabled: true, keyMap: DEFAULT_KEY_MAP});
+    expect(parseSettings({})).toEqual({
+        fontSize: 14,
+        volume: 80,
+        theme: 'auto',
+        isVibrationEnabled: true,
+        syncEnabled: true,
+        keyMap: DEFAULT_KEY_MAP,
+        blockedAuthors: [],
+    });
 });
 
 it('replaces only the invalid values', () => {
