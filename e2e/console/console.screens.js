@@ -1,7 +1,7 @@
-import {expectConsoleText, holdButtons, playProgram} from '../support/console';
-import {getButton, pressSheetButton} from '../support/library';
+import {expectConsoleText, holdButtons, playProgram, waitForTicks} from '../support/console';
+import {getButton, pressSheetButton, readExample} from '../support/library';
 import {expect, test} from '../support/test';
-import {RUN_COUNTER, SCENE, TOUCH_MONITOR} from './programs';
+import {RUN_COUNTER, TOUCH_MONITOR} from './programs';
 
 const ADVENTURE = `PAL 1
 PRINT "THE LIGHTHOUSE"
@@ -17,9 +17,15 @@ IF BUTTON(0) THEN END
 WAIT VBL
 LOOP`;
 
+async function playAfterToast(page, fields) {
+    await playProgram(page, fields);
+    await page.getByText(/^Imported/).waitFor({state: 'hidden'});
+}
+
 test('play and pause @layout', async ({page, captureScreen}) => {
-    await playProgram(page, {name: 'Hop Hill', ...SCENE});
-    await expectConsoleText(page, 'WAVE 3');
+    await playAfterToast(page, readExample('hop-hill'));
+    await getButton(page, 'A').tap();
+    await waitForTicks(page, 30);
     await captureScreen('console-playing');
 
     const touch = await holdButtons(page, ['Right', 'A']);
@@ -32,7 +38,7 @@ test('play and pause @layout', async ({page, captureScreen}) => {
 });
 
 test('keyboard @layout', async ({page, captureScreen}) => {
-    await playProgram(page, {name: 'The Lighthouse', sourceCode: ADVENTURE});
+    await playAfterToast(page, {name: 'The Lighthouse', sourceCode: ADVENTURE});
     await expectConsoleText(page, '>');
     await page.keyboard.type('go u');
     await expectConsoleText(page, '>GO U');
@@ -45,13 +51,13 @@ test('keyboard @layout', async ({page, captureScreen}) => {
 });
 
 test('touchscreen @layout', async ({page, captureScreen}) => {
-    await playProgram(page, {name: 'Finger Paint', sourceCode: TOUCH_MONITOR});
+    await playAfterToast(page, {name: 'Finger Paint', sourceCode: TOUCH_MONITOR});
     await expectConsoleText(page, 'TOUCH ME');
     await captureScreen('console-touchscreen');
 });
 
 test('finished and self-paused programs @layout', async ({page, captureScreen}) => {
-    await playProgram(page, {name: 'The Incredibly Long Adventures of Wilbur', sourceCode: 'PRINT "HI"\nPAUSE\nPRINT "BYE"'});
+    await playAfterToast(page, {name: 'The Incredibly Long Adventures of Wilbur', sourceCode: 'PRINT "HI"\nPAUSE\nPRINT "BYE"'});
     await expectConsoleText(page, 'HI');
     await captureScreen('console-start-button');
 
@@ -61,7 +67,7 @@ test('finished and self-paused programs @layout', async ({page, captureScreen}) 
 });
 
 test('runtime error @layout', async ({page, captureScreen}) => {
-    await playProgram(page, {name: 'Tiny Crypt', ...SCENE, sourceCode: SCENE.sourceCode.replace('WAIT VBL', 'IF NOT BUTTON(0) THEN\n  POKE 70000,1\nEND IF')});
+    await playAfterToast(page, {name: 'Tiny Crypt', sourceCode: 'PRINT "FLOOR 2"\nIF NOT BUTTON(0) THEN\n  POKE 70000,1\nEND IF'});
     await expect(getButton(page, 'Go to line')).toBeInViewport();
     await captureScreen('console-error');
 
@@ -71,7 +77,7 @@ test('runtime error @layout', async ({page, captureScreen}) => {
 });
 
 test('questions', async ({page, captureScreen}) => {
-    await playProgram(page, {name: 'Room Maker', sourceCode: `SYSTEM 1,1\n${RUN_COUNTER}`});
+    await playAfterToast(page, {name: 'Room Maker', sourceCode: `SYSTEM 1,1\n${RUN_COUNTER}`});
     await expectConsoleText(page, 'RUN 1');
     await getButton(page, 'Exit').click();
     await expect(getButton(page, 'Discard')).toBeInViewport();
@@ -82,4 +88,25 @@ test('questions', async ({page, captureScreen}) => {
     await pressSheetButton(page, 'Reset saved progress');
     await expect(getButton(page, 'Reset')).toBeInViewport();
     await captureScreen('console-reset');
+});
+
+test('failed saves', async ({page, captureScreen}) => {
+    const waitForTap = 'REPEAT\nWAIT VBL\nUNTIL BUTTON TAP(0)';
+    await playAfterToast(page, {name: 'Room Maker', sourceCode: `PRINT "ROOM 1"\nFOR F=4 TO 6\n${waitForTap}\nSAVE F,"",0,30000\nNEXT F`});
+    await page.evaluate(() => {
+        window.shouldFailFileWrites = true;
+    });
+    await getButton(page, 'A').tap();
+    await expect(getButton(page, 'Try again')).toBeVisible();
+    await captureScreen('console-write-failed');
+
+    await getButton(page, 'A').tap();
+    await expect(page.getByText(/disk is full/)).toBeVisible();
+    await captureScreen('console-disk-full');
+});
+
+test('compile error', async ({page, captureScreen}) => {
+    await playAfterToast(page, {name: 'Hello', sourceCode: 'CLS\nPRINT "HI'});
+    await expect(getButton(page, 'Go to line')).toBeInViewport();
+    await captureScreen('console-compile-error');
 });

@@ -1,5 +1,3 @@
-import {parseNxText} from 'core/program/nxFormat';
-
 /** The colour of the sprite in `MOVING_SPRITE`. */
 export const SPRITE_COLOR = 48;
 
@@ -20,6 +18,7 @@ LOOP`;
 
 /** Shows the held buttons, such as "HELD:UA.", and counts the presses of A. */
 export const BUTTON_MONITOR = `GAMEPAD 1
+TAPS=0
 DO
 H$="HELD:"
 IF UP(0) THEN H$=H$+"U"
@@ -55,28 +54,3 @@ PRINT "RUN "+STR$(PEEK($E000))+"."
 DO
 WAIT VBL
 LOOP`;
-
-/** A colourful scene, for screenshots. */
-export const SCENE = parseNxText(`GAMEPAD 1
-PALETTE 0,27,63,63,6
-PALETTE 1,,28,9,36
-PALETTE 2,,52,62,0
-TEXT 1,1,"00420"
-TEXT 13,1,"WAVE 3"
-PAL 1
-BG FILL 0,13 TO 19,13 CHAR 1
-BG FILL 0,14 TO 19,15 CHAR 2
-BG FILL 9,9 TO 13,9 CHAR 1
-BG FILL 15,6 TO 17,6 CHAR 1
-SPRITE 0,40,96,3
-SPRITE 0 PAL 2
-DO
-WAIT VBL
-LOOP
-
-#2:MAIN CHARACTERS
-00000000000000000000000000000000
-FFFFAA0055FFFFFF000055FFFFFFFFFF
-FFDFFFFBFFBFFFF7FFFFFFFFFFFFFFFF
-3C7EC3E7C37E7E6600003C3C3C000066
-`);

@@ -50,13 +50,13 @@ export class RunSession extends Observable {
 
     /**
      * Runs the program in real time, with sound. Input from before the call is discarded.
-     * @param {{volume: number, onInterruption: () => void}} options See `startPlayback`.
+     * @param {{volume: number, onInterruption: () => void, onError: (error: Error) => void}} options See `startPlayback`.
      * @returns {() => void} Freezes the machine and stores what is pending.
      */
-    play({volume, onInterruption}) {
+    play(options) {
         this.input.reset();
-        const callbacks = {runFrame: () => this.runFrame(), onFramesRun: () => this.publishOutput(), onInterruption};
-        const stopPlayback = startPlayback({...this.ports, ...callbacks, mode: 'foreground', volume});
+        const callbacks = {runFrame: () => this.runFrame(), onFramesRun: () => this.publishOutput()};
+        const stopPlayback = startPlayback({...this.ports, ...callbacks, ...options, mode: 'foreground'});
         return () => {
             stopPlayback();
             this.trackWrite(this.storage.flush(this.emulator));

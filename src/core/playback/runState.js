@@ -38,7 +38,7 @@ export function buildRunState({emulator, compileError, keyboardPanel, storage}) 
         keyboardMode: acceptsInput ? keyboardPanel.mode : 'off',
         controls: selectControls(status, acceptsInput && keyboardPanel.isOpen()),
         needsStartButton: acceptsInput && status.needsStartButton,
-        isGamepadBlockedByKeyboard: acceptsInput && status.isGamepadBlockedByKeyboard && status.gamepadCount > 0 && !status.isWaitingForInput,
+        isGamepadBlockedByKeyboard: acceptsInput && status.isGamepadBlockedByKeyboard && !status.isWaitingForInput,
         hasUnsavedChanges: status.hasUnsavedChanges || storage.disk.hasLostWrite(),
         hasSaveData: storage.hasSaveData(),
         saveFailure: storage.getFailure(),

@@ -13,9 +13,10 @@ const MAX_VOLUME = 100;
  * @param {() => {audioLeft: Float32Array, audioRight: Float32Array}} options.runFrame May stop the playback.
  * @param {() => void} [options.onFramesRun] Called after the last frame of each display tick.
  * @param {() => void} [options.onInterruption] See `AudioStreamOptions`.
+ * @param {(error: Error) => void} options.onError Receives an exception from a frame, which would otherwise terminate the app. No frame follows.
  * @returns {() => void} Stops the playback and releases the audio device.
  */
-export function startPlayback({frameClock, audioOutput, mode, volume, runFrame, onFramesRun, onInterruption}) {
+export function startPlayback({frameClock, audioOutput, mode, volume, runFrame, onFramesRun, onInterruption, onError}) {
     // Perceived loudness is closer to the square root of the gain than to the gain.
     const gain = (volume / MAX_VOLUME) ** 2;
     const stream = audioOutput.openStream({mode, gain, onInterruption});
@@ -23,7 +24,7 @@ export function startPlayback({frameClock, audioOutput, mode, volume, runFrame, 
     const pacer = new FramePacer();
     let isStopped = false;
 
-    const unsubscribe = frameClock.subscribe((timeMs) => {
+    function runDueFrames(timeMs) {
         for (let frameCount = pacer.advanceTo(timeMs); frameCount > 0; frameCount--) {
             const {audioLeft, audioRight} = runFrame();
             if (isStopped) {
@@ -32,6 +33,15 @@ export function startPlayback({frameClock, audioOutput, mode, volume, runFrame, 
             audioQueue.writeFrame(audioLeft, audioRight);
         }
         onFramesRun?.();
+    }
+
+    const unsubscribe = frameClock.subscribe((timeMs) => {
+        try {
+            runDueFrames(timeMs);
+        } catch (error) {
+            unsubscribe();
+            onError(error);
+        }
     });
 
     return () => {

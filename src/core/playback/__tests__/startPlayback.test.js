@@ -72,3 +72,16 @@ it('runs no further frame once a frame stops it', () => {
 
     expect(runFrame).toHaveBeenCalledTimes(2);
 });
+
+it('reports an exception from a frame once', () => {
+    const error = new TypeError('defect');
+    const onError = jest.fn();
+    const {frameClock, runFrame} = playTone({onError});
+    runFrame.mockImplementation(() => {
+        throw error;
+    });
+
+    frameClock.runTicks(5);
+
+    expect(onError.mock.calls).toEqual([[error]]);
+});

@@ -61,6 +61,17 @@ describe('the display', () => {
     });
 });
 
+it('freezes the program in the pause menu and does not catch up afterwards', async () => {
+    await playSource('WAIT 10');
+    await pressButton('Pause');
+
+    await runTicks(60);
+    await pressButton('Resume');
+    await runTicks(5);
+
+    expect(screen.queryByText('The program has finished.')).toBeNull();
+});
+
 it('pauses for a phone call', async () => {
     await playSource(ANIMATION);
 

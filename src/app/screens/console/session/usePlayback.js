@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {AppState, Platform} from 'react-native';
 import {createHardwareInputHandler} from 'core/input/createHardwareInputHandler';
 import {useServices} from 'app/providers/ServicesProvider';
@@ -29,10 +29,15 @@ export function usePlayback(session, {isPlaying, keepsDisplayAwake, onPauseReque
     const {hardwareInput, wakeLock} = useServices();
     const {volume, keyMap} = useSettings().settings;
     const requestPause = useEffectEvent(onPauseRequest);
+    // Only an error that is thrown during a render reaches the app's crash screen.
+    const [frameError, setFrameError] = useState(null);
+    if (frameError) {
+        throw frameError;
+    }
 
     useEffect(() => {
         if (isPlaying) {
-            return session.play({volume, onInterruption: () => requestPause()});
+            return session.play({volume, onInterruption: () => requestPause(), onError: setFrameError});
         }
     }, [isPlaying, session, volume]);
 
