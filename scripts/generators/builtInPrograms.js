@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 const CONTENT_DIRECTORY = path.join(__dirname, '..', '..', 'content');
-const CATEGORIES = ['tools', 'examples'];
+const CATEGORIES = ['tools', 'examples', 'viewer'];
 
 function readProgram(category, id) {
     const readFile = (extension, encoding) => fs.readFileSync(path.join(CONTENT_DIRECTORY, category, `${id}.${extension}`), encoding);

@@ -1,3 +1,4 @@
+import {buildDiskPatch} from 'core/assets/packThumbnail';
 import {encodeFramePng} from 'core/image/png';
 import {convertFrameToColors} from 'core/machine/frame';
 
@@ -8,6 +9,11 @@ function countColorChanges(frame) {
         changeCount += colors[index] === colors[index - 1] ? 0 : 1;
     }
     return changeCount;
+}
+
+/** A pack's frames have the viewer's bars, so its thumbnail is drawn from the art that they show. */
+function buildAutomaticPatch(program, frame) {
+    return program.kind === 'asset' ? buildDiskPatch(program, program.dataDisk) : {thumbnail: encodeFramePng(frame)};
 }
 
 /** Gives a library program the most detailed frame of a run as its thumbnail, unless the user has chosen one. */
@@ -37,7 +43,7 @@ export class ThumbnailCapture {
         const frame = this.unsavedFrame;
         this.unsavedFrame = null;
         if (frame) {
-            await this.updateProgram((program) => (program.isThumbnailChosen ? null : {thumbnail: encodeFramePng(frame)})).catch(() => {});
+            await this.updateProgram((program) => (program.isThumbnailChosen ? null : buildAutomaticPatch(program, frame))).catch(() => {});
         }
     }
 

@@ -1,3 +1,5 @@
+import {ASSET_VIEWER_REF, buildViewerProgram} from 'core/assets/assetViewer';
+import {buildDiskPatch} from 'core/assets/packThumbnail';
 import {AttachedDisk} from './AttachedDisk';
 import {PersistentRam} from './PersistentRam';
 import {RunSession} from './RunSession';
@@ -15,7 +17,7 @@ async function attachProgramDisk(diskRef, loadProgram, programStore) {
     const release = programStore.acquireEditLock(diskRef.id);
     try {
         const {name, dataDisk} = await loadProgram(diskRef);
-        const write = (contents) => programStore.updateProgram(diskRef.id, {dataDisk: contents}, {reason: 'tool'});
+        const write = (contents) => programStore.updateProgram(diskRef.id, (program) => buildDiskPatch(program, contents), {reason: 'tool'});
         return new AttachedDisk({contents: dataDisk, owner: {name, isReadOnly: false}, write, release});
     } catch (error) {
         release();
@@ -24,7 +26,8 @@ async function attachProgramDisk(diskRef, loadProgram, programStore) {
 }
 
 /**
- * Loads a program with its save data and its attached disk. The caller must close the session.
+ * Loads a program with its save data and its attached disk. An asset pack runs as the viewer, with the pack's disk attached.
+ * The caller must close the session.
  * @param {object} options
  * @param {ProgramRef} options.programRef The program to run.
  * @param {ProgramRef} [options.diskRef] The program that a tool edits. Without it, the run gets its own scratch disk.
@@ -34,10 +37,13 @@ async function attachProgramDisk(diskRef, loadProgram, programStore) {
  */
 export async function openRunSession({programRef, diskRef, loadProgram, services}) {
     const {programStore, saveDataStore, frameClock, audioOutput} = services;
-    const [program, saveData] = await Promise.all([loadProgram(programRef), saveDataStore.loadSaveData(programRef)]);
-    const disk = diskRef
-        ? await attachProgramDisk(diskRef, loadProgram, programStore)
+    const [loadedProgram, saveData] = await Promise.all([loadProgram(programRef), saveDataStore.loadSaveData(programRef)]);
+    const isPack = loadedProgram.kind === 'asset';
+    const program = isPack ? buildViewerProgram(await loadProgram(ASSET_VIEWER_REF), loadedProgram) : loadedProgram;
+    const ownDisk = isPack
+        ? new AttachedDisk({contents: loadedProgram.dataDisk, owner: {name: loadedProgram.name, isReadOnly: false}, write: async () => {}})
         : new AttachedDisk({contents: saveData.scratchDisk, write: (scratchDisk) => saveDataStore.updateSaveData(programRef, {scratchDisk})});
+    const disk = diskRef ? await attachProgramDisk(diskRef, loadProgram, programStore) : ownDisk;
 
     const storage = new RunStorage({
         disk,
