@@ -11,13 +11,13 @@ import {useServices} from 'app/providers/ServicesProvider';
 
 /** @returns {(programRef: ProgramRef) => Promise<{name: string, kind: string, sourceCode: string, dataDisk: object[]}>} */
 export function useProgramLoader() {
-    const {programStore} = useServices();
+    const {programStore, galleryCache} = useServices();
 
     return useCallback(
         async ({source, id}) => {
-            const loaders = {library: () => programStore.loadProgram(id), builtIn: () => loadBuiltInProgram(id)};
+            const loaders = {library: () => programStore.loadProgram(id), builtIn: () => loadBuiltInProgram(id), gallery: () => galleryCache.loadProgram(id)};
             return loaders[source]();
         },
-        [programStore],
+        [galleryCache, programStore],
     );
 }

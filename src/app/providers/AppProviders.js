@@ -1,3 +1,4 @@
+import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {SheetStack} from 'app/components';
 import {BreakpointsProvider} from './BreakpointsProvider';
 import {ServicesProvider} from './ServicesProvider';
@@ -11,13 +12,15 @@ import {ToastProvider} from './ToastProvider';
 export function AppProviders({services, children}) {
     return (
         <ServicesProvider services={services}>
-            <SettingsProvider>
-                <BreakpointsProvider>
-                    <ToastProvider>
-                        <SheetStack>{children}</SheetStack>
-                    </ToastProvider>
-                </BreakpointsProvider>
-            </SettingsProvider>
+            <PersistQueryClientProvider client={services.queryClient} persistOptions={services.queryPersistOptions}>
+                <SettingsProvider>
+                    <BreakpointsProvider>
+                        <ToastProvider>
+                            <SheetStack>{children}</SheetStack>
+                        </ToastProvider>
+                    </BreakpointsProvider>
+                </SettingsProvider>
+            </PersistQueryClientProvider>
         </ServicesProvider>
     );
 }

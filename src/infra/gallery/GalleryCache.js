@@ -33,8 +33,8 @@ export class GalleryCache {
      *     title, and `thumbnail` is null if the screenshot is unavailable.
      */
     async loadProgram(itemId) {
-        const item = await this.#queryClient.ensureQueryData(this.#galleryQueries.buildItemQuery(itemId));
-        const screenshotUri = await this.#queryClient.ensureQueryData(this.#galleryQueries.buildScreenshotQuery(item)).catch(() => null);
+        const item = await this.#readOrFetch(this.#galleryQueries.buildItemQuery(itemId));
+        const screenshotUri = await this.#readOrFetch(this.#galleryQueries.buildScreenshotQuery(item)).catch(() => null);
         return {
             name: item.title,
             kind: item.kind,
@@ -64,6 +64,11 @@ export class GalleryCache {
         this.#updateListedItems((items) => items.filter(({id}) => id !== itemId));
     }
 
+    /** @param {string} itemId An item whose content was replaced. The old version is never shown or played again. */
+    discardItem(itemId) {
+        this.#queryClient.resetQueries({queryKey: [...QUERY_KEYS.items, itemId]});
+    }
+
     /**
      * Reloads an item and its comments.
      * @param {string} itemId
@@ -85,6 +90,10 @@ export class GalleryCache {
     /** Cuts each list that no screen shows to its first page. Otherwise, opening it again would reload every page in turn. */
     truncateInactiveLists() {
         this.#updateLists({queryKey: QUERY_KEYS.lists, type: 'inactive', predicate: ({state}) => state.data?.pages.length > 1}, keepFirstPage);
+    }
+
+    #readOrFetch(queryOptions) {
+        return this.#queryClient.query({...queryOptions, staleTime: 'static'});
     }
 
     #updateListedItems(updateItems) {

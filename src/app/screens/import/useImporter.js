@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
+import {parseGalleryLink} from 'core/gallery/galleryLink';
 import {readProgramFile} from 'core/program/importProgram';
 import {MAX_FILE_BYTES} from 'core/program/limits';
 import {decodeProgramLink, isProgramLink} from 'core/program/programLink';
@@ -17,7 +18,7 @@ const LINK_SCHEME = /^(https?|dotcade):/i;
 export function useImporter({onError}) {
     const {t} = useTranslation('files');
     const navigation = useNavigation();
-    const {programStore, filePicker, incomingLinks, clipboard} = useServices();
+    const {programStore, filePicker, incomingLinks, clipboard, apiBaseUrl} = useServices();
     const {showToast} = useToast();
 
     async function addProgram(fields) {
@@ -33,9 +34,18 @@ export function useImporter({onError}) {
         }
     }
 
+    // Every screen above the Library is removed, so a run ends, and a screen with unsaved changes asks first.
+    function openGalleryItem(itemId) {
+        const state = navigation.getState();
+        navigation.reset({...state, index: 1, routes: [state.routes[0], {name: 'GalleryItem', params: {itemId}}]});
+    }
+
     async function openLink(link) {
+        const itemId = parseGalleryLink(link, apiBaseUrl);
         if (isProgramLink(link)) {
             await addProgram(decodeProgramLink(link));
+        } else if (itemId) {
+            openGalleryItem(itemId);
         } else {
             showToast(t('import.notALink'), {tone: 'error'});
         }

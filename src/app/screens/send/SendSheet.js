@@ -1,13 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {FileArchive, FileCode, Globe, Link} from 'lucide-react-native';
+import {FileArchive, FileCode, Globe, Link, Upload} from 'lucide-react-native';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
+import {buildGalleryLink} from 'core/gallery/galleryLink';
 import {encodeArchive} from 'core/program/archive';
 import {formatNxText} from 'core/program/nxFormat';
 import {encodeProgramLink} from 'core/program/programLink';
 import {encodeUtf8} from 'core/program/text';
 import {ActionSheet} from 'app/components';
 import {useAsyncResult} from 'app/hooks/useAsyncResult';
+import {useProgramSummary} from 'app/hooks/useProgramSummaries';
 import {useServices} from 'app/providers/ServicesProvider';
 import {useToast} from 'app/providers/ToastProvider';
 
@@ -21,7 +23,8 @@ const MIME_TYPE = 'application/octet-stream';
 export function SendSheet({programId, visible, onClose}) {
     const {t} = useTranslation('files');
     const navigation = useNavigation();
-    const {programStore, fileSharer} = useServices();
+    const {programStore, fileSharer, apiBaseUrl} = useServices();
+    const isPublished = Boolean(useProgramSummary(programId)?.publishedItemId);
     const {showToast} = useToast();
     const checkLinkSize = useCallback(
         async () => visible && encodeProgramLink(await programStore.loadProgram(programId)) === null,
@@ -32,6 +35,7 @@ export function SendSheet({programId, visible, onClose}) {
     const shareArchive = (program) => fileSharer.shareFile({fileName: `${program.name}.dotcade`, mimeType: MIME_TYPE, bytes: encodeArchive(program)});
     const shareNxFile = (program) => fileSharer.shareFile({fileName: `${program.name}.nx`, mimeType: MIME_TYPE, bytes: encodeUtf8(formatNxText(program))});
     const shareLink = (program) => fileSharer.shareLink(encodeProgramLink(program));
+    const shareGalleryLink = (program) => fileSharer.shareLink(buildGalleryLink(apiBaseUrl, program.publishedItemId));
 
     async function sendProgram(shareProgram) {
         try {
@@ -51,7 +55,13 @@ export function SendSheet({programId, visible, onClose}) {
             onPress: () => sendProgram(shareLink),
         },
         {icon: FileCode, label: t('send.nx'), description: t('send.nxHint'), onPress: () => sendProgram(shareNxFile)},
-        {icon: Globe, label: t('send.publish'), description: t('send.publishHint'), onPress: () => navigation.navigate('Publish', {programId})},
+        isPublished && {icon: Globe, label: t('gallery:sendLink'), description: t('gallery:sendLinkHint'), onPress: () => sendProgram(shareGalleryLink)},
+        {
+            icon: Upload,
+            label: t(isPublished ? 'gallery:publish.update' : 'send.publish'),
+            description: t('send.publishHint'),
+            onPress: () => navigation.navigate('Publish', {programId}),
+        },
     ];
 
     return <ActionSheet title={t('send.title')} visible={visible} actions={actions} onClose={onClose} />;

@@ -5,6 +5,7 @@ import {CodeText, Header, ListCard, ListRow, Screen, ScrollContent, SectionLabel
 import {useStorageAction} from 'app/hooks/useStorageAction';
 import {useSettings} from 'app/providers/SettingsProvider';
 import {AccountSettingsRow} from 'app/screens/account/AccountSettingsRow';
+import {BlockedAuthorsRow} from 'app/screens/gallery/blocking/BlockedAuthorsRow';
 import {SyncSettingsRow} from 'app/screens/sync/SyncSettingsRow';
 import {summarizePlayerKeys} from './describeKeys';
 import {FontSizeStepper} from './FontSizeStepper';
@@ -53,6 +54,7 @@ export function SettingsScreen({navigation}) {
                     />
                 </ListCard>
                 <ListCard>
+                    <BlockedAuthorsRow />
                     <ListRow icon={Info} title={t('about.title')} onPress={() => navigation.navigate('About')} />
                 </ListCard>
             </ScrollContent>

@@ -1,0 +1,45 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {Code, CopyPlus, Play} from 'lucide-react-native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ApiError} from 'infra/api/ApiError';
+import {Button, ButtonRow} from 'app/components';
+import {useProgramCopier} from 'app/hooks/useProgramCopier';
+import {describeApiError} from 'app/i18n/describeApiError';
+import {useToast} from 'app/providers/ToastProvider';
+import {useProgramActions} from 'app/screens/library/useProgramActions';
+
+/**
+ * Play, View Source and Save Copy.
+ * @param {{itemId: string, disabled: boolean}} props
+ */
+export function ItemActions({itemId, disabled}) {
+    const {t} = useTranslation('gallery');
+    const navigation = useNavigation();
+    const {showToast} = useToast();
+    const {openProgram} = useProgramActions();
+    const copyProgram = useProgramCopier();
+    const programRef = {source: 'gallery', id: itemId};
+    const copying = useMutation({
+        mutationFn: () => copyProgram(programRef),
+        onSuccess: (copy) => showToast(t('copySaved'), {action: {label: t('openCopy'), onPress: () => openProgram(copy)}}),
+        onError: (error) => showToast(error instanceof ApiError ? describeApiError(error, t) : t('common:saveFailed'), {tone: 'error'}),
+    });
+    const secondaryProps = {variant: 'secondary', disabled, style: styles.secondaryButton};
+
+    return (
+        <View style={styles.actions}>
+            <Button icon={Play} label={t('play')} disabled={disabled} onPress={() => navigation.navigate('Console', {programRef})} />
+            <ButtonRow>
+                <Button {...secondaryProps} icon={Code} label={t('viewSource')} onPress={() => navigation.navigate('Editor', {programRef})} />
+                <Button {...secondaryProps} icon={CopyPlus} label={t('saveCopy')} isBusy={copying.isPending} onPress={() => copying.mutate()} />
+            </ButtonRow>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    actions: {gap: 8},
+    secondaryButton: {paddingHorizontal: 8},
+});
