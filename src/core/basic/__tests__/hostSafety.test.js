@@ -74,7 +74,7 @@ describe('a frame', () => {
     });
 
     it.each([
-        ['overwrites single characters of', 'MID$(S$,9,1)="B"'],
+        ['overwrites single characters of', 'MID$(S$,9,1)="B": MID$(S$,9,1)="C"'],
         ['finds an early match in', 'A=INSTR(S$,"A")'],
         ['compares a short string with', 'A=S$=CHR$(65)'],
     ])('is not cut short for a program that %s a long string', (_, statement) => {

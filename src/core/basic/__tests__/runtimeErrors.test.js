@@ -41,6 +41,7 @@ describe('a run-time error', () => {
         ['DIM ENEMIES(1)\nPRINT ENEMIS(0)', 'ENEMIES'],
         ['PRINT SQRT(4)', 'SQR'],
         ['PRINT BUTON(0)', 'BUTTON'],
+        ['PRINT MAP(0)', null],
     ])('for %j suggests %j', (sourceCode, suggestion) => {
         expect(runProgram(sourceCode).error.suggestion).toBe(suggestion);
     });

@@ -9,8 +9,19 @@ function toUnsigned(value) {
     return value > -1 ? Math.trunc(value) : Infinity;
 }
 
+// `concat` copies the parts once, whereas two additions would copy the first one twice.
+function replacePart({meter, quota}, text, offset, part) {
+    if (text.startsWith(part, offset)) {
+        return text;
+    }
+    quota.allocate(text.length);
+    meter.chargeWork(text.length / UNCHANGED_BYTES_DISCOUNT);
+    return text.slice(0, offset).concat(part, text.slice(offset + part.length));
+}
+
 function compileOverwrite(compiler, {targetNode, positionNode, countNode, replacementNode, isRightAligned = false}) {
-    const {meter, quota} = compiler.runtime;
+    const {runtime} = compiler;
+    const {meter} = runtime;
     const {variable, locate} = compiler.compileTarget(targetNode);
     const getPosition = positionNode ? compiler.compileValue(positionNode) : getFirstPosition;
     const getCount = countNode ? compiler.compileValue(countNode) : getUnlimitedCount;
@@ -24,12 +35,10 @@ function compileOverwrite(compiler, {targetNode, positionNode, countNode, replac
         const text = variable.values[index];
         const length = Math.min(count, replacement.length, text.length - offset);
         if (length > 0) {
-            quota.allocate(text.length);
             meter.charge(length);
-            meter.chargeWork(text.length / UNCHANGED_BYTES_DISCOUNT);
             variable.values[index] = isRightAligned
-                ? text.slice(0, -length) + replacement.slice(-length)
-                : text.slice(0, offset) + replacement.slice(0, length) + text.slice(offset + length);
+                ? replacePart(runtime, text, text.length - length, replacement.slice(-length))
+                : replacePart(runtime, text, offset, replacement.slice(0, length));
         }
         return next;
     };

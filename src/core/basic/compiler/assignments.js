@@ -28,6 +28,10 @@ const STORING_SHAPES = {
         anyCell: (a, b, target, next) => () => { target[0] = a() * b[0]; return next; },
         anyAny: (a, b, target, next) => () => { target[0] = a() * b(); return next; },
     },
+    '/': {
+        cellConstant: (a, b, target, next) => () => { target[0] = a[0] / b; return next; },
+        anyConstant: (a, b, target, next) => () => { target[0] = a() / b; return next; },
+    },
 };
 
 // prettier-ignore
@@ -37,12 +41,20 @@ const COPYING_SHAPES = {
     any: (evaluate, target, next) => () => { target[0] = evaluate(); return next; },
 };
 
+function findStoringShapes({kind, isString, value: operator, operands}) {
+    if (kind !== NodeKind.BINARY || isString) {
+        return undefined;
+    }
+    const mayDivideByZero = operator === '/' && (operands[1].kind !== NodeKind.LITERAL || operands[1].value === 0);
+    return mayDivideByZero ? undefined : STORING_SHAPES[operator];
+}
+
 function compileCellAssignment(compiler, target, node) {
-    const shapes = node.kind === NodeKind.BINARY && !node.isString && STORING_SHAPES[node.value];
+    const shapes = findStoringShapes(node);
     if (shapes) {
         const left = compiler.compileOperand(node.operands[0]);
         const right = compiler.compileOperand(node.operands[1]);
-        return (node.value === '-' ? specialize : specializeCommutative)(shapes, left, right, target, compiler.linkNext());
+        return (node.value === '+' || node.value === '*' ? specializeCommutative : specialize)(shapes, left, right, target, compiler.linkNext());
     }
     const {constant, cell, evaluate} = compiler.compileOperand(node);
     const next = compiler.linkNext();

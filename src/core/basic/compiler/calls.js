@@ -47,9 +47,9 @@ function compileBinder(compiler, {node, isReference}, parameter) {
         };
     }
     const {cell} = parameter;
-    const evaluate = compiler.compileValue(node);
+    const {constant, evaluate} = compiler.compileOperand(node);
     return () => {
-        cell[0] = evaluate();
+        cell[0] = constant ?? evaluate();
         parameter.index = 0;
         parameter.values = cell;
     };

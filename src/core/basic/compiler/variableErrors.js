@@ -4,6 +4,9 @@ import {suggestName, suggestReplacement} from '../suggestions';
 /** @typedef {import('../parser/nodes').Expression} Expression */
 /** @typedef {import('./StatementCompiler').StatementCompiler} StatementCompiler */
 
+/** A shorter name, such as MAP, is more likely a variable than a misspelling of MAX. */
+const MIN_MISSPELT_FUNCTION_LENGTH = 4;
+
 /**
  * @param {StatementCompiler} compiler
  * @param {string} name
@@ -30,7 +33,8 @@ export function createMissingVariableError(compiler, node, isArray) {
         return createErrorAt(node, isArray ? ErrorCode.ARRAY_NOT_GLOBAL : ErrorCode.VARIABLE_NOT_GLOBAL, {name});
     }
     const variableNames = [...scope.listLiveVariables(), ...runtime.mainScope.listLiveVariables()].map((variable) => variable.name);
-    const candidates = [...variableNames.filter((candidate) => isVisible(compiler, candidate, isArray)), ...runtime.program.functionNames];
+    const functionNames = name.length < MIN_MISSPELT_FUNCTION_LENGTH ? [] : runtime.program.functionNames;
+    const candidates = [...variableNames.filter((candidate) => isVisible(compiler, candidate, isArray)), ...functionNames];
     return createErrorAt(
         node,
         isArray ? ErrorCode.UNDEFINED_ARRAY : ErrorCode.UNDEFINED_VARIABLE,

@@ -38,6 +38,9 @@ export class CycleMeter {
      * @throws {BasicError} STATEMENT_TOO_SLOW if the running statement alone has done the work of several frames.
      */
     chargeWork(byteCount) {
+        if (byteCount < BYTES_PER_WORK_UNIT) {
+            return;
+        }
         const exactUnits = byteCount / BYTES_PER_WORK_UNIT;
         const units = exactUnits < MAX_WORK_PER_CHARGE ? exactUnits | 0 : MAX_WORK_PER_CHARGE;
         this.work += units;
