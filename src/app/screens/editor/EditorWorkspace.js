@@ -3,6 +3,7 @@ import {useEffect, useState} from 'react';
 import {ErrorCode} from 'core/basic/BasicError';
 import {hasEntryHeader} from 'core/editing/moveEntriesToDisk';
 import {Screen} from 'app/components';
+import {ToolTargetSheet} from 'app/screens/tools/ToolTargetSheet';
 import {PageEvent, PageRequest} from 'editor/protocol';
 import {EditorHeader} from './bars/EditorHeader';
 import {EditorToolbar} from './bars/EditorToolbar';
@@ -33,7 +34,7 @@ export function EditorWorkspace({openProgram}) {
     const [refusedRunCount, setRefusedRunCount] = useState(0);
     const saveStatus = useBufferStorage(openProgram);
     const {mode, startBrowsing, startFinding} = useEditorMode(page);
-    const {runProgram, runAfterSave} = useProgramRunner(openProgram, showCompileError);
+    const {runProgram, runAfterSave, toolTargetProps} = useProgramRunner(openProgram, showCompileError);
 
     function openSheet(name) {
         startBrowsing();
@@ -87,7 +88,13 @@ export function EditorWorkspace({openProgram}) {
             {mode === 'typing' && <TypingBar page={page} onHideKeyboard={startBrowsing} />}
             {mode === 'finding' && <FindBar page={page} query={searchQuery} onChangeQuery={setSearchQuery} canReplace={!isReadOnly} onClose={startBrowsing} />}
             {mode === 'browsing' && (
-                <EditorToolbar page={page} openProgram={openProgram} onRun={runProgram} onShare={() => runAfterSave(() => openSheet('send'))} />
+                <EditorToolbar
+                    page={page}
+                    openProgram={openProgram}
+                    onRun={runProgram}
+                    onShare={() => runAfterSave(() => openSheet('send'))}
+                    onOpenTools={() => runAfterSave(() => openSheet('tools'))}
+                />
             )}
             <EditorSheets
                 openProgram={openProgram}
@@ -98,6 +105,7 @@ export function EditorWorkspace({openProgram}) {
                 onRun={runProgram}
                 runAfterSave={runAfterSave}
             />
+            <ToolTargetSheet toolId={openProgram.programRef.id} {...toolTargetProps} />
         </Screen>
     );
 }

@@ -14,7 +14,7 @@ function ToolbarButton({icon: Icon, label, onPress}) {
     const {colors} = useTheme();
 
     return (
-        <Touchable disabled={!onPress} style={styles.toolbarButton} onPress={onPress}>
+        <Touchable style={styles.toolbarButton} onPress={onPress}>
             <Icon color={colors.textPrimary} size={22} />
             <Text variant="footnote" numberOfLines={1} style={styles.toolbarLabel}>
                 {label}
@@ -53,7 +53,7 @@ function SaveCopyButton({programRef}) {
  * @param {import('../hooks/useOpenProgram').OpenProgram} props.openProgram
  * @param {() => void} props.onRun
  * @param {() => void} props.onShare
- * @param {() => void} [props.onOpenTools]
+ * @param {() => void} props.onOpenTools
  */
 export function EditorToolbar({page, openProgram: {programRef, isReadOnly}, onRun, onShare, onOpenTools}) {
     const {t} = useTranslation('editor');

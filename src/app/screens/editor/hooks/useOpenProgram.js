@@ -9,6 +9,7 @@ import {useServices} from 'app/providers/ServicesProvider';
  * @typedef {object} OpenProgram
  * @property {import('app/hooks/useProgramLoader').ProgramRef} programRef
  * @property {string} name The name when the program was opened.
+ * @property {'game' | 'tool' | 'asset'} kind
  * @property {boolean} isReadOnly
  * @property {SourceBuffer} buffer
  */
@@ -28,13 +29,13 @@ export function useOpenProgram({source, id}) {
 
     const loadOpenProgram = useCallback(async () => {
         const programRef = {source, id};
-        const {name, sourceCode} = await loadProgram(programRef);
+        const {name, kind, sourceCode} = await loadProgram(programRef);
         // CodeMirror counts a line break as one character, so the buffer must have no CRLF.
         const buffer = new SourceBuffer(normalizeText(sourceCode), {
             readText: async () => normalizeText((await programStore.loadProgram(id)).sourceCode),
             writeText: (text) => programStore.updateProgram(id, {sourceCode: text}),
         });
-        return {programRef, name, isReadOnly, buffer};
+        return {programRef, name, kind, isReadOnly, buffer};
     }, [id, isReadOnly, loadProgram, programStore, source]);
 
     return useAsyncResult(loadOpenProgram);

@@ -4,11 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {ActionSheet} from 'app/components';
 import {RenameSheet} from 'app/screens/library/RenameSheet';
 import {SendSheet} from 'app/screens/send/SendSheet';
+import {ToolsSheet} from 'app/screens/tools/ToolsSheet';
 import {GoToLineSheet} from './GoToLineSheet';
 import {MoveEntriesSheet} from './MoveEntriesSheet';
 import {OutlineSheet} from './OutlineSheet';
 
-/** @typedef {'menu' | 'outline' | 'goToLine' | 'moveEntries' | 'rename' | 'send'} SheetName */
+/** @typedef {'menu' | 'outline' | 'goToLine' | 'moveEntries' | 'rename' | 'send' | 'tools'} SheetName */
 
 /**
  * The editor's menu and its other sheets, of which at most one is open.
@@ -51,6 +52,7 @@ export function EditorSheets({openProgram: {programRef, isReadOnly, buffer}, pag
                     <MoveEntriesSheet programId={programId} buffer={buffer} {...getSheetProps('moveEntries')} />
                     <RenameSheet programId={programId} {...getSheetProps('rename')} />
                     <SendSheet programId={programId} {...getSheetProps('send')} />
+                    <ToolsSheet programId={programId} {...getSheetProps('tools')} />
                 </>
             )}
         </>
