@@ -116,7 +116,7 @@ test.describe('running', {tag: '@editor'}, () => {
     });
 
     test('a program reads the entries of the .nx file that it was pasted from', async ({page}) => {
-        await createAndRunProgram(page, 'PRINT PEEK(ROM(2))\n#2:HERO\n7B\n');
+        await createAndRunProgram(page, 'PRINT PEEK(ROM(5))\n#5:LEVEL\n7B\n');
 
         await expectConsoleText(page, '123');
     });

@@ -131,6 +131,19 @@ test.describe('suggestions', {tag: '@editor'}, () => {
         await expectEditorText(page, 'LOCATE ');
     });
 
+    // Android keyboards hold the current word as an IME composition.
+    test('a chip replaces a word that the keyboard is still composing', async ({page, context}) => {
+        await startTyping(page);
+        const session = await context.newCDPSession(page);
+        await session.send('Input.imeSetComposition', {text: 'loca', selectionStart: 4, selectionEnd: 4});
+
+        await getButton(page, 'LOCATE').dispatchEvent('click');
+        await page.getByTestId('active-parameter').waitFor();
+        await page.keyboard.insertText('1');
+
+        await expectEditorText(page, 'LOCATE 1');
+    });
+
     for (const [typedText, expectedLabels] of [
         ['GOTO ', ['MAIN']],
         ['CALL ', ['RIPPLE', 'MOVE_HERO']],

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {BookOpen, CopyPlus, Palette, Play, Share} from 'lucide-react-native';
+import {BookOpen, Palette, Play, Share} from 'lucide-react-native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -43,7 +43,7 @@ function SaveCopyButton({programRef}) {
         setIsBusy(false);
     }
 
-    return <Button variant="secondary" icon={CopyPlus} label={t('saveCopy')} isBusy={isBusy} style={styles.saveCopyButton} onPress={saveCopy} />;
+    return <Button variant="secondary" label={t('saveCopy')} isBusy={isBusy} style={styles.saveCopyButton} onPress={saveCopy} />;
 }
 
 /**

@@ -18,7 +18,6 @@ function CodeField({label, onChangeText, ...fieldProps}) {
             autoCorrect={false}
             spellCheck={false}
             submitBehavior="submit"
-            blurOnSubmit={false}
             disableFullscreenUI
             style={styles.field}
             inputStyle={styles.input}
