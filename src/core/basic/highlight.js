@@ -10,12 +10,20 @@ const STYLES_BY_TOKEN_TYPE = {
     [TokenType.COMMENT]: 'comment',
 };
 const KEYWORDS_BEFORE_TARGET = new Set(['GOTO', 'GOSUB', 'RETURN', 'RESTORE', 'CALL', 'SUB']);
+const TOKENS_BEFORE_STATEMENT_KEYWORD = new Set([':', ')', 'THEN', 'ELSE', 'ON', 'CELL']);
 
+function isOperandExpected(previousToken) {
+    const isKeywordOrSymbol = previousToken?.type === TokenType.KEYWORD || previousToken?.type === TokenType.SYMBOL;
+    return isKeywordOrSymbol && !TOKENS_BEFORE_STATEMENT_KEYWORD.has(previousToken.text);
+}
+
+// Some words, such as RASTER and MUSIC, occur in both statements and functions.
 function getStyle(token, previousToken, nextToken) {
     if (token.type === TokenType.NAME && KEYWORDS_BEFORE_TARGET.has(previousToken?.text)) {
         return 'label';
     }
-    const isFunction = FUNCTION_KEYWORDS.has(token.text) && (!STATEMENT_KEYWORDS.has(token.text) || nextToken?.text === '(');
+    const isFunction =
+        FUNCTION_KEYWORDS.has(token.text) && (!STATEMENT_KEYWORDS.has(token.text) || nextToken?.text === '(' || isOperandExpected(previousToken));
     return isFunction ? 'function' : STYLES_BY_TOKEN_TYPE[token.type];
 }
 

@@ -12,6 +12,8 @@ describe('highlightLine', () => {
         ['MUSIC MUSIC(0)', ['keyword MUSIC', 'function MUSIC', 'number 0']],
         ['REMARK=1 REM OK', ['number 1', 'comment REM OK']],
         ['🙂 PRINT "OPEN', ['keyword PRINT', 'string "OPEN']],
+        ['ON RASTER OFF: A=RASTER', ['keyword ON', 'keyword RASTER', 'keyword OFF', 'function RASTER']],
+        ['FOR I=A TO (B)', ['keyword FOR', 'keyword TO']],
         ['', []],
     ])('styles %j', (lineText, expected) => {
         expect(listStyledTexts(lineText)).toEqual(expected);

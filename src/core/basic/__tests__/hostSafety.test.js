@@ -39,6 +39,14 @@ describe('memory', () => {
         expect(output).toEqual(['524288']);
     });
 
+    it('keeps the arguments that are already bound when a later one triggers a measurement', () => {
+        const {output} = runProgram(`
+            ${BUILD_HALF_MEGABYTE}: N=0: FOR I=1 TO 300: FILL 0,-600000: CALL COUNT(N,S$+"B"): NEXT: TRACE N
+            SUB COUNT(N,S$): INC N: END SUB`);
+
+        expect(output).toEqual(['300']);
+    });
+
     it('runs out when many SUBs jump into the same long code', () => {
         const subs = Array.from({length: 100}, (_, index) => `CALL S${index}: SUB S${index}: GOSUB COMMON: END SUB`);
 

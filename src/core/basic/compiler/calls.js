@@ -7,7 +7,7 @@ import {compileWholeArray} from './elements';
 /** @typedef {import('./StatementCompiler').StatementCompiler} StatementCompiler */
 /** @typedef {import('../runtime/CallStack').CallSite} CallSite */
 
-/** Leaving a scope with more variables than this counts as work. */
+/** A call with more variables than this counts as work. */
 const MAX_FREE_VARIABLE_COUNT = 64;
 const LAST_STACK_INDEX = MAX_CALL_DEPTH - 1;
 
@@ -70,6 +70,7 @@ function selectDeepestSite(compiler, site) {
     if (site.scope.parameters.length > 0) {
         throw createStackOverflowError(site.statement);
     }
+    site.scope.isActive = false;
     return createCallSite(compiler, site.name, overflowScope);
 }
 
@@ -96,6 +97,8 @@ export function compileCall(compiler, name, callArguments = []) {
         if (scope.isActive) {
             return codeCache.compileAndExecute(instruction);
         }
+        // An argument may allocate, and the quota then releases the parameters of every inactive scope.
+        scope.isActive = true;
         for (let index = 0; index < binderCount; index++) {
             binders[index]();
         }
@@ -110,10 +113,12 @@ export function compileCall(compiler, name, callArguments = []) {
 export function compileSubExit({runtime, scope, instruction}) {
     const {callStack, meter} = runtime;
     const {locals} = scope;
+    const parameterCount = scope.parameters.length;
     return () => {
         const {continuation} = callStack.popCall();
-        if (locals.length > MAX_FREE_VARIABLE_COUNT) {
-            meter.chargeWork(locals.length * BYTES_PER_WORK_UNIT);
+        const variableCount = parameterCount + locals.length;
+        if (variableCount > MAX_FREE_VARIABLE_COUNT) {
+            meter.chargeWork(variableCount * BYTES_PER_WORK_UNIT);
         }
         if (continuation !== null) {
             return continuation;
