@@ -54,6 +54,16 @@ test.describe('offline edits on two devices', {tag: '@sync'}, () => {
         });
     }
 
+    test('stay in conflict if the choice cannot be saved', async ({page}) => {
+        await expect(getConflictDialog(page)).toBeVisible();
+        await page.evaluate(() => (window.shouldFailFileWrites = true));
+
+        await pressSheetButton(page, 'Keep other');
+
+        await expect(page.getByText("That couldn't be saved")).toBeVisible();
+        await expect(getConflictDialog(page)).toBeVisible();
+    });
+
     test('can be put off and reopened from the card', async ({page}) => {
         await pressSheetButton(page, 'Decide later');
         await expect(getConflictDialog(page)).toBeHidden();

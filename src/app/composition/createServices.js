@@ -12,8 +12,9 @@ export async function createServices(adapters) {
     const stores = await createStores(adapters);
     const cloudServices = await createCloudServices({...adapters, ...stores});
 
+    // Timers stop in the background, so leaving the app must not wait for the upload delay.
     AppState.addEventListener('change', (appState) => {
-        if (appState === 'active') {
+        if (appState === 'active' || appState === 'background') {
             cloudServices.session.checkExpiry();
             cloudServices.syncEngine.syncNow();
         }

@@ -28,7 +28,7 @@ export class AccountSync {
     #progressDirectory;
     #progress = null;
     #failureCounts = new Map();
-    #hasRequestedRepair = false;
+    #hasResetCursor = false;
 
     /**
      * @param {string} accountId
@@ -89,6 +89,11 @@ export class AccountSync {
     async runPass() {
         const errors = await this.#syncQueuedPrograms();
         await this.#downloadChanges();
+        if (this.#needsFullDownload()) {
+            await this.#saveProgress({cursor: ''});
+            this.#hasResetCursor = true;
+            await this.#downloadChanges();
+        }
         if (errors.length > 0) {
             throw errors[0];
         }
@@ -138,7 +143,6 @@ export class AccountSync {
     }
 
     async #downloadChanges() {
-        await this.#requestRepairIfDamaged();
         let hasMore = true;
         while (hasMore) {
             const page = await this.#syncApi.listChanges(this.#progress.cursor);
@@ -160,12 +164,10 @@ export class AccountSync {
         return changes.filter(({id, revision}) => revision > (baseRevisions.get(id) ?? 0));
     }
 
-    // Listing the changes from the start brings back the server's copy of a damaged program.
-    async #requestRepairIfDamaged() {
-        if (!this.#hasRequestedRepair && this.#programStore.getSummaries().some(({accountId, isDamaged}) => isDamaged && accountId === this.accountId)) {
-            await this.#saveProgress({cursor: ''});
-            this.#hasRequestedRepair = true;
-        }
+    // The cursor has passed a change that is needed again: the server's copy of a damaged program, or the tombstone behind a refusal.
+    #needsFullDownload() {
+        const hasDamagedProgram = this.#programStore.getSummaries().some(({accountId, isDamaged}) => isDamaged && accountId === this.accountId);
+        return !this.#hasResetCursor && (hasDamagedProgram || this.getRefusedPrograms().some(({code}) => code === 'not_found'));
     }
 
     async #saveProgress(patch) {

@@ -1,7 +1,7 @@
-import fs from 'node:fs';
 import {computeChecksum} from 'core/program/bytes';
 import {encodeUtf8} from 'core/program/text';
 import {createFakeStorageAdapters} from 'test/storage/createFakeStorageAdapters';
+import {loadDocumentsFixture} from 'test/storage/loadDocumentsFixture';
 import {buildEntry} from 'test/storage/programBuilders';
 import {createStores} from '../createStores';
 
@@ -9,10 +9,7 @@ const PROGRAM_ID = '5d3c1f0a-8a57-4c1e-9d65-0c6a1f7e2b34';
 
 async function loadFixture(name) {
     const adapters = createFakeStorageAdapters();
-    const directory = `${__dirname}/fixtures/${name}`;
-    for (const path of fs.readdirSync(directory, {recursive: true}).filter((candidate) => candidate.endsWith('.record'))) {
-        await adapters.fileSystem.writeFile(`/documents/${path}`, fs.readFileSync(`${directory}/${path}`));
-    }
+    await loadDocumentsFixture(adapters.fileSystem, `${__dirname}/fixtures/${name}`);
     return adapters;
 }
 

@@ -116,6 +116,17 @@ describe('another account', () => {
         expect(listStoredNames(credentials)).toEqual(['Game']);
     });
 
+    it('lets the first account apply a deletion that happened while it lacked the program', async () => {
+        await answerAndSync(true);
+        await tablet.deleteAndSync(id);
+        await phone.session.signIn(credentials);
+        await answerAndSync(false);
+
+        await answerAndSync(true);
+
+        expect(phone.programStore.getDeletedSummaries()).toMatchObject([{id}]);
+    });
+
     it('can hand its edits back to the first account without a conflict', async () => {
         await answerAndSync(true);
         await phone.saveAndSync(id, {name: 'Renamed'});
