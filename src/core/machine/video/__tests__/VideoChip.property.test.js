@@ -1,11 +1,11 @@
 import fc from 'fast-check';
+import {createPropertyOptions} from 'test/propertyOptions';
 import {SCREEN_HEIGHT, SCREEN_WIDTH, convertFrameToColors} from '../../frame';
 import {Machine} from '../../Machine';
 import {Memory} from '../../Memory';
 import {CHARACTERS_START, COLORS_START, DISPLAY_REGISTER, PLANES_START, RASTER_REGISTER, SPRITES_START, WORKING_RAM_START} from '../../registers';
 import {VideoChip} from '../VideoChip';
 
-const RUN_COUNT = 100 * Number(process.env.PROPERTY_SCALE ?? 1);
 const FONT_START = 0x8c00;
 const DISTINCT_COLORS = Uint8Array.from({length: 32}, (_, index) => index);
 
@@ -85,5 +85,5 @@ it('draws each line as a new video chip does on the same memory', () => {
         }
     });
 
-    fc.assert(property, {seed: 160, numRuns: RUN_COUNT});
+    fc.assert(property, createPropertyOptions(100));
 });
