@@ -27,6 +27,14 @@ export function getAssetType(entry) {
 }
 
 /**
+ * @param {RomEntry} entry
+ * @returns {boolean} Whether it holds the characters or the palettes that start-up loads.
+ */
+export function isMainEntry({index}) {
+    return Object.values(MAIN_INDICES).includes(index);
+}
+
+/**
  * @param {string} comment
  * @returns {string} What the comment says besides the type, in upper case: "LEVEL 2" for "LEVEL 2 BG", and nothing for "MAIN BG".
  */
@@ -64,12 +72,20 @@ export function getRelatedPalettes(disk, entry) {
  * @param {DataDisk} disk
  * @param {'characters' | 'palettes'} type
  * @param {number} [index] An entry of `type`; by default the main one, which may be absent.
+ * @returns {RomEntry[]} The maps that are drawn with that entry.
+ */
+export function listRelatedMaps(disk, type, index = MAIN_INDICES[type]) {
+    return disk.filter((entry) => getAssetType(entry) === 'map' && findRelatedEntry(disk, entry, type) === getEntry(disk, index));
+}
+
+/**
+ * @param {DataDisk} disk
+ * @param {'characters' | 'palettes'} type
+ * @param {number} [index] As for `listRelatedMaps`.
  * @returns {{character: number, palette: number}[]} What the maps that are drawn with that entry show.
  */
-export function listMapUses(disk, type, index = MAIN_INDICES[type]) {
-    return disk
-        .filter((entry) => getAssetType(entry) === 'map' && findRelatedEntry(disk, entry, type) === getEntry(disk, index))
-        .flatMap((entry) => listCharacterUses(decodeMap(entry.bytes)));
+export function listMapUses(disk, type, index) {
+    return listRelatedMaps(disk, type, index).flatMap((entry) => listCharacterUses(decodeMap(entry.bytes)));
 }
 
 /**

@@ -7,6 +7,8 @@ import {listIndices} from './arrays';
 export const CHARACTER_SIDE = 8;
 /** Characters in a row of a sheet. A sprite or cell that is larger than one character continues on the next row. */
 export const SHEET_COLUMNS = 16;
+/** Width and height of a whole sheet in pixels. */
+export const SHEET_SIDE = SHEET_COLUMNS * CHARACTER_SIDE;
 /** Characters in character memory. */
 export const CHARACTER_COUNT = 256;
 

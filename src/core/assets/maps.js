@@ -53,16 +53,16 @@ export function listCharacterUses({cells, cellSpan}) {
 
 /**
  * @param {Uint8Array} bytes A map with its header.
- * @param {{characters: Map<number, number>, palettes: Map<number, number>}} newIndices By old index. Any other index is kept.
+ * @param {(use: {character: number, palette: number}) => {character: number, palette: number}} renumberCell
  * @returns {Uint8Array} A copy with the same flips and priorities.
  */
-export function renumberMap(bytes, {characters, palettes}) {
+export function renumberMap(bytes, renumberCell) {
     const renumberedBytes = bytes.slice();
     const {cells} = decodeMap(renumberedBytes);
     for (let offset = cells.length - CELL_BYTES; offset >= 0; offset -= CELL_BYTES) {
-        const palette = cells[offset + 1] & Attribute.PALETTE;
-        cells[offset] = characters.get(cells[offset]) ?? cells[offset];
-        cells[offset + 1] += (palettes.get(palette) ?? palette) - palette;
+        const {character, palette} = renumberCell({character: cells[offset], palette: cells[offset + 1] & Attribute.PALETTE});
+        cells[offset] = character;
+        cells[offset + 1] = (cells[offset + 1] & ~Attribute.PALETTE) | palette;
     }
     return renumberedBytes;
 }

@@ -33,8 +33,10 @@ function renumberEntry(sourceDisk, entry, placements) {
     if (getAssetType(entry) !== 'map') {
         return entry;
     }
-    const getNewIndices = (type) => placements.find((placement) => placement.entry === findRelatedEntry(sourceDisk, entry, type))?.newIndices ?? new Map();
-    return {...entry, bytes: renumberMap(entry.bytes, {characters: getNewIndices('characters'), palettes: getNewIndices('palettes')})};
+    const getNewIndices = (type) => placements.find((placement) => placement.entry === findRelatedEntry(sourceDisk, entry, type))?.newIndices;
+    const [characters, palettes] = [getNewIndices('characters'), getNewIndices('palettes')];
+    const renumberCell = ({character, palette}) => ({character: characters?.get(character) ?? character, palette: palettes?.get(palette) ?? palette});
+    return {...entry, bytes: renumberMap(entry.bytes, renumberCell)};
 }
 
 /** A program that fits in ROM must still fit afterwards, or it would lose its font or its last entry. A pack is never mapped as ROM. */

@@ -1,6 +1,6 @@
 import {EntryIndex} from 'core/machine/Rom';
 import {getEntry} from 'core/program/dataDisk';
-import {getAssetName, getAssetType} from '../assetEntries';
+import {getAssetName, getAssetType, isMainEntry} from '../assetEntries';
 
 const GENERAL_INDICES = [4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14];
 const TYPE_WORDS = {font: 'FONT', palettes: 'PALETTES', characters: 'CHARS', map: 'BG', sound: 'SOUND', custom: ''};
@@ -20,17 +20,17 @@ function listCandidateIndices(entry) {
     return entry.index === EntryIndex.FONT && entry.comment === TYPE_WORDS.font ? [EntryIndex.FONT, ...GENERAL_INDICES] : GENERAL_INDICES;
 }
 
-/** One prefix for all entries of a source keeps them related; see `findRelatedEntry`. */
+function shortenName(name, maxLength) {
+    // Cutting a word can leave a type word, such as CHAR from CHARM.
+    return getAssetName(getAssetName(name).slice(0, maxLength));
+}
+
+/** Main entries get the source's name alone, and the others get it as a prefix. That keeps them related; see `findRelatedEntry`. */
 function buildComment(entry, sourceName) {
-    const words = getAssetName(
-        sourceName
-            .normalize('NFD')
-            .replace(/[\u0300-\u036f']/g, '')
-            .replace(/^the |[^a-z0-9]/gi, ' '),
-    );
-    const prefix = words.slice(0, MAX_PREFIX_LENGTH).trim() || 'ADDED';
+    const asciiName = sourceName.normalize('NFD').replace(/[\u0300-\u036f']/g, '');
+    const prefix = shortenName(asciiName.replace(/^the |[^a-z0-9]/gi, ' '), MAX_PREFIX_LENGTH) || 'ADDED';
     const ownName = getAssetName(entry.comment) || (GENERAL_INDICES.includes(entry.index) ? entry.index : '');
-    const name = `${prefix} ${ownName}`.slice(0, MAX_NAME_LENGTH).trim();
+    const name = isMainEntry(entry) ? prefix : shortenName(`${prefix} ${ownName}`, MAX_NAME_LENGTH);
     return `${name} ${TYPE_WORDS[getAssetType(entry)]}`.trim();
 }
 

@@ -4,7 +4,7 @@ export const PictureErrorCode = Object.freeze({
     DAMAGED: 'DAMAGED',
     /** Parameters: `width`, `height`, `maxSide`. */
     TOO_MANY_PIXELS: 'TOO_MANY_PIXELS',
-    /** Parameters: `width`, `height`, `maxSide`. */
+    /** Parameters: `width`, `height`, `maxWidth`, `maxHeight`. */
     TOO_MANY_CHARACTERS: 'TOO_MANY_CHARACTERS',
     BLANK: 'BLANK',
 });

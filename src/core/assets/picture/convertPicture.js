@@ -1,7 +1,7 @@
 import {EntryIndex} from 'core/machine/Rom';
 import {DEFAULT_COLORS} from 'core/machine/startUp';
 import {findMinimum, listIndices} from '../arrays';
-import {CHARACTER_COUNT, CHARACTER_SIDE, SHEET_COLUMNS, encodeSheet} from '../characters';
+import {CHARACTER_COUNT, CHARACTER_SIDE, SHEET_COLUMNS, SHEET_SIDE, encodeSheet} from '../characters';
 import {convertCellToValues, countCellColors, measurePaletteError} from './cellColors';
 import {choosePalettes} from './choosePalettes';
 import {TRANSPARENT} from './decodePicture';
@@ -66,7 +66,7 @@ function convertCells(cells, {background, maxPaletteCount}) {
 
 function checkCharacterCount(count, maxCount, {width, height}) {
     if (count > maxCount) {
-        throw new PictureError(PictureErrorCode.TOO_MANY_CHARACTERS, {width, height, maxSide: SHEET_COLUMNS * CHARACTER_SIDE});
+        throw new PictureError(PictureErrorCode.TOO_MANY_CHARACTERS, {width, height, maxWidth: SHEET_SIDE, maxHeight: SHEET_SIDE});
     }
 }
 

@@ -1,11 +1,28 @@
+import {CHARACTER_BYTES} from 'core/machine/registers';
+import {EntryIndex} from 'core/machine/Rom';
 import {findMinimum} from '../arrays';
 import {createPaletteLookup, getRelatedPalettes} from '../assetEntries';
-import {CHARACTER_SIDE, SHEET_COLUMNS, decodeCharacter, encodeSheet} from '../characters';
+import {CHARACTER_COUNT, CHARACTER_SIDE, SHEET_COLUMNS, SHEET_SIDE, decodeCharacter, encodeSheet} from '../characters';
 import {convertCellToValues, countCellColors, measurePaletteError} from './cellColors';
 import {PictureError, PictureErrorCode} from './PictureError';
 import {readPictureCells} from './readPictureCells';
 
-const SHEET_SIDE = SHEET_COLUMNS * CHARACTER_SIDE;
+const SHEET_BYTES = CHARACTER_COUNT * CHARACTER_BYTES;
+const FONT_HEIGHT = 4 * CHARACTER_SIDE;
+
+/**
+ * Code may copy a fixed length from an entry, so it keeps its size and whatever follows character 255. The main sheet may shrink, because
+ * start-up would copy its blank characters over the font.
+ */
+function buildEntryBytes(entry, sheet) {
+    if (entry.index === EntryIndex.CHARACTERS && entry.bytes.length <= SHEET_BYTES) {
+        return sheet;
+    }
+    const bytes = new Uint8Array(Math.max(entry.bytes.length, sheet.length));
+    bytes.set(entry.bytes);
+    bytes.fill(0, 0, SHEET_BYTES).set(sheet);
+    return bytes;
+}
 
 /**
  * The inverse of `exportSheetPng`: reads a picture as the whole of an entry, in the palettes that the disk already has.
@@ -17,8 +34,9 @@ const SHEET_SIDE = SHEET_COLUMNS * CHARACTER_SIDE;
  */
 export function replaceSheet(disk, entry, pngBytes) {
     const {width, height, columnCount, cells, background} = readPictureCells(pngBytes, {minWidth: SHEET_SIDE});
-    if (Math.max(width, height) > SHEET_SIDE) {
-        throw new PictureError(PictureErrorCode.TOO_MANY_CHARACTERS, {width, height, maxSide: SHEET_SIDE});
+    const maxHeight = entry.index === EntryIndex.FONT && entry.comment === 'FONT' ? FONT_HEIGHT : SHEET_SIDE;
+    if (width > SHEET_SIDE || height > maxHeight) {
+        throw new PictureError(PictureErrorCode.TOO_MANY_CHARACTERS, {width, height, maxWidth: SHEET_SIDE, maxHeight});
     }
     const palettes = getRelatedPalettes(disk, entry);
     const getPaletteIndex = createPaletteLookup(disk, entry);
@@ -36,5 +54,5 @@ export function replaceSheet(disk, entry, pngBytes) {
         characters[character] = convertCellToValues(cell, histogram, palette).map((value, index) => (isUnchanged(index) ? oldValues[index] : value));
         isColorReduced ||= measurePaletteError(histogram, palette) > 0;
     });
-    return {entry: {...entry, bytes: encodeSheet(characters)}, isColorReduced};
+    return {entry: {...entry, bytes: buildEntryBytes(entry, encodeSheet(characters))}, isColorReduced};
 }

@@ -1,4 +1,5 @@
 import {SYSTEM_PALETTE} from 'core/machine/frame';
+import {listIndices} from '../arrays';
 import {createPaletteLookup, getRelatedPalettes} from '../assetEntries';
 import {CHARACTER_SIDE, SHEET_COLUMNS, decodeCharacter, listDrawnCharacters} from '../characters';
 import {PALETTE_SIZE} from '../palettes';
@@ -7,9 +8,8 @@ import {Raster} from './Raster';
 const getColumn = (character) => character % SHEET_COLUMNS;
 const getRow = (character) => Math.floor(character / SHEET_COLUMNS);
 
-/** Draws the smallest rectangle of the sheet that holds the drawn characters and `requiredCharacters`. */
-function drawSheet(sheet, {requiredCharacters, backdrop, getPalette}) {
-    const drawnCharacters = listDrawnCharacters(sheet);
+/** Draws the smallest rectangle of the sheet that holds `drawnCharacters` and `requiredCharacters`. */
+function drawSheet(sheet, {drawnCharacters = listDrawnCharacters(sheet), requiredCharacters = [], backdrop, getPalette}) {
     const characters = [...requiredCharacters, ...(drawnCharacters.length > 0 ? drawnCharacters : [0])];
     const [firstColumn, firstRow] = [Math.min(...characters.map(getColumn)), Math.min(...characters.map(getRow))];
     const getLeft = (character) => (getColumn(character) - firstColumn) * CHARACTER_SIDE;
@@ -25,12 +25,14 @@ function drawSheet(sheet, {requiredCharacters, backdrop, getPalette}) {
 /**
  * @param {import('core/program/dataDisk').DataDisk} disk
  * @param {import('core/program/dataDisk').RomEntry} entry Characters or a font.
+ * @param {{first: number, last: number}} [range] Whole rows of the sheet to draw, in place of its drawn part.
  * @returns {Raster} The drawn part of the sheet, with each character in the colors that the maps give it.
  */
-export function renderSheet(disk, entry) {
+export function renderSheet(disk, entry, range) {
     const palettes = getRelatedPalettes(disk, entry);
     const getPaletteIndex = createPaletteLookup(disk, entry);
-    return drawSheet(entry.bytes, {requiredCharacters: [], backdrop: palettes[0][0], getPalette: (character) => palettes[getPaletteIndex(character)]});
+    const drawnCharacters = range && listIndices(range.last + 1).slice(range.first);
+    return drawSheet(entry.bytes, {drawnCharacters, backdrop: palettes[0][0], getPalette: (character) => palettes[getPaletteIndex(character)]});
 }
 
 /**

@@ -1,13 +1,19 @@
-import {useMemo, useState} from 'react';
+import {Rows3} from 'lucide-react-native';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {appendComment} from 'core/assets/merge/creditComment';
 import {planMerge} from 'core/assets/merge/planMerge';
+import {listDrawnBands} from 'core/assets/merge/sheetBands';
+import {EntryIndex} from 'core/machine/Rom';
 import {ProgramFileError, ProgramFileErrorCode} from 'core/program/ProgramFileError';
-import {Button, FieldError, ListCard, Sheet, Text} from 'app/components';
+import {Button, FieldError, ListCard, ListRow, Sheet, Text} from 'app/components';
+import {useSheetState} from 'app/hooks/useSheetState';
 import {formatSize} from 'app/i18n/format';
 import {useDiskUpdater} from '../useDiskUpdater';
+import {BandsSheet} from './BandsSheet';
 import {buildCreditLines} from './describePlacement';
 import {PlacementRow} from './PlacementRow';
+import {useMergeSelection} from './useMergeSelection';
 
 function describeProblem({placements, excessBytes}, t) {
     if (placements.some(({newEntryIndex}) => newEntryIndex === null)) {
@@ -28,15 +34,16 @@ function describeProblem({placements, excessBytes}, t) {
 export function MergeSheet({source, target, visible, onClose, onAdded}) {
     const {t} = useTranslation('tools');
     const {updateDisk, isUpdating} = useDiskUpdater();
-    const [skippedIndices, setSkippedIndices] = useState([]);
-    const entryIndices = useMemo(() => source.dataDisk.map(({index}) => index).filter((index) => !skippedIndices.includes(index)), [skippedIndices, source]);
-    const plan = useMemo(() => planMerge(target, source, entryIndices), [entryIndices, source, target]);
+    const bandsSheet = useSheetState();
+    const {chosenSource, entryIndices, entrySelection, bandSelection, selectAll} = useMergeSelection(source);
+    const plan = useMemo(() => planMerge(target, chosenSource, entryIndices), [chosenSource, entryIndices, target]);
     const problem = describeProblem(plan, t);
     const title = t('merge.title', {name: target.name});
+    const canChooseBands = entryIndices.includes(EntryIndex.CHARACTERS) && listDrawnBands(source.dataDisk).length > 1;
 
     // A download may have changed the program since `plan` was made.
     function buildChange(program) {
-        const {dataDisk, placements, canApply} = planMerge(program, source, entryIndices);
+        const {dataDisk, placements, canApply} = planMerge(program, chosenSource, entryIndices);
         if (!canApply) {
             throw new ProgramFileError(ProgramFileErrorCode.DISK_TOO_LARGE);
         }
@@ -51,10 +58,6 @@ export function MergeSheet({source, target, visible, onClose, onAdded}) {
         }
     }
 
-    function selectEntry({index}, isSelected) {
-        setSkippedIndices(isSelected ? skippedIndices.filter((skippedIndex) => skippedIndex !== index) : [...skippedIndices, index]);
-    }
-
     const footer = (
         <>
             {problem && <FieldError>{problem}</FieldError>}
@@ -63,29 +66,27 @@ export function MergeSheet({source, target, visible, onClose, onAdded}) {
     );
 
     return (
-        <Sheet
-            title={title}
-            message={t('merge.message', {name: target.name})}
-            visible={visible}
-            footer={footer}
-            onClose={onClose}
-            onClosed={() => setSkippedIndices([])}>
-            <ListCard>
-                {source.dataDisk.map((entry) => (
-                    <PlacementRow
-                        key={entry.index}
-                        dataDisk={source.dataDisk}
-                        entry={entry}
-                        placement={plan.placements.find((placement) => placement.entry === entry)}
-                        onChange={(isSelected) => selectEntry(entry, isSelected)}
-                    />
-                ))}
-            </ListCard>
-            {Boolean(source.note) && (
-                <Text variant="caption" color="textSecondary">
-                    {source.note}
-                </Text>
-            )}
-        </Sheet>
+        <>
+            <Sheet title={title} message={t('merge.message', {name: target.name})} visible={visible} footer={footer} onClose={onClose} onClosed={selectAll}>
+                <ListCard>
+                    {chosenSource.dataDisk.map((entry) => (
+                        <PlacementRow
+                            key={entry.index}
+                            dataDisk={chosenSource.dataDisk}
+                            entry={entry}
+                            placement={plan.placements.find((placement) => placement.entry === entry)}
+                            onChange={(isSelected) => entrySelection.setSelected(entry.index, isSelected)}
+                        />
+                    ))}
+                    {canChooseBands && <ListRow icon={Rows3} title={t('merge.chooseSome')} onPress={() => bandsSheet.open()} />}
+                </ListCard>
+                {Boolean(source.note) && (
+                    <Text variant="caption" color="textSecondary">
+                        {source.note}
+                    </Text>
+                )}
+            </Sheet>
+            <BandsSheet dataDisk={source.dataDisk} selection={bandSelection} visible={bandsSheet.visible} onClose={bandsSheet.close} />
+        </>
     );
 }

@@ -1,10 +1,20 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {isMainEntry} from 'core/assets/assetEntries';
 import {EntryIndex} from 'core/machine/Rom';
 import {Checkbox, Text} from 'app/components';
 import {describeEntry} from '../entries/describeEntry';
 import {EntryTile} from '../entries/EntryTile';
 import {describePlacement} from './describePlacement';
+
+function describeAddition(entry, placement, t) {
+    // Palettes that the source does not use are not added, so they are not counted.
+    if (entry.index === EntryIndex.PALETTES && placement?.newIndices) {
+        return t('entry.content.palettes', {count: placement.newIndices.size});
+    }
+    const {title, content} = describeEntry(entry, t);
+    return isMainEntry(entry) ? content : title;
+}
 
 /**
  * An entry that can be added, with the numbers that it would get. The whole row is its check box.
@@ -16,8 +26,7 @@ import {describePlacement} from './describePlacement';
  */
 export function PlacementRow({dataDisk, entry, placement, onChange}) {
     const {t} = useTranslation('tools');
-    const {title, content} = describeEntry(entry, t);
-    const heading = entry.index === EntryIndex.CHARACTERS || entry.index === EntryIndex.PALETTES ? content : title;
+    const heading = describeAddition(entry, placement, t);
     const destination = describePlacement(placement, t);
 
     return (

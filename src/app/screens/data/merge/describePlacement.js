@@ -1,4 +1,5 @@
 import {groupIntoRanges} from 'core/assets/arrays';
+import {isMainEntry} from 'core/assets/assetEntries';
 import {listUsageStatements} from 'core/assets/merge/creditComment';
 import {EntryIndex} from 'core/machine/Rom';
 import {describeEntry} from '../entries/describeEntry';
@@ -26,8 +27,7 @@ export function describePlacement(placement, t) {
     }
     const {entry, newEntryIndex, newIndices, approximatedIndices = []} = placement;
     if (!newIndices) {
-        const isMainEntry = entry.index === EntryIndex.CHARACTERS || entry.index === EntryIndex.PALETTES;
-        return t('merge.entry', {context: isMainEntry ? 'separate' : undefined, index: newEntryIndex});
+        return t('merge.entry', {context: isMainEntry(entry) ? 'separate' : undefined, index: newEntryIndex});
     }
     const exactIndices = [...newIndices].filter(([index]) => !approximatedIndices.includes(index)).map(([, newIndex]) => newIndex);
     const text = t('merge.indices', {count: exactIndices.length, indices: formatIndices(entry, exactIndices, t)});
