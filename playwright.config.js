@@ -5,11 +5,14 @@ const PHONE = {width: 390, height: 844};
 const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium');
 
 function defineScreenshotProject(name, {colorScheme, viewport = PHONE, grep}) {
+    const deviceScaleFactor = Number(process.env.SCREENSHOT_SCALE ?? 2);
+    // The emulated scale factor does not reach the editor's frame, which runs in another process.
+    const launchOptions = {executablePath, args: [`--force-device-scale-factor=${deviceScaleFactor}`]};
     return {
         name: `screenshots-${name}`,
         testMatch: '*.screens.js',
         grep,
-        use: {colorScheme, viewport, deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 2)},
+        use: {colorScheme, viewport, deviceScaleFactor, launchOptions},
     };
 }
 

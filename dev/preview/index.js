@@ -5,6 +5,8 @@ import './page.css';
 
 async function startPreview() {
     await LoadSkiaWeb({locateFile: (fileName) => `/${fileName}`});
+    // As on the phone, fonts are available before the first render and while offline.
+    await Promise.all([...document.fonts].map((font) => font.load()));
     // Skia reads the global CanvasKit when it is imported, so the adapters are imported only now.
     const {createBrowserAdapters} = await import('./createBrowserAdapters');
     AppRegistry.registerComponent('Preview', () => App);

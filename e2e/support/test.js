@@ -76,10 +76,9 @@ export const test = base.extend({
 
     async captureScreen({page}, provide, testInfo) {
         await provide(async (name) => {
-            await page.evaluate(() => document.fonts.ready);
             // The scan comes first: it takes long enough for pictures to decode.
             const {violations} = await new AxeBuilder({page}).setLegacyMode().options({iframes: false, runOnly: ACCESSIBILITY_RULES}).analyze();
-            await page.screenshot({path: `build/screenshots/${name}-${testInfo.project.name.replace('screenshots-', '')}.png`});
+            await page.screenshot({caret: 'initial', path: `build/screenshots/${name}-${testInfo.project.name.replace('screenshots-', '')}.png`});
             expect.soft(violations.flatMap(({id, nodes}) => nodes.map((node) => `${name}: ${id}: ${node.html} ${node.any[0]?.message}`))).toEqual([]);
         });
     },
