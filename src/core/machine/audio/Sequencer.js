@@ -1,21 +1,10 @@
 import {VOICE_COUNT} from '../registers';
+import {NOTE_OFF, NO_NOTE, PATTERNS_OFFSET, PATTERN_COUNT, PatternFlag, ROW_BYTES, ROW_COUNT, TRACKS_OFFSET, TRACK_COUNT, TRACK_MASK} from './soundLayout';
 import {applyTrackCommand} from './trackCommands';
 
-const PATTERNS_OFFSET = 128;
-const PATTERN_COUNT = 64;
-const TRACKS_OFFSET = 384;
-const TRACK_COUNT = 64;
-const TRACK_MASK = 0x7f;
-const ROW_COUNT = 32;
-const ROW_BYTES = 3;
-const NO_NOTE = 0;
-const NOTE_OFF = 255;
 const DEFAULT_SPEED = 8;
 const FIRST_TICK = -1;
 const MUSIC_FIELDS = ['index', 'row', 'tick', 'speed'];
-
-// A pattern's flags are bit 7 of its bytes for these voices.
-const PatternFlag = Object.freeze({LOOP_START: 0, LOOP_END: 1, STOP: 2});
 
 /**
  * @typedef {object} Player

@@ -1,8 +1,8 @@
 import {VOICES_START, VOICE_BYTES, VoiceRegister, VoiceShape, VoiceStatus} from '../registers';
 import {EntryIndex} from '../Rom';
+import {PRESET_BYTES} from './soundLayout';
 
 const {FREQUENCY, STATUS, SHAPE, LENGTH, ATTACK_DECAY, SUSTAIN_RELEASE, LFO_FLAGS, LFO_RATE_FREQUENCY, LFO_VOLUME_WIDTH} = VoiceRegister;
-const PRESET_BYTES = 8;
 const MIX_SHIFT = 4;
 const WAVEFORM_SHIFT = 4;
 const A4_PITCH = 58;
