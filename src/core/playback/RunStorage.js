@@ -2,8 +2,6 @@ import {FRAMES_PER_SECOND} from './timing';
 
 const RAM_SAVE_INTERVAL_FRAMES = FRAMES_PER_SECOND;
 const THUMBNAIL_INTERVAL_FRAMES = FRAMES_PER_SECOND / 2;
-// Rating a frame costs about as much as emulating one, so only the start of a run is sampled.
-const LAST_THUMBNAIL_FRAME = 30 * FRAMES_PER_SECOND;
 
 /** Everything that a run stores: its attached disk, its persistent RAM and the program's thumbnail. */
 export class RunStorage {
@@ -25,7 +23,7 @@ export class RunStorage {
         if (frameCount % RAM_SAVE_INTERVAL_FRAMES === 0) {
             this.persistentRam.save(emulator.getPersistentRam());
         }
-        if (frameCount % THUMBNAIL_INTERVAL_FRAMES === 1 && frameCount < LAST_THUMBNAIL_FRAME) {
+        if (frameCount % THUMBNAIL_INTERVAL_FRAMES === 1) {
             this.thumbnail?.considerFrame(emulator.frame);
         }
     }

@@ -1,12 +1,21 @@
 import {buildDiskPatch} from 'core/assets/packThumbnail';
 import {encodeFramePng} from 'core/image/png';
-import {convertFrameToColors} from 'core/machine/frame';
+import {FRAME_STRIDE, SCREEN_HEIGHT, SCREEN_WIDTH} from 'core/machine/frame';
+
+// Still crosses every line of text, and keeps the rating short enough to run between two frames.
+const ROW_STEP = 4;
+const PALETTE_INDEX_MASK = FRAME_STRIDE - SCREEN_WIDTH - 1;
 
 function countColorChanges(frame) {
-    const colors = convertFrameToColors(frame);
     let changeCount = 0;
-    for (let index = 1; index < colors.length; index++) {
-        changeCount += colors[index] === colors[index - 1] ? 0 : 1;
+    let previousColor = null;
+    for (let y = 1; y < SCREEN_HEIGHT; y += ROW_STEP) {
+        const registersStart = y * FRAME_STRIDE + SCREEN_WIDTH;
+        for (let offset = y * FRAME_STRIDE; offset < registersStart; offset++) {
+            const color = frame[registersStart + (frame[offset] & PALETTE_INDEX_MASK)];
+            changeCount += color === (previousColor ?? color) ? 0 : 1;
+            previousColor = color;
+        }
     }
     return changeCount;
 }

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {Animated, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Banner} from 'app/components';
@@ -9,6 +10,7 @@ import {Gamepad} from './device/Gamepad';
 import {SLIDE_DURATION_MS} from './device/SlidingView';
 import {Keyboard} from './keyboard/Keyboard';
 import {computeLayout} from './layout/computeLayout';
+import {NOTICE_HEIGHT} from './layout/geometry';
 
 /**
  * The DC-160 at the size of the window: header, screen and whichever controls the program uses.
@@ -26,7 +28,9 @@ export function Handheld({session, runState, isPlaying, notice, onExit, onPause,
     const insets = useSafeAreaInsets();
     const {width, height, scale} = useWindowDimensions();
     const {controls, keyboardMode, needsStartButton} = runState;
-    const layout = computeLayout({width, height, insets, pixelRatio: scale, controls, hasNotice: notice !== null});
+    const [measuredNoticeHeight, setMeasuredNoticeHeight] = useState(0);
+    const noticeHeight = notice ? Math.max(measuredNoticeHeight, NOTICE_HEIGHT) : 0;
+    const layout = computeLayout({width, height, insets, pixelRatio: scale, controls, noticeHeight});
     const {screen, bezel} = layout;
     const slide = {transform: [{translateY: useTransitionValue(layout.screenOffset, {durationMs: SLIDE_DURATION_MS})}]};
 
@@ -54,7 +58,9 @@ export function Handheld({session, runState, isPlaying, notice, onExit, onPause,
                 onDismiss={() => session.setKeyboardOpen(false)}
             />
             {notice && (
-                <Animated.View style={[styles.part, styles.noticeArea, layout.notice, slide]}>
+                <Animated.View
+                    style={[styles.part, layout.notice, styles.noticeArea, slide]}
+                    onLayout={({nativeEvent}) => setMeasuredNoticeHeight(nativeEvent.layout.height)}>
                     <Banner {...notice} style={styles.notice} />
                 </Animated.View>
             )}
@@ -65,6 +71,7 @@ export function Handheld({session, runState, isPlaying, notice, onExit, onPause,
 const useStyles = createStyleHook(({device}) => ({
     shell: {flex: 1, overflow: 'hidden', backgroundColor: device.shell},
     part: {position: 'absolute'},
-    noticeArea: {paddingTop: 10},
+    // Large text makes a notice taller, and the layout then follows its measured height.
+    noticeArea: {height: 'auto', paddingTop: 10},
     notice: {minHeight: TOUCH_TARGET, borderRadius: RADIUS.control, boxShadow: '0 1px 3px #00000033'},
 }));

@@ -149,6 +149,35 @@ it('loads the program again after a failure', async () => {
     expect(await screen.findByRole('img', {name: 'Console screen'})).toBeOnTheScreen();
 });
 
+describe('a GIF', () => {
+    beforeEach(async () => {
+        await playSource(ANIMATION);
+        await pressButton('Pause');
+        jest.useFakeTimers();
+        // Unlike 'press', this event does not wait for the handler's promise.
+        await fireEvent(screen.getByRole('button', {name: /as a GIF/}), 'click');
+    });
+
+    afterEach(() => jest.useRealTimers());
+
+    it('shows progress while it is encoded', () => {
+        expect(screen.getByRole('progressbar', {name: 'Making your GIF'})).toBeOnTheScreen();
+    });
+
+    it('is shared when it is complete', async () => {
+        await act(() => jest.advanceTimersByTimeAsync(100));
+
+        expect(services.fileSharer.shareFile).toHaveBeenCalledWith(expect.objectContaining({fileName: 'Demo.gif', mimeType: 'image/gif'}));
+    });
+
+    it('is cancelled by Resume', async () => {
+        await fireEvent.press(screen.getByRole('button', {name: 'Resume'}));
+        await act(() => jest.advanceTimersByTimeAsync(100));
+
+        expect(services.fileSharer.shareFile).not.toHaveBeenCalled();
+    });
+});
+
 it('says so when sharing fails', async () => {
     services.fileSharer.shareFile.mockRejectedValueOnce(new Error('ENOSPC'));
     await playSource(ANIMATION);

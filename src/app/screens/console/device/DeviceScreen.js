@@ -40,7 +40,7 @@ export function DeviceScreen({session, width, height, bezel, isLampOn = true}) {
                         <View style={[styles.lamp, isLampOn && styles.lampOn]} />
                         <View style={styles.names}>
                             {[t('brand'), t('model')].map((name) => (
-                                <DeviceText key={name} size={11} letterSpacing={1} color={DEVICE_COLORS.engraving}>
+                                <DeviceText key={name} size={12} letterSpacing={1} color={DEVICE_COLORS.engraving}>
                                     {name}
                                 </DeviceText>
                             ))}

@@ -17,7 +17,7 @@ export function SystemButton({label, onPress}) {
             {({pressed}) => (
                 <>
                     <View style={[styles.pill, pressed && styles.pressed]} />
-                    <DeviceText size={11} letterSpacing={1}>
+                    <DeviceText size={12} letterSpacing={1}>
                         {label}
                     </DeviceText>
                 </>

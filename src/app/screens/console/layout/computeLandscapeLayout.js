@@ -1,4 +1,4 @@
-import {BEZEL_BORDER, BEZEL_FOOTER_HEIGHT, fitScreen, HEADER_HEIGHT, NOTICE_HEIGHT, roundToPixel, SYSTEM_BUTTONS_HEIGHT} from './geometry';
+import {BEZEL_BORDER, BEZEL_FOOTER_HEIGHT, fitScreen, HEADER_HEIGHT, roundToPixel, SYSTEM_BUTTONS_HEIGHT} from './geometry';
 
 const MARGIN = 4;
 const MIN_COLUMN_WIDTHS = {gamepad: 116, keyboard: 156, none: 96};
@@ -31,11 +31,11 @@ function computeControls({columnLefts: [leftColumn, rightColumn], columnWidth, t
  * @param {import('./computeLayout').LayoutOptions} options
  * @returns {import('./computeLayout').ConsoleLayout}
  */
-export function computeLandscapeLayout({width, height, insets, pixelRatio, controls, hasNotice}) {
+export function computeLandscapeLayout({width, height, insets, pixelRatio, controls, noticeHeight}) {
     // A camera cutout is on one side only, but the screen stays centred.
     const sideInset = Math.max(insets.left, insets.right);
     const bottom = height - insets.bottom;
-    const freeHeight = bottom - insets.top - 2 * MARGIN - (hasNotice ? NOTICE_HEIGHT : 0);
+    const freeHeight = bottom - insets.top - 2 * MARGIN - noticeHeight;
     const minColumnWidth = Math.max(MIN_COLUMN_WIDTHS[controls], width * MIN_COLUMN_SHARES[controls]);
     const size = fitScreen(width - 2 * (sideInset + minColumnWidth + BEZEL_BORDER), freeHeight - 2 * BEZEL_BORDER, pixelRatio);
 
@@ -52,7 +52,7 @@ export function computeLandscapeLayout({width, height, insets, pixelRatio, contr
         screen,
         bezel,
         screenOffset: 0,
-        notice: {left: bezelLeft, top: screen.top + screen.height + bezel.bottom, width: screen.width + 2 * bezel.side, height: NOTICE_HEIGHT},
+        notice: {left: bezelLeft, top: screen.top + screen.height + bezel.bottom, width: screen.width + 2 * bezel.side, height: noticeHeight},
         ...computeControls({columnLefts: [sideInset, width - sideInset - columnWidth], columnWidth, top: insets.top, bottom}),
     };
 }

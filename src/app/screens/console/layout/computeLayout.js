@@ -10,7 +10,7 @@ import {computePortraitLayout} from './computePortraitLayout';
  * @property {{top: number, right: number, bottom: number, left: number}} insets The safe area's insets.
  * @property {number} pixelRatio
  * @property {'gamepad' | 'keyboard' | 'none'} controls Which controls are shown.
- * @property {boolean} hasNotice
+ * @property {number} noticeHeight With its margin; 0 if there is no notice.
  */
 
 /**

@@ -20,7 +20,7 @@ function computeGamepad({width, top, bottom, noticeHeight}) {
     const size = Math.floor(Math.min(width * PAD_WIDTH_SHARE, freeHeight - systemButtonsHeight, MAX_PAD_SIZE));
     const systemButtonsTop = bottom - systemButtonsHeight - Math.min(margin, freeHeight - systemButtonsHeight - size);
     // The pad is centred as if there were no notice, so that it moves under the thumbs only when it has to.
-    const padTop = Math.round(Math.max((top + systemButtonsTop + margin - size) / 2, top + noticeHeight + BEZEL_BORDER));
+    const padTop = Math.round(Math.max((top + systemButtonsTop - size) / 2 + margin, top + noticeHeight + BEZEL_BORDER));
     const hasSpeaker = hasSystemButtons && width >= MIN_WIDTH_WITH_SPEAKER;
     const pad = {top: Math.min(padTop, systemButtonsTop - size), width: size, height: size};
 
@@ -37,10 +37,9 @@ function computeGamepad({width, top, bottom, noticeHeight}) {
  * @param {import('./computeLayout').LayoutOptions} options
  * @returns {import('./computeLayout').ConsoleLayout}
  */
-export function computePortraitLayout({width, height, insets, pixelRatio, controls, hasNotice}) {
+export function computePortraitLayout({width, height, insets, pixelRatio, controls, noticeHeight}) {
     const top = insets.top + HEADER_HEIGHT;
     const bottom = height - insets.bottom;
-    const noticeHeight = hasNotice ? NOTICE_HEIGHT : 0;
     // The gamepad can shrink to make room for a notice; the keyboard cannot.
     const controlsHeight = Math.max(MIN_CONTROLS_HEIGHT, height * MIN_CONTROLS_SHARE) + (controls === 'keyboard' ? noticeHeight : 0);
     const size = fitScreen(width, bottom - top - BEZEL_BORDER - BEZEL_FOOTER_HEIGHT - controlsHeight, pixelRatio);
@@ -53,7 +52,7 @@ export function computePortraitLayout({width, height, insets, pixelRatio, contro
     const bezelBottom = screen.top + screen.height + bezel.bottom;
 
     const noticeWidth = Math.min(width * (1 - 2 * MARGIN_SHARE), MAX_NOTICE_WIDTH);
-    const keyboardHeight = Math.floor(Math.min(bottom - bezelBottom - noticeHeight, MAX_KEYBOARD_HEIGHT));
+    const keyboardHeight = Math.floor(Math.min(bottom - bezelBottom - noticeHeight - BEZEL_BORDER, MAX_KEYBOARD_HEIGHT));
 
     return {
         isLandscape: false,
@@ -61,7 +60,7 @@ export function computePortraitLayout({width, height, insets, pixelRatio, contro
         screen,
         bezel,
         screenOffset: controls === 'none' ? roundToPixel((bottom - bezelBottom - NOTICE_HEIGHT) / 2, pixelRatio) : 0,
-        notice: {left: (width - noticeWidth) / 2, top: bezelBottom, width: noticeWidth, height: NOTICE_HEIGHT},
+        notice: {left: (width - noticeWidth) / 2, top: bezelBottom, width: noticeWidth, height: noticeHeight},
         keyboardPanels: [{left: 0, top: bottom - keyboardHeight, width, height: keyboardHeight}],
         ...computeGamepad({width, top: bezelBottom, bottom, noticeHeight}),
     };

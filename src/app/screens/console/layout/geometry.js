@@ -11,8 +11,8 @@ export const BEZEL_FOOTER_HEIGHT = 36;
 /** The least thickness of the bezel above the screen. */
 export const BEZEL_BORDER = 8;
 
-/** The height that a notice takes, with its margin. */
-export const NOTICE_HEIGHT = 60;
+/** The height of a notice of up to two lines, with its margin. */
+export const NOTICE_HEIGHT = 66;
 
 /** The height of the Start and Pause buttons, with their captions. */
 export const SYSTEM_BUTTONS_HEIGHT = 56;

@@ -1,5 +1,6 @@
 import {SCREEN_HEIGHT, SCREEN_WIDTH} from 'core/machine/frame';
 import {computeLayout} from '../computeLayout';
+import {NOTICE_HEIGHT} from '../geometry';
 
 const NO_INSETS = {top: 0, right: 0, bottom: 0, left: 0};
 const defineWindow = (width, height, pixelRatio, insets) => ({width, height, pixelRatio, insets: {...NO_INSETS, ...insets}});
@@ -18,7 +19,7 @@ const WINDOWS = [
     defineWindow(820, 1180, 2, {top: 24, bottom: 20}),
     defineWindow(1180, 820, 2, {top: 24, bottom: 20}),
 ];
-const STATES = ['gamepad', 'keyboard', 'none'].flatMap((controls) => [false, true].map((hasNotice) => ({controls, hasNotice})));
+const STATES = ['gamepad', 'keyboard', 'none'].flatMap((controls) => [0, NOTICE_HEIGHT].map((noticeHeight) => ({controls, noticeHeight})));
 const TOLERANCE = 0.5;
 
 function listVisibleParts(options) {
@@ -32,7 +33,7 @@ function listVisibleParts(options) {
     const controls = {gamepad: [dpad, actionButtons, systemButtons], keyboard: keyboardPanels, none: []}[options.controls];
     // In landscape the header's empty middle spans the screen, so only its buttons count.
     const headerButtons = [header.left, header.left + header.width - 96].map((left) => ({...header, left, width: 96}));
-    return [...headerButtons, bezelRect, options.hasNotice && {...notice, top: notice.top + screenOffset}, ...controls].filter(Boolean);
+    return [...headerButtons, bezelRect, options.noticeHeight > 0 && {...notice, top: notice.top + screenOffset}, ...controls].filter(Boolean);
 }
 
 function areOverlapping(first, second) {
@@ -83,11 +84,11 @@ describe.each(WINDOWS)('in a window of $width × $height at $pixelRatio×', (win
 });
 
 it('uses the largest scale that fits a phone', () => {
-    expect(computeLayout({...PHONE, controls: 'gamepad', hasNotice: false}).screen.width * PHONE.pixelRatio).toBe(7 * SCREEN_WIDTH);
+    expect(computeLayout({...PHONE, controls: 'gamepad', noticeHeight: 0}).screen.width * PHONE.pixelRatio).toBe(7 * SCREEN_WIDTH);
 });
 
 it('moves neither the screen nor the pad of a phone for a notice', () => {
-    const [withoutNotice, withNotice] = [false, true].map((hasNotice) => computeLayout({...PHONE, controls: 'gamepad', hasNotice}));
+    const [withoutNotice, withNotice] = [0, NOTICE_HEIGHT].map((noticeHeight) => computeLayout({...PHONE, controls: 'gamepad', noticeHeight}));
 
     expect(withNotice).toMatchObject({screen: withoutNotice.screen, dpad: withoutNotice.dpad});
 });
