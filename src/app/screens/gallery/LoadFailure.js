@@ -1,4 +1,4 @@
-import {CloudAlert, WifiOff} from 'lucide-react-native';
+import {CloudAlert, RotateCw, WifiOff} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner, Button, StateView, Text} from 'app/components';
@@ -20,7 +20,7 @@ export function LoadFailureView({query}) {
 
     return (
         <StateView tone="warning" {...stateProps}>
-            <Button label={t('retry')} onPress={() => query.refetch()} />
+            <Button icon={RotateCw} label={t('retry')} onPress={() => query.refetch()} />
         </StateView>
     );
 }

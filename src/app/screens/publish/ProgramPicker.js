@@ -1,34 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {Gamepad2} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
-import {Button, Card, ListRow, ScrollContent, SectionLabel, Sheet, StateView, Thumbnail} from 'app/components';
+import {Button, ScrollContent, Sheet, StateView} from 'app/components';
 import {useProgramSummaries} from 'app/hooks/useProgramSummaries';
-import {formatRelativeDate} from 'app/i18n/format';
+import {LibraryProgramList} from 'app/screens/data/LibraryProgramList';
 
-function ProgramRow({summary, onPick}) {
-    const {t} = useTranslation('gallery');
-    const details = {kind: t(`common:kind.${summary.kind}`), date: formatRelativeDate(summary.modifiedAt)};
-
-    return (
-        <Card>
-            <ListRow
-                leading={<Thumbnail uri={summary.thumbnailUri} kind={summary.kind} style={styles.thumbnail} />}
-                title={summary.name}
-                titleVariant="label"
-                subtitle={t(summary.publishedItemId ? 'publish.publishedDetails' : 'publish.programDetails', details)}
-                onPress={() => onPick(summary.id)}
-            />
-        </Card>
-    );
-}
-
-function useProgramListProps(onPick) {
-    return {
-        data: useProgramSummaries().filter(({isDamaged}) => !isDamaged),
-        renderItem: ({item}) => <ProgramRow summary={item} onPick={onPick} />,
-    };
-}
+const isPublishable = ({isDamaged}) => !isDamaged;
 
 /**
  * The Library's programs, as the first step of Publish.
@@ -37,16 +14,17 @@ function useProgramListProps(onPick) {
 export function ProgramPicker({onPick}) {
     const {t} = useTranslation('gallery');
     const navigation = useNavigation();
-    const listProps = useProgramListProps(onPick);
+    const hasPrograms = useProgramSummaries().some(isPublishable);
 
-    if (listProps.data.length > 0) {
-        return <ScrollContent as={FlatList} ListHeaderComponent={<SectionLabel>{t('publish.choose')}</SectionLabel>} {...listProps} />;
-    }
     return (
         <ScrollContent>
-            <StateView icon={Gamepad2} title={t('publish.emptyTitle')} message={t('publish.emptyMessage')}>
-                <Button label={t('publish.openLibrary')} onPress={() => navigation.popTo('Library')} />
-            </StateView>
+            {hasPrograms ? (
+                <LibraryProgramList label={t('publish.choose')} isEligible={isPublishable} onSelect={({id}) => onPick(id)} />
+            ) : (
+                <StateView icon={Gamepad2} title={t('publish.emptyTitle')} message={t('publish.emptyMessage')}>
+                    <Button label={t('publish.openLibrary')} onPress={() => navigation.popTo('Library')} />
+                </StateView>
+            )}
         </ScrollContent>
     );
 }
@@ -57,19 +35,15 @@ export function ProgramPicker({onPick}) {
  */
 export function ProgramPickerSheet({visible, onPick, onClose}) {
     const {t} = useTranslation('gallery');
-    const listProps = useProgramListProps((programId) => {
-        onPick(programId);
+
+    function pickProgram({id}) {
+        onPick(id);
         onClose();
-    });
+    }
 
     return (
-        <Sheet title={t('publish.choose')} isScrollable={false} visible={visible} onClose={onClose}>
-            <FlatList contentContainerStyle={styles.rows} {...listProps} />
+        <Sheet title={t('publish.choose')} visible={visible} onClose={onClose}>
+            <LibraryProgramList label={t('tools:add.library')} isEligible={isPublishable} onSelect={pickProgram} />
         </Sheet>
     );
 }
-
-const styles = StyleSheet.create({
-    thumbnail: {width: 60},
-    rows: {gap: 8},
-});

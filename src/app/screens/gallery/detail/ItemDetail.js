@@ -14,6 +14,7 @@ import {ItemActions} from './ItemActions';
 import {ItemDescription} from './ItemDescription';
 import {ItemHeader} from './ItemHeader';
 import {ItemTitle} from './ItemTitle';
+import {PackContents} from './PackContents';
 
 const MIN_TWO_COLUMN_WIDTH = 640;
 const MAX_DETAIL_WIDTH = 880;
@@ -69,6 +70,7 @@ export function ItemDetail({summary, itemQuery}) {
             <CommentList ref={listRef} summary={summary} commentCount={item?.commentCount} contentContainerStyle={styles.content}>
                 <View style={styles.stack} onLayout={storeCommentsOffset}>
                     <Overview summary={summary} item={item} isOffline={isOffline} />
+                    {item?.kind === 'asset' && <PackContents item={item} />}
                 </View>
             </CommentList>
             <CommentComposer

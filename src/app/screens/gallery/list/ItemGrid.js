@@ -10,9 +10,12 @@ import {ItemCartridge} from './ItemCartridge';
 const renderCartridge = (item) => <ItemCartridge item={item} />;
 
 // FlatList reports its end only once for each content length. The request stays due until items are added, so that it survives a refresh
-// in progress and a page that holds only blocked authors.
+// in progress and a page that holds only blocked authors. An empty list is always at its end.
 function useEndlessScroll({query, items}) {
     const [countAtEnd, setCountAtEnd] = useState(0);
+    if (countAtEnd !== 0 && countAtEnd !== items.length) {
+        setCountAtEnd(0);
+    }
     const {data, fetchNextPage} = query;
     const isPageDue = countAtEnd === items.length && query.hasNextPage && !query.isFetching && !query.isError;
 
