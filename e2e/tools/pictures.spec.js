@@ -9,7 +9,7 @@ import {choosePicture, openAddSheet, openProgram} from './support';
 
 test.describe('Pictures @tools', () => {
     test.beforeEach(async ({page}) => {
-        await openProgram(page, {name: 'Hero', sourceCode: 'SPRITE 0,0,0,1\nSPRITE 1,16,0,16\nSPRITE 1 PAL 1\n', dataDisk: [buildSheetEntry({1: 3})]});
+        await openProgram(page, {name: 'Hero', sourceCode: 'SPRITE 0,0,0,1\nSPRITE 1,16,0,16\nP=1\nSPRITE 1 PAL P\n', dataDisk: [buildSheetEntry({1: 3})]});
         await chooseEditorMenuItem(page, 'Data');
     });
 

@@ -23,15 +23,15 @@ export const BYTE_TOOL = {
 };
 
 /**
- * Waits until the console shows `expected`, also on a plane that is scrolled by half a cell, as the built-in tools' text is.
+ * Waits until the console shows `expected`, also 4 pixels right of and 3 below the cell grid, where the built-in tools put their text.
  * @param {Page} page
  * @param {string | RegExp} expected
  */
 export async function expectToolText(page, expected) {
     async function readText() {
         const pixels = await readConsolePixels(page);
-        const rotateByHalfCell = (items) => [...items.slice(4), ...items.slice(0, 4)];
-        return [pixels, rotateByHalfCell(pixels).map(rotateByHalfCell)].map(decodeConsoleText).join('\n');
+        const rotateLeft = (items, count) => [...items.slice(count), ...items.slice(0, count)];
+        return [pixels, rotateLeft(pixels, 3).map((row) => rotateLeft(row, 4))].map(decodeConsoleText).join('\n');
     }
     await expect.poll(readText).toMatch(expected);
 }

@@ -26,13 +26,17 @@ export function countPalettes(bytes) {
     return Math.min(PALETTE_COUNT, Math.ceil(bytes.length / PALETTE_SIZE));
 }
 
+const distanceRows = [];
+
+function computeDistances([red, green, blue]) {
+    return SYSTEM_PALETTE.map((other) => 3 * (red - other[0]) ** 2 + 4 * (green - other[1]) ** 2 + 2 * (blue - other[2]) ** 2);
+}
+
 /**
- * @param {number} firstColor An index of SYSTEM_PALETTE.
- * @param {number} secondColor
- * @returns {number} The squared distance, with each channel weighted by the eye's sensitivity to it.
+ * @param {number} color An index of SYSTEM_PALETTE.
+ * @returns {number[]} Its squared distance from each of the 64 colors, with each channel weighted by the eye's sensitivity to it.
  */
-export function measureColorDistance(firstColor, secondColor) {
-    const first = SYSTEM_PALETTE[firstColor];
-    const second = SYSTEM_PALETTE[secondColor];
-    return 3 * (first[0] - second[0]) ** 2 + 4 * (first[1] - second[1]) ** 2 + 2 * (first[2] - second[2]) ** 2;
+export function getColorDistances(color) {
+    distanceRows[color] ??= computeDistances(SYSTEM_PALETTE[color]);
+    return distanceRows[color];
 }

@@ -2,7 +2,7 @@ import {EntryIndex} from 'core/machine/Rom';
 import {getEntry} from 'core/program/dataDisk';
 import {findMinimum, listIndices} from '../arrays';
 import {listMapUses} from '../assetEntries';
-import {PALETTE_COUNT, PALETTE_SIZE, decodePalettes, measureColorDistance} from '../palettes';
+import {PALETTE_COUNT, PALETTE_SIZE, decodePalettes, getColorDistances} from '../palettes';
 
 const ALL_PALETTES = listIndices(PALETTE_COUNT);
 const DEFAULT_PALETTES = decodePalettes();
@@ -15,7 +15,7 @@ function getMainPalettes(disk) {
 }
 
 function measurePaletteDistance(first, second) {
-    return [1, 2, 3].reduce((distance, value) => distance + measureColorDistance(first[value], second[value]), 0);
+    return [1, 2, 3].reduce((distance, value) => distance + getColorDistances(first[value])[second[value]], 0);
 }
 
 /** Lists the palettes that are edited or that a map shows. Characters that no map shows are presumed to be in palette 0. */

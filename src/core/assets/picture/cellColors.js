@@ -1,5 +1,5 @@
 import {findMinimum} from '../arrays';
-import {measureColorDistance} from '../palettes';
+import {getColorDistances} from '../palettes';
 import {TRANSPARENT} from './decodePicture';
 
 const OPAQUE_VALUES = [1, 2, 3];
@@ -26,9 +26,10 @@ export function countCellColors(cell, background) {
  * @returns {number} 0 if `palette` has all the cell's colors, and more the worse it shows them.
  */
 export function measurePaletteError(histogram, palette) {
-    const getDistance = (color) =>
-        Math.min(measureColorDistance(color, palette[1]), measureColorDistance(color, palette[2]), measureColorDistance(color, palette[3]));
-    return histogram.reduce((error, {color, count}) => error + count * getDistance(color), 0);
+    return histogram.reduce((error, {color, count}) => {
+        const distances = getColorDistances(color);
+        return error + count * Math.min(distances[palette[1]], distances[palette[2]], distances[palette[3]]);
+    }, 0);
 }
 
 /**
@@ -40,7 +41,7 @@ export function measurePaletteError(histogram, palette) {
 export function convertCellToValues(cell, histogram, palette) {
     const valuesByColor = new Uint8Array(TRANSPARENT + 1);
     for (const {color} of histogram) {
-        valuesByColor[color] = findMinimum(OPAQUE_VALUES, (value) => measureColorDistance(color, palette[value]));
+        valuesByColor[color] = findMinimum(OPAQUE_VALUES, (value) => getColorDistances(color)[palette[value]]);
     }
     return cell.map((color) => valuesByColor[color]);
 }

@@ -1,14 +1,16 @@
 import {findMinimum} from '../arrays';
-import {measureColorDistance} from '../palettes';
+import {getColorDistances} from '../palettes';
 import {measurePaletteError} from './cellColors';
 
 const COLORS_PER_CELL = 3;
 const BLACK = 0;
-const MAX_COLOR_DISTANCE = measureColorDistance(BLACK, 63);
+const MAX_COLOR_DISTANCE = getColorDistances(BLACK)[63];
+// Each candidate is scored against each group, so this bounds the time that a photo takes.
+const MAX_CANDIDATE_COUNT = 32;
 
 /** Orders the colors from light to dark, as in the default palettes, and repeats the last one in any spare slot. */
 function buildPalette(colors, backdrop) {
-    const sortedColors = [...colors].sort((first, second) => measureColorDistance(second, BLACK) - measureColorDistance(first, BLACK));
+    const sortedColors = [...colors].sort((first, second) => getColorDistances(second)[BLACK] - getColorDistances(first)[BLACK]);
     return [backdrop, sortedColors[0], sortedColors[1] ?? sortedColors[0], sortedColors.at(-1)];
 }
 
@@ -17,7 +19,7 @@ function chooseMainColors(histogram) {
     const allColors = histogram.map(({color}) => color);
     const mainColors = [];
     while (mainColors.length < Math.min(COLORS_PER_CELL, allColors.length)) {
-        const getDistance = (color) => Math.min(MAX_COLOR_DISTANCE, ...mainColors.map((mainColor) => measureColorDistance(color, mainColor)));
+        const getDistance = (color) => Math.min(MAX_COLOR_DISTANCE, ...mainColors.map((mainColor) => getColorDistances(color)[mainColor]));
         mainColors.push(findMinimum(histogram, ({color, count}) => -count * Math.sqrt(getDistance(color))).color);
     }
     return mainColors;
@@ -55,16 +57,15 @@ function groupCells(histograms) {
  */
 export function choosePalettes(histograms, {maxCount, backdrop}) {
     const groups = groupCells(histograms.filter((histogram) => histogram.length > 0));
-    const groupPalettes = groups.map((group) => buildPalette(group.colors, backdrop));
     if (groups.length <= maxCount) {
-        return groupPalettes;
+        return groups.map((group) => buildPalette(group.colors, backdrop));
     }
 
     const groupHistograms = groups.map((group) => sumHistograms(group.histograms));
-    const candidates = [buildPalette(chooseMainColors(sumHistograms(histograms)), backdrop), ...groupPalettes].map((palette) => ({
-        palette,
-        errors: groupHistograms.map((histogram) => measurePaletteError(histogram, palette)),
-    }));
+    const largestGroups = [...groups].sort((first, second) => second.histograms.length - first.histograms.length).slice(0, MAX_CANDIDATE_COUNT);
+    const candidates = [chooseMainColors(sumHistograms(histograms)), ...largestGroups.map((group) => group.colors)]
+        .map((colors) => buildPalette(colors, backdrop))
+        .map((palette) => ({palette, errors: groupHistograms.map((histogram) => measurePaletteError(histogram, palette))}));
     const palettes = new Set();
     const lowestErrors = groups.map(() => Infinity);
     for (let round = 0; round < maxCount; round++) {
