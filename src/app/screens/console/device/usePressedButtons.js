@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useHapticEffect} from './useHapticEffect';
 
 /**
@@ -13,6 +13,9 @@ export function usePressedButtons(input, sourceId, hapticEffect) {
     const [pressedBits, setPressedBits] = useState(0);
     // Several touch events can arrive before the next render.
     const latestBits = useRef(0);
+
+    // A control that unmounts under a finger never sees that finger lift.
+    useEffect(() => () => input.setButtons(sourceId, 0), [input, sourceId]);
 
     function updatePressedBits(bits) {
         if (bits === latestBits.current) {
