@@ -82,7 +82,7 @@ export const THEMES = {
             errorSurface: '#FBE9EA',
             successSurface: '#E1F0E6',
             warningSurface: '#F3E8CC',
-            highlightSurface: '#F3EEFC',
+            highlightSurface: '#F5F1FD',
             backdrop: '#1D1B24A8',
             knob: '#FFFFFF',
         },

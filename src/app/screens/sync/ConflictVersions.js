@@ -45,7 +45,7 @@ function VersionCard({icon: Icon, label, program, diff}) {
 export function ConflictVersions({conflict: {local, remote}}) {
     const {t} = useTranslation('sync');
     const diff = useMemo(() => comparePrograms(local, remote.fields), [local, remote]);
-    const diffSides = {removed: {label: t('conflict.thisSide'), color: 'successSurface'}, added: {label: t('conflict.otherSide'), color: 'canvas'}};
+    const diffSides = {removed: {label: t('conflict.thisSide'), color: 'successSurface'}, added: {label: t('conflict.otherSide'), color: 'highlightSurface'}};
 
     return (
         <>
