@@ -19,8 +19,8 @@ async function expectSource(page, programName, expectedSource) {
     await getButton(page, 'Back').click();
 }
 
-test.beforeEach(async ({page, openDevice, createAccount}) => {
-    otherPage = await addSyncedDevice({page, openDevice, createAccount}, {name: NAME, sourceCode: 'PRINT "BASE"'});
+test.beforeEach(async ({page, openDevice}) => {
+    otherPage = await addSyncedDevice({page, openDevice}, {name: NAME, sourceCode: 'PRINT "BASE"'});
 });
 
 test.describe('offline edits on two devices', {tag: '@sync'}, () => {

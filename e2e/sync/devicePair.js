@@ -1,17 +1,19 @@
+import {buildCredentials} from 'test/api/buildCredentials';
+import {signIn} from '../support/account';
 import {receiveProgram} from '../support/library';
-import {editProgram, expectBadge, restartWithAccount} from './syncTest';
+import {editProgram, expectBadge} from './syncTest';
 
 /**
  * Signs `page` and a second device in to one account, and waits until both have `program`.
  * @returns {Promise<import('@playwright/test').Page>} The second device.
  */
-export async function addSyncedDevice({page, openDevice, createAccount}, program) {
-    const account = await createAccount();
+export async function addSyncedDevice({page, openDevice}, program) {
+    const credentials = buildCredentials();
     await receiveProgram(page, program);
-    await restartWithAccount(page, account);
+    await signIn(page, credentials, 'Create account');
     await expectBadge(page, program.name, 'Synced');
     const otherPage = await openDevice();
-    await restartWithAccount(otherPage, account);
+    await signIn(otherPage, credentials);
     await expectBadge(otherPage, program.name, 'Synced');
     return otherPage;
 }

@@ -10,9 +10,9 @@ async function addSyncedExamples(page, account) {
     await page.getByLabel('Synced').nth(3).waitFor({state: 'attached'});
 }
 
-test('conflict', {tag: '@layout'}, async ({page, openDevice, createAccount, captureScreen}) => {
+test('conflict', {tag: '@layout'}, async ({page, openDevice, captureScreen}) => {
     const name = 'Raster Wave';
-    const otherPage = await addSyncedDevice({page, openDevice, createAccount}, readExample('raster-wave'));
+    const otherPage = await addSyncedDevice({page, openDevice}, readExample('raster-wave'));
     await editOfflineOnBoth({page, otherPage, name}, 'SCROLL 1,SIN(RASTER/8)*4,0', 'SCROLL 1,SIN(RASTER/4)*9,0');
     await page.getByRole('dialog').waitFor();
     await captureScreen('sync-conflict');

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import fc from 'fast-check';
 import {unzipSync, Zip, ZipDeflate, zipSync} from 'fflate';
+import {createPropertyOptions} from 'test/propertyOptions';
 import {programFieldsArbitrary} from 'test/storage/programArbitraries';
 import {buildEntry, buildFields, buildThumbnail} from 'test/storage/programBuilders';
 import {decodeArchive, encodeArchive} from '../archive';
@@ -42,7 +43,10 @@ it('reads the fixture of version 1', () => {
 });
 
 it('round-trips any program', () => {
-    fc.assert(fc.property(programFieldsArbitrary, (fields) => expect(decodeArchive(encodeArchive(fields))).toEqual(fields)));
+    fc.assert(
+        fc.property(programFieldsArbitrary, (fields) => expect(decodeArchive(encodeArchive(fields))).toEqual(fields)),
+        createPropertyOptions(200),
+    );
 });
 
 it('round-trips a program at both size limits', () => {
@@ -83,7 +87,7 @@ it('gives the original content or a ProgramFileError for any mutated archive', (
                 expect(result).toMatchObject({sourceCode: PROGRAM.sourceCode, dataDisk: PROGRAM.dataDisk});
             }
         }),
-        {numRuns: 3000},
+        createPropertyOptions(3000),
     );
 });
 

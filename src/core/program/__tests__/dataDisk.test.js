@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {createPropertyOptions} from 'test/propertyOptions';
 import {createDiskArbitrary} from 'test/storage/programArbitraries';
 import {buildEntry} from 'test/storage/programBuilders';
 import {decodeDataDisk, encodeDataDisk, getEntryType, setEntry} from '../dataDisk';
@@ -39,7 +40,10 @@ describe('disk.bin', () => {
     });
 
     it('round-trips any disk', () => {
-        fc.assert(fc.property(createDiskArbitrary(), (disk) => expect(decodeDataDisk(encodeDataDisk(disk))).toEqual(disk)));
+        fc.assert(
+            fc.property(createDiskArbitrary(), (disk) => expect(decodeDataDisk(encodeDataDisk(disk))).toEqual(disk)),
+            createPropertyOptions(200),
+        );
     });
 
     it.each([

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {zipSync} from 'fflate';
+import {createPropertyOptions} from 'test/propertyOptions';
 import {programFieldsArbitrary} from 'test/storage/programArbitraries';
 import {buildEntry, buildFields, buildThumbnail} from 'test/storage/programBuilders';
 import {encodeArchive} from '../archive';
@@ -16,7 +17,10 @@ function importFile(fileName, contents) {
 }
 
 it('gives the same program after export to a file and import', () => {
-    fc.assert(fc.property(programFieldsArbitrary, (fields) => expect(importFile('export.dotcade', encodeArchive(fields))).toEqual(fields)));
+    fc.assert(
+        fc.property(programFieldsArbitrary, (fields) => expect(importFile('export.dotcade', encodeArchive(fields))).toEqual(fields)),
+        createPropertyOptions(200),
+    );
 });
 
 it.each(['Hello.dotcade.zip', 'attachment.bin', '1042'])('recognizes an archive named %s', (fileName) => {
@@ -81,6 +85,6 @@ it('throws only ProgramFileError for any mutated text', () => {
                 return error instanceof ProgramFileError;
             }
         }),
-        {numRuns: 2000},
+        createPropertyOptions(2000),
     );
 });

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {createPropertyOptions} from 'test/propertyOptions';
 import {createDiskArbitrary} from 'test/storage/programArbitraries';
 import {buildEntry} from 'test/storage/programBuilders';
 import {getDiskSize} from '../dataDisk';
@@ -59,6 +60,7 @@ describe('formatNxText', () => {
 
                 expect(parseNxText(formatNxText(program))).toEqual(program);
             }),
+            createPropertyOptions(200),
         );
     });
 });

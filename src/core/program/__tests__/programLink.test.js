@@ -1,6 +1,7 @@
 import {randomBytes} from 'node:crypto';
 import fs from 'node:fs';
 import fc from 'fast-check';
+import {createPropertyOptions} from 'test/propertyOptions';
 import {programFieldsArbitrary} from 'test/storage/programArbitraries';
 import {buildEntry, buildFields} from 'test/storage/programBuilders';
 import {MAX_LINK_LENGTH} from '../limits';
@@ -21,6 +22,7 @@ it('round-trips any program that fits, without its thumbnail', () => {
 
             expect(decodeProgramLink(link)).toEqual({...fields, thumbnail: null});
         }),
+        createPropertyOptions(200),
     );
 });
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {createPropertyOptions} from 'test/propertyOptions';
 import {getDaysUntilPurge, MAX_RETAINED_VERSIONS, selectRetainedVersions} from '../retention';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -21,7 +22,7 @@ it('bounds any history and keeps its newest version', () => {
             expect(versions.length).toBeLessThanOrEqual(MAX_RETAINED_VERSIONS);
             expect(versions[0]).toBe(saves.at(-1));
         }),
-        {numRuns: 20},
+        createPropertyOptions(20),
     );
 });
 

@@ -1,6 +1,7 @@
 import {buildErrorResponse} from 'test/api/createFakeHttpAdapter';
 import {buildEntry, buildFields, buildThumbnail} from 'test/storage/programBuilders';
 import {createSyncedPair} from 'test/sync/createSyncedPair';
+import {dropResponse} from 'test/sync/TestDevice';
 import {UPLOAD_DELAY_MS} from '../SyncEngine';
 
 let server;
@@ -142,6 +143,16 @@ describe('failures', () => {
         const [firstUpload, ...laterUploads] = listUploads();
         expect(laterUploads).toEqual([firstUpload, expect.objectContaining({sourceCode: 'TWO'})]);
         expect(phone.getSyncState(id)).toBe('synced');
+    });
+
+    it('does not mistake the download of its own unanswered upload for a conflict', async () => {
+        await phone.programStore.updateProgram(id, {sourceCode: 'ONE'});
+        await phone.syncWithDroppedResponses();
+        await phone.programStore.updateProgram(id, {sourceCode: 'TWO'});
+
+        await phone.syncWith((sendRequest, {method}) => (method === 'put' ? dropResponse(sendRequest) : sendRequest()));
+
+        expect(phone.getSyncState(id)).toBe('pending');
     });
 
     it('takes an edit that another device made on top of an unanswered upload', async () => {
