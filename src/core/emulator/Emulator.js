@@ -1,8 +1,9 @@
 import {parseProgram} from 'core/basic/parser/parseProgram';
 import {readCallStack, readVariables} from 'core/basic/runtime/inspection';
 import {Interpreter} from 'core/basic/runtime/Interpreter';
-import {createInterpreterSnapshot, restoreInterpreterSnapshot} from 'core/basic/runtime/snapshot';
+import {createInterpreterSnapshot, measureInterpreterSnapshot, restoreInterpreterSnapshot} from 'core/basic/runtime/snapshot';
 import {Machine} from 'core/machine/Machine';
+import {ROM_SIZE} from 'core/machine/registers';
 import {FrameLoop} from './FrameLoop';
 
 /** @type {import('./FrameLoop').FrameInput} */
@@ -130,12 +131,16 @@ export class Emulator {
         return readVariables(this.interpreter.runtime);
     }
 
-    /** @returns {{frameCount: number, byteLength: number}} An opaque copy of all state, with an estimate of its size. */
+    /** @returns {number} An estimate of the bytes that `createSnapshot` would keep alive now. It copies nothing. */
+    measureSnapshot() {
+        return this.machine.memory.bytes.length - ROM_SIZE + this.frame.length + measureInterpreterSnapshot(this.interpreter);
+    }
+
+    /** @returns {{frameCount: number}} An opaque copy of all state. */
     createSnapshot() {
         const machine = this.machine.createSnapshot();
         const interpreter = createInterpreterSnapshot(this.interpreter);
-        const byteLength = machine.ram.byteLength + machine.frame.byteLength + interpreter.byteLength;
-        return {frameCount: this.frameCount, byteLength, machine, interpreter, frameLoop: {...this.frameLoop.state}, overrunLines: this.overrunLines.slice()};
+        return {frameCount: this.frameCount, machine, interpreter, frameLoop: {...this.frameLoop.state}, overrunLines: this.overrunLines.slice()};
     }
 
     /** @param {object} snapshot Created by this same emulator between two frames. It can be restored any number of times. */

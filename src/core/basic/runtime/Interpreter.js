@@ -7,9 +7,9 @@ const TIMER_PERIOD = 5184000;
 
 /**
  * @typedef {object} StatementObserver
- * @property {(statement: import('../parser/nodes').Statement, callDepth: number) => boolean} shouldSuspend
- *   Called before each statement. It is not called again when that statement resumes.
- * @property {(statement: import('../parser/nodes').Statement, cycles: number) => void} recordCycles Called after each statement, with its full cost.
+ * @property {Uint8Array} watchFlags By statement index: 1 if `shouldSuspend` is called before the statement.
+ * @property {(statement: import('../parser/nodes').Statement, callDepth: number) => boolean} shouldSuspend Not called again when the statement resumes.
+ * @property {Float64Array} statementCycles By statement index. The full cost of each statement that runs is added to it.
  */
 
 /** Runs the main program and its handlers within their cycle budgets. A program's fault ends it and is kept in `state.error`. */
@@ -107,28 +107,44 @@ export class Interpreter {
     // A statement costs at least a cycle, so a slice of n static cycles exceeds neither n cycles nor n units of work before its last statement.
     runStatements() {
         const {state, meter, observer} = this;
-        let isResuming = state.isSuspended;
+        const isResuming = state.isSuspended;
         state.isSuspended = false;
+        if (observer !== null) {
+            this.runObservedStatements(observer, isResuming);
+            return;
+        }
         while (!state.hasYielded && meter.cycles < CYCLES_PER_FRAME && meter.work < MAX_WORK_PER_FRAME) {
-            if (observer === null) {
-                const freeCycles = CYCLES_PER_FRAME - meter.cycles;
-                const freeWork = MAX_WORK_PER_FRAME - meter.work;
-                this.runSlice(freeCycles < freeWork ? freeCycles : freeWork);
-            } else if (!isResuming && observer.shouldSuspend(state.instruction.statement, this.runtime.callStack.depth)) {
-                state.isSuspended = true;
-                return;
-            } else {
-                isResuming = false;
-                this.runObservedStatement(observer);
-            }
+            const freeCycles = CYCLES_PER_FRAME - meter.cycles;
+            const freeWork = MAX_WORK_PER_FRAME - meter.work;
+            this.runSlice(freeCycles < freeWork ? freeCycles : freeWork);
         }
     }
 
-    runObservedStatement(observer) {
-        const {statement} = this.state.instruction;
-        const previousCycles = this.meter.cycles;
-        this.runSlice(0);
-        observer.recordCycles(statement, this.meter.cycles - previousCycles);
+    // A call costs about as much as a statement on Hermes, so an unwatched statement reaches the observer only through its arrays.
+    runObservedStatements(observer, isResuming) {
+        const {state, meter} = this;
+        const {watchFlags, statementCycles} = observer;
+        const maxCycles = CYCLES_PER_FRAME;
+        const maxWork = MAX_WORK_PER_FRAME;
+        let {instruction} = state;
+        let {cycles} = meter;
+        let canSuspend = !isResuming;
+        meter.sliceLimit = 0;
+        while (!state.hasYielded && cycles < maxCycles && meter.work < maxWork) {
+            const {index} = instruction.statement;
+            if (watchFlags[index] && canSuspend && observer.shouldSuspend(instruction.statement, this.runtime.callStack.depth)) {
+                state.isSuspended = true;
+                return;
+            }
+            const previousCycles = cycles;
+            canSuspend = true;
+            meter.cycles = cycles + instruction.cycles;
+            meter.work++;
+            instruction = instruction.execute();
+            state.instruction = instruction;
+            cycles = meter.cycles;
+            statementCycles[index] += cycles - previousCycles;
+        }
     }
 
     // The dispatch loop. It runs at least one instruction, and counts in locals because Hermes keeps those in registers.

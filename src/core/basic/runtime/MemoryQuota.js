@@ -7,7 +7,11 @@ export const BYTES_PER_ELEMENT = 4;
 /** A program that stays just below the limit is measured no more often than this many allocated bytes. */
 const MIN_BYTES_BETWEEN_MEASUREMENTS = MAX_STRING_LENGTH;
 
-function getOwnedValues({isArray, isParameter, values, cell}) {
+/**
+ * @param {import('./Variable').Variable} variable
+ * @returns {Float32Array | string[]} Its own storage, never that of an argument that it refers to.
+ */
+export function getOwnedValues({isArray, isParameter, values, cell}) {
     return isArray && !isParameter ? values : cell;
 }
 

@@ -1,4 +1,4 @@
-import {BYTES_PER_ELEMENT} from './MemoryQuota';
+import {BYTES_PER_ELEMENT, getOwnedValues} from './MemoryQuota';
 
 /** An estimate of what the engine needs for one captured variable. */
 const BYTES_PER_VARIABLE = 96;
@@ -13,7 +13,10 @@ function restoreVariable({variable, value, elements, ...binding}) {
     Object.assign(variable, binding, {isDefined: true});
     variable.cell[0] = value;
     if (Array.isArray(elements)) {
-        Object.assign(variable.values, elements);
+        const {values} = variable;
+        for (let index = elements.length - 1; index >= 0; index--) {
+            values[index] = elements[index];
+        }
     } else if (elements) {
         variable.values.set(elements);
     }
@@ -24,27 +27,43 @@ function resetScope(scope, isActive) {
     scope.releaseVariables();
 }
 
-function estimateSize({variable, value, elements}) {
-    const characterCount = variable.isString ? (elements ?? [value]).reduce((sum, text) => sum + text.length, 0) : 0;
-    return BYTES_PER_VARIABLE + (elements?.length ?? 0) * BYTES_PER_ELEMENT + characterCount;
+function estimateSize(variable) {
+    const values = getOwnedValues(variable);
+    let byteCount = BYTES_PER_VARIABLE + values.length * BYTES_PER_ELEMENT;
+    if (variable.isString) {
+        for (let index = values.length - 1; index >= 0; index--) {
+            byteCount += values[index].length;
+        }
+    }
+    return byteCount;
+}
+
+function listLiveVariables(scopes) {
+    return scopes.flatMap((scope) => scope.listLiveVariables());
+}
+
+/**
+ * @param {import('./Interpreter').Interpreter} interpreter
+ * @returns {number} An estimate of the bytes that a snapshot would keep alive.
+ */
+export function measureInterpreterSnapshot({runtime}) {
+    return listLiveVariables(runtime.scopes).reduce((sum, variable) => sum + estimateSize(variable), 0);
 }
 
 /**
  * Copies the state of a program. The copy refers to the interpreter's own records, which preserves aliases, so it fits no other interpreter.
  * @param {import('./Interpreter').Interpreter} interpreter
- * @returns {{byteLength: number}} An opaque snapshot with an estimate of its size.
+ * @returns {object} An opaque snapshot.
  */
 export function createInterpreterSnapshot({runtime}) {
     const {state, meter, quota, callStack, scopes} = runtime;
-    const variables = scopes.flatMap((scope) => scope.listLiveVariables()).map(captureVariable);
     return {
         state: {...state},
         meter: {...meter},
         bytesUntilMeasurement: quota.bytesUntilMeasurement,
         callSites: callStack.listSites(),
         activeScopes: new Set(scopes.filter((scope) => scope.isActive)),
-        variables,
-        byteLength: variables.reduce((sum, variable) => sum + estimateSize(variable), 0),
+        variables: listLiveVariables(scopes).map(captureVariable),
     };
 }
 

@@ -1,5 +1,6 @@
 import {findMismatch} from 'test/conformance/findMismatch';
 import {loadConformanceCases} from 'test/conformance/loadConformanceCases';
+import {observeStatements} from 'test/observeStatements';
 import {expandInputs} from '../trace/expandInputs';
 import {createJobEmulator, runTraceJob, traceFrames} from '../trace/runTraceJob';
 
@@ -17,7 +18,7 @@ describe('running matches LowRes NX', () => {
 describe('suspending before every statement changes nothing', () => {
     it.each(runnableCases)('$name', ({job}) => {
         const emulator = createJobEmulator(job);
-        emulator.setObserver({shouldSuspend: () => true, recordCycles: () => {}});
+        observeStatements(emulator, () => true);
 
         const result = traceFrames(emulator, expandInputs(job.inputs, job.frameCount));
 
