@@ -29,7 +29,6 @@ export class Debugger {
         this.history = new RewindHistory(emulator);
         this.profiler = new Profiler(emulator.program.statements.length);
         this.stepper = new Stepper(emulator, this.profiler.statementCycles);
-        /** As of the newest frame that ran to its end: never half-written, and unaffected by `seekFrame`. */
         this.persistentRam = emulator.getPersistentRam();
         /** @type {StopReason | null} Null while a command is in progress. */
         this.stopReason = this.getFinalState();
@@ -37,6 +36,11 @@ export class Debugger {
             this.profiler.recordTiming(emulator);
         }
         emulator.setObserver(this.stepper);
+    }
+
+    /** @returns {Uint8Array} As of the newest frame that ran to its end: never half-written, and unaffected by `seekFrame`. */
+    getPersistentRam() {
+        return this.persistentRam;
     }
 
     /** @returns {boolean} Whether a frame has begun and is not complete. */

@@ -77,7 +77,7 @@ export class RewindHistory {
     discardFuture() {
         const {frameCount} = this.emulator;
         this.snapshots = this.snapshots.filter((snapshot) => snapshot.frameCount <= frameCount);
-        const newestSnapshot = this.snapshots.at(-1);
+        const newestSnapshot = this.snapshots[this.snapshots.length - 1];
         this.nextSnapshotFrame = newestSnapshot.frameCount + getSnapshotInterval(newestSnapshot.byteLength);
         return this.inputs.splice(frameCount - this.snapshots[0].frameCount);
     }
@@ -96,7 +96,7 @@ export class RewindHistory {
         }
         this.isProgramTooLarge = byteLength > this.maxByteLength;
         if (!this.isProgramTooLarge) {
-            this.snapshots.push(this.emulator.createSnapshot());
+            this.snapshots.push({...this.emulator.createSnapshot(), byteLength});
         }
         this.nextSnapshotFrame = this.emulator.frameCount + getSnapshotInterval(byteLength);
     }

@@ -32,7 +32,7 @@ export class TraceLog {
 
     /** @param {number} firstFrame The entries of this frame and of later ones are removed. */
     discardFrames(firstFrame) {
-        while (this.entries.at(-1)?.frame >= firstFrame) {
+        while (this.entries[this.entries.length - 1]?.frame >= firstFrame) {
             this.entries.pop();
         }
     }

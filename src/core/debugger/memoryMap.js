@@ -7,7 +7,19 @@ const CELL_FIELDS = ['character', 'attributes'];
 const PLANE_ROW = {itemBytes: PLANE_SIDE * CELL_FIELDS.length, fields: Array.from({length: PLANE_SIDE}, () => CELL_FIELDS).flat()};
 const VIDEO_FIELDS = ['display', 'bg0ScrollX', 'bg0ScrollY', 'bg1ScrollX', 'bg1ScrollY', 'scrollHigh', 'rasterLine'];
 const INPUT_FIELDS = ['gamepad0', 'gamepad1', 'touchX', 'touchY', 'key', 'inputStatus', 'inputEnable'];
-const VOICE_FIELDS = ['frequencyLow', 'frequencyHigh', 'voiceStatus', 'peak', 'shape', 'length', 'attackDecay', 'sustainRelease', 'lfoFlags', 'lfoRate', 'lfoDepth'];
+const VOICE_FIELDS = [
+    'frequencyLow',
+    'frequencyHigh',
+    'voiceStatus',
+    'peak',
+    'shape',
+    'length',
+    'attackDecay',
+    'sustainRelease',
+    'lfoFlags',
+    'lfoRate',
+    'lfoDepth',
+];
 
 /**
  * The address space in ascending order. A region with `itemBytes` is an array of items; `fields` names the bytes of an item, or of the region.

@@ -1,4 +1,6 @@
 import {BasicError} from 'core/basic/BasicError';
+import {DebugSession} from 'core/debugger/DebugSession';
+import {TraceLog} from 'core/debugger/TraceLog';
 import {Emulator} from 'core/emulator/Emulator';
 import {InputBuffer} from 'core/input/InputBuffer';
 import {FRAME_STRIDE, SCREEN_HEIGHT} from 'core/machine/frame';
@@ -20,6 +22,8 @@ export class RunSession extends Observable {
     /** @type {Emulator | null} Null if the program does not compile. Replaced on restart. */
     emulator = null;
     compileError = null;
+    /** @type {DebugSession | null} Null while the debugger is closed. */
+    debugSession = null;
     frameListeners = new Set();
     isFramePending = false;
     state = null;
@@ -38,7 +42,13 @@ export class RunSession extends Observable {
 
     /** @returns {Uint8Array} The indexed frame on the screen. The next frame overwrites it. */
     getFrame() {
-        return this.emulator?.frame ?? BLACK_FRAME;
+        return this.debugSession?.previewFrame ?? this.emulator?.frame ?? BLACK_FRAME;
+    }
+
+    /** Makes the next `publishOutput` show a machine that has changed without completing a frame. */
+    invalidateFrame() {
+        this.isFramePending = true;
+        this.keyboardPanel.updateFromStatus(this.emulator.getStatus());
     }
 
     /** @type {import('core/ports/ConsoleDisplay').FrameSource['subscribeToFrames']} */
@@ -49,17 +59,20 @@ export class RunSession extends Observable {
     }
 
     /**
-     * Runs the program in real time, with sound. Input from before the call is discarded.
+     * Runs the program in real time, with sound. Input from before the call is discarded, unless it was given to the stopped debugger.
      * @param {{volume: number, onInterruption: () => void, onError: (error: Error) => void}} options See `startPlayback`.
      * @returns {() => void} Freezes the machine and stores what is pending.
      */
     play(options) {
-        this.input.reset();
+        if (this.debugSession === null) {
+            this.input.reset();
+        }
         const callbacks = {runFrame: () => this.runFrame(), onFramesRun: () => this.publishOutput()};
         const stopPlayback = startPlayback({...this.ports, ...callbacks, ...options, mode: 'foreground'});
         return () => {
             stopPlayback();
-            this.trackWrite(this.storage.flush(this.emulator));
+            this.input.reset();
+            this.trackWrite(this.storage.flush(this.getStorageSource()));
         };
     }
 
@@ -69,10 +82,13 @@ export class RunSession extends Observable {
      */
     runFrame() {
         const {emulator} = this;
-        emulator.runFrame(this.input.takeFrameInput(emulator.canAcceptKey()));
+        const isComplete = this.debugSession ? this.debugSession.runFrame() : emulator.runFrame(this.input.takeFrameInput(emulator.canAcceptKey()));
+        if (!isComplete) {
+            return emulator;
+        }
         this.isFramePending ||= emulator.hasFrameChanged;
         this.recorder.addFrame(emulator.frame, emulator.hasFrameChanged);
-        this.storage.recordFrame(emulator);
+        this.storage.recordFrame(this.getStorageSource());
         this.keyboardPanel.updateFromStatus(emulator.getStatus());
         if (this.keyboardPanel.mode === 'off') {
             this.input.clearKeys();
@@ -99,15 +115,36 @@ export class RunSession extends Observable {
         this.publishOutput();
     }
 
+    /** @returns {boolean} False for a program that does not compile, and for an asset pack, whose code is the viewer's. */
+    canDebug() {
+        return this.emulator !== null && this.program.kind !== 'asset';
+    }
+
+    /** Attaches the debugger without stopping the program. Requires `canDebug()`. */
+    openDebugger() {
+        this.debugSession = new DebugSession(this);
+        this.input.reset();
+        this.publishOutput();
+    }
+
+    /** Lets the program go on from where the debugger left it. */
+    closeDebugger() {
+        this.debugSession.detachEmulator();
+        this.debugSession = null;
+        this.input.reset();
+        this.invalidateFrame();
+        this.publishOutput();
+    }
+
     /** Repeats the writes that failed. */
     retrySave() {
         const {disk} = this.storage;
-        return this.trackWrite(Promise.all([disk.save(disk.contents), this.storage.flush(this.emulator)]));
+        return this.trackWrite(Promise.all([disk.save(disk.contents), this.storage.flush(this.getStorageSource())]));
     }
 
     /** Runs the program from its first line, with its persistent RAM and with the disk as it was last saved. */
     restart() {
-        this.trackWrite(this.storage.flush(this.emulator));
+        this.trackWrite(this.storage.flush(this.getStorageSource()));
         this.bootEmulator();
     }
 
@@ -119,8 +156,19 @@ export class RunSession extends Observable {
 
     /** @returns {Promise<boolean>} False if something that the program saved could not be stored. */
     async close() {
-        await Promise.all([this.emulator && this.storage.flush(this.emulator), this.storage.disk.close()]);
+        await Promise.all([this.emulator && this.storage.flush(this.getStorageSource()), this.storage.disk.close()]);
         return this.storage.getFailure() !== 'writeFailed';
+    }
+
+    /**
+     * The debugger can stop between two POKEs or in the past, so it decides which persistent RAM is stored.
+     * @private
+     */
+    getStorageSource() {
+        const {emulator, debugSession} = this;
+        return debugSession
+            ? {frame: emulator.frame, frameCount: emulator.frameCount, getPersistentRam: () => debugSession.debugger.getPersistentRam()}
+            : emulator;
     }
 
     /** @private */
@@ -132,6 +180,7 @@ export class RunSession extends Observable {
     /** @private */
     bootEmulator() {
         const {disk, persistentRam} = this.storage;
+        this.traceLog = new TraceLog();
         try {
             this.emulator = new Emulator({
                 ...buildEmulatorOptions(this.program),
@@ -140,6 +189,7 @@ export class RunSession extends Observable {
                 persistentRam: persistentRam.bytes,
                 onDiskSave: (contents) => this.trackWrite(disk.save(contents)),
                 onDiskFull: () => disk.markFull(),
+                onTrace: (entry) => this.traceLog.addEntry(entry),
             });
         } catch (error) {
             if (!(error instanceof BasicError)) {
@@ -151,6 +201,8 @@ export class RunSession extends Observable {
         this.keyboardPanel = new KeyboardPanelState();
         this.input.reset();
         this.isFramePending = true;
+        this.debugSession?.attachEmulator();
+        this.debugSession?.runCommand('entry');
         this.publishOutput();
     }
 }

@@ -3,6 +3,8 @@ import {FRAMES_PER_SECOND} from './timing';
 const RAM_SAVE_INTERVAL_FRAMES = FRAMES_PER_SECOND;
 const THUMBNAIL_INTERVAL_FRAMES = FRAMES_PER_SECOND / 2;
 
+/** @typedef {Pick<import('core/emulator/Emulator').Emulator, 'frame' | 'frameCount' | 'getPersistentRam'>} StorageSource */
+
 /** Everything that a run stores: its attached disk, its persistent RAM and the program's thumbnail. */
 export class RunStorage {
     /**
@@ -17,7 +19,7 @@ export class RunStorage {
         this.thumbnail = thumbnail;
     }
 
-    /** @param {import('core/emulator/Emulator').Emulator} emulator An emulator that has just run a frame. */
+    /** @param {StorageSource} emulator An emulator that has just run a frame. */
     recordFrame(emulator) {
         const {frameCount} = emulator;
         if (frameCount % RAM_SAVE_INTERVAL_FRAMES === 0) {
@@ -30,7 +32,7 @@ export class RunStorage {
 
     /**
      * Stores everything that is pending. Never rejects; see `getFailure`.
-     * @param {import('core/emulator/Emulator').Emulator} emulator
+     * @param {StorageSource} emulator
      */
     async flush(emulator) {
         this.thumbnail?.considerFrame(emulator.frame);

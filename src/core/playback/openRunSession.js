@@ -31,11 +31,12 @@ async function attachProgramDisk(diskRef, loadProgram, programStore) {
  * @param {object} options
  * @param {ProgramRef} options.programRef The program to run.
  * @param {ProgramRef} [options.diskRef] The program that a tool edits. Without it, the run gets its own scratch disk.
+ * @param {'start'} [options.debug] Opens the debugger, stopped at the first line.
  * @param {(ref: ProgramRef) => Promise<object>} options.loadProgram
  * @param {object} options.services The app's services.
  * @returns {Promise<RunSession>} A session that is not yet playing.
  */
-export async function openRunSession({programRef, diskRef, loadProgram, services}) {
+export async function openRunSession({programRef, diskRef, debug, loadProgram, services}) {
     const {programStore, saveDataStore, frameClock, audioOutput} = services;
     const [loadedProgram, saveData] = await Promise.all([loadProgram(programRef), saveDataStore.loadSaveData(programRef)]);
     const isPack = loadedProgram.kind === 'asset';
@@ -50,5 +51,10 @@ export async function openRunSession({programRef, diskRef, loadProgram, services
         persistentRam: new PersistentRam(saveData.persistentRam, (persistentRam) => saveDataStore.updateSaveData(programRef, {persistentRam})),
         thumbnail: programRef.source === 'library' ? new ThumbnailCapture(programStore, programRef.id) : null,
     });
-    return new RunSession({program, storage, frameClock, audioOutput});
+    const session = new RunSession({program, storage, frameClock, audioOutput});
+    if (debug === 'start' && session.canDebug()) {
+        session.openDebugger();
+        session.debugSession.runCommand('entry');
+    }
+    return session;
 }

@@ -12,6 +12,7 @@
  * @property {boolean} hasUnsavedChanges
  * @property {boolean} hasSaveData
  * @property {'full' | 'writeFailed' | null} saveFailure
+ * @property {'closed' | 'running' | 'stopped'} debuggerMode
  */
 
 const UNCOMPILED_STATUS = {state: 'failed', gamepadCount: 0, isTouchEnabled: false, hasUnsavedChanges: false};
@@ -23,11 +24,18 @@ function selectControls(status, isKeyboardOpen) {
     return status.isTouchEnabled && status.gamepadCount === 0 ? 'none' : 'gamepad';
 }
 
+function getDebuggerMode(debugSession) {
+    if (debugSession === null) {
+        return 'closed';
+    }
+    return debugSession.isStopped() ? 'stopped' : 'running';
+}
+
 /**
  * @param {import('./RunSession').RunSession} session
  * @returns {RunState}
  */
-export function buildRunState({emulator, compileError, keyboardPanel, storage}) {
+export function buildRunState({emulator, compileError, keyboardPanel, storage, debugSession}) {
     const status = emulator?.getStatus() ?? UNCOMPILED_STATUS;
     const acceptsInput = status.state === 'running' || status.state === 'paused';
     return {
@@ -42,6 +50,7 @@ export function buildRunState({emulator, compileError, keyboardPanel, storage}) 
         hasUnsavedChanges: status.hasUnsavedChanges || storage.disk.hasLostWrite(),
         hasSaveData: storage.hasSaveData(),
         saveFailure: storage.getFailure(),
+        debuggerMode: getDebuggerMode(debugSession),
     };
 }
 

@@ -10,6 +10,8 @@
  * @property {FrameSource} frameSource
  * @property {number} width In points.
  * @property {number} height In points.
+ * @property {number} [frameWidth] In pixels, for frames that are not the size of the screen. It must not change after mounting.
+ * @property {number} [frameHeight]
  */
 
 export {};

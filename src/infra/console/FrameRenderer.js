@@ -1,10 +1,10 @@
 import {AlphaType, ColorType, FilterMode, MipmapMode, Skia, TileMode} from '@shopify/react-native-skia';
 import {FRAME_STRIDE, SCREEN_HEIGHT, SCREEN_WIDTH} from 'core/machine/frame';
 
-const IMAGE_INFO = {width: FRAME_STRIDE, height: SCREEN_HEIGHT, colorType: ColorType.Alpha_8, alphaType: AlphaType.Premul};
+const COLOR_REGISTER_COUNT = FRAME_STRIDE - SCREEN_WIDTH;
 
 // The GPU's equivalent of convertFrameToRgba. Runtime SkSL has no bit operators, hence floor and mod.
-const PALETTE_LOOKUP_SHADER = `
+const buildPaletteLookupShader = (frameWidth, frameHeight) => `
 uniform shader frame;
 
 float readByte(float x, float y) {
@@ -12,18 +12,27 @@ float readByte(float x, float y) {
 }
 
 half4 main(float2 position) {
-    float2 pixel = clamp(floor(position), float2(0.0), float2(${SCREEN_WIDTH - 1}.0, ${SCREEN_HEIGHT - 1}.0));
+    float2 pixel = clamp(floor(position), float2(0.0), float2(${frameWidth - 1}.0, ${frameHeight - 1}.0));
     float paletteIndex = mod(readByte(pixel.x, pixel.y), 32.0);
-    float color = readByte(${SCREEN_WIDTH}.0 + paletteIndex, pixel.y);
+    float color = readByte(${frameWidth}.0 + paletteIndex, pixel.y);
     float3 levels = mod(floor(color / float3(16.0, 4.0, 1.0)), 4.0);
     return half4(half3(levels / 3.0), 1.0);
 }`;
 
 /** Records indexed frames as Skia pictures. */
 export class FrameRenderer {
-    effect = Skia.RuntimeEffect.Make(PALETTE_LOOKUP_SHADER);
     recorder = Skia.PictureRecorder();
     paint = Skia.Paint();
+
+    /**
+     * @param {number} [frameWidth] In pixels, without the color registers that end each row.
+     * @param {number} [frameHeight]
+     */
+    constructor(frameWidth = SCREEN_WIDTH, frameHeight = SCREEN_HEIGHT) {
+        this.frameWidth = frameWidth;
+        this.imageInfo = {width: frameWidth + COLOR_REGISTER_COUNT, height: frameHeight, colorType: ColorType.Alpha_8, alphaType: AlphaType.Premul};
+        this.effect = Skia.RuntimeEffect.Make(buildPaletteLookupShader(frameWidth, frameHeight));
+    }
 
     /**
      * @param {Uint8Array} frame Must own its whole buffer, because native Skia ignores `byteOffset`.
@@ -33,13 +42,13 @@ export class FrameRenderer {
      */
     recordPicture(frame, width, height) {
         const data = Skia.Data.fromBytes(frame);
-        const image = Skia.Image.MakeImage(IMAGE_INFO, data, FRAME_STRIDE);
+        const image = Skia.Image.MakeImage(this.imageInfo, data, this.imageInfo.width);
         const imageShader = image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest, MipmapMode.None);
         const shader = this.effect.makeShaderWithChildren([], [imageShader]);
         this.paint.setShader(shader);
 
         const canvas = this.recorder.beginRecording(Skia.XYWHRect(0, 0, width, height));
-        canvas.scale(width / SCREEN_WIDTH, height / SCREEN_HEIGHT);
+        canvas.scale(width / this.frameWidth, height / this.imageInfo.height);
         canvas.drawPaint(this.paint);
         const picture = this.recorder.finishRecordingAsPicture();
 

@@ -2,8 +2,8 @@ import {memo, useEffect, useState} from 'react';
 import {Canvas, useCanvasRef} from '@shopify/react-native-skia';
 import {FrameRenderer} from './FrameRenderer';
 
-function FramePresenter({canvasRef, frameSource, width, height}) {
-    const [renderer] = useState(() => new FrameRenderer());
+function FramePresenter({canvasRef, frameSource, width, height, frameWidth, frameHeight}) {
+    const [renderer] = useState(() => new FrameRenderer(frameWidth, frameHeight));
 
     useEffect(() => {
         let previousPicture = null;
@@ -34,12 +34,12 @@ function FramePresenter({canvasRef, frameSource, width, height}) {
     return null;
 }
 
-function SkiaCanvas({frameSource, width, height}) {
+function SkiaCanvas({width, height, ...frameProps}) {
     const canvasRef = useCanvasRef();
 
     return (
         <Canvas ref={canvasRef} colorSpace="srgb" style={{width, height}}>
-            <FramePresenter canvasRef={canvasRef} frameSource={frameSource} width={width} height={height} />
+            <FramePresenter canvasRef={canvasRef} width={width} height={height} {...frameProps} />
         </Canvas>
     );
 }

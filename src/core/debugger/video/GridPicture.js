@@ -10,7 +10,7 @@ const CHARACTERS_END = CHARACTERS_START + REACHABLE_CHARACTER_COUNT * CHARACTER_
 const NO_TILE = -1;
 
 function spreadBits(bitOrder) {
-    return new Int32Array(new Uint8Array(256 * CHARACTER_SIDE).map((_, index) => (index >> 3 >> bitOrder[index % CHARACTER_SIDE]) & 1).buffer);
+    return new Int32Array(new Uint8Array(256 * CHARACTER_SIDE).map((_, index) => ((index >> 3) >> bitOrder[index % CHARACTER_SIDE]) & 1).buffer);
 }
 
 // For each byte of a character, two words with one bit in each of their eight pixels.
@@ -111,7 +111,9 @@ export class GridPicture {
      * @private
      */
     writeColors(memory) {
-        const colors = memory.subarray(COLORS_START, COLORS_START + COLOR_COUNT).map((color, index) => (index % PALETTE_SIZE === 0 ? memory[COLORS_START] : color));
+        const colors = memory
+            .subarray(COLORS_START, COLORS_START + COLOR_COUNT)
+            .map((color, index) => (index % PALETTE_SIZE === 0 ? memory[COLORS_START] : color));
         for (let y = 0; y < this.side; y++) {
             this.frame.set(colors, y * this.stride + this.side);
         }
