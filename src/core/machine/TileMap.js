@@ -78,11 +78,11 @@ export class TileMap {
         return columnCount * rowCount * CELL_CYCLES;
     }
 
-    /** Copies from left to right, so a destination within the source repeats cells. */
+    /** Copies in ascending order, so a destination within the source repeats bytes. */
     copyCells(source, count, destination) {
         const {bytes, dirtyBlocks} = this.memory;
         const length = count * CELL_BYTES;
-        const chunkLength = source < destination && destination < source + length ? CELL_BYTES : length;
+        const chunkLength = source < destination && destination < source + length ? 1 : length;
         for (let offset = 0; offset < length; offset += chunkLength) {
             bytes.copyWithin(destination + offset, source + offset, source + offset + chunkLength);
         }

@@ -1,5 +1,5 @@
 import {Machine} from '../Machine';
-import {Attribute, WORKING_RAM_START} from '../registers';
+import {Attribute, PLANES_START, WORKING_RAM_START} from '../registers';
 
 const readRow = (background, y, length) => Array.from({length}, (_, x) => background.getCharacter(x, y));
 
@@ -91,6 +91,16 @@ describe('TileMap', () => {
         map.setCell(0, 1, 99);
 
         expect([map.getCharacter(0, 1), map.getAttributes(0, 1)]).toEqual([99, 6]);
+    });
+
+    it('copies byte by byte from a source that overlaps the destination', () => {
+        const {map, background, memory} = new Machine();
+        memory.writeByte(PLANES_START - 1, 7);
+        map.setSource(PLANES_START - 1, 32);
+
+        map.copyToPlane(0, 0, 2, 1, 0, 0);
+
+        expect([...memory.readBytes(PLANES_START, 5)]).toEqual([7, 7, 7, 7, 0]);
     });
 
     it('copies columns past the width from the next row', () => {

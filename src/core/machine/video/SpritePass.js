@@ -9,7 +9,6 @@ import {ScanlinePass} from './ScanlinePass';
 const MAX_SPRITE_SIDE = 32;
 // Includes the transparent pixels that an overlay needs after each row.
 const IMAGE_STRIDE = 40;
-const NO_IMAGE = -1;
 
 /** Writes the frame's pixels. Each stale line is copied from the composed planes, and then its sprites are drawn over it. */
 export class SpritePass extends ScanlinePass {
@@ -32,8 +31,6 @@ export class SpritePass extends ScanlinePass {
         this.isVisible = true;
         this.atlas = new Bitmap(IMAGE_STRIDE, MAX_SPRITE_SIDE * SPRITE_COUNT);
         this.images = this.atlas.createStripViews(MAX_SPRITE_SIDE);
-        /** The character and attributes that each image was drawn with. */
-        this.imageKeys = new Int32Array(SPRITE_COUNT).fill(NO_IMAGE);
         /** The rows of tiles in each image that are drawn. A raster handler may change a sprite before the others show. */
         this.imageRowMasks = new Uint8Array(SPRITE_COUNT);
         this.tileVersion = 0;
@@ -56,16 +53,18 @@ export class SpritePass extends ScanlinePass {
     /** Takes the new registers of a sprite, as a sprite word. */
     setSprite(index, word) {
         const sprite = this.sprites[index];
-        const {isOnScreen: wasOnScreen, y: previousY, side: previousSide} = sprite;
+        const {isOnScreen, y, side, character, attributes} = sprite;
         this.invalidateSprite(sprite);
         decodeSprite(word, sprite);
-        if (!wasOnScreen || sprite.y !== previousY || sprite.side !== previousSide) {
+        if (!isOnScreen || sprite.y !== y || sprite.side !== side) {
             this.invalidateSprite(sprite);
         }
-        if (sprite.isOnScreen !== wasOnScreen) {
+        // Character changes are tracked only for the current image of a sprite on the screen.
+        if (!isOnScreen || sprite.character !== character || sprite.attributes !== attributes) {
+            this.imageRowMasks[index] = 0;
+        }
+        if (sprite.isOnScreen !== isOnScreen) {
             this.isListStale = true;
-            // Character changes are tracked only while a sprite is on the screen.
-            this.imageKeys[index] = NO_IMAGE;
         }
     }
 
@@ -111,10 +110,7 @@ export class SpritePass extends ScanlinePass {
     drawSprite(index, top, bottom, blendRow) {
         const {x, y, side, character, attributes} = this.sprites[index];
         const {imageRowMasks, overlay} = this;
-        const key = character | (attributes << 8);
-        if (this.imageKeys[index] !== key) {
-            this.imageKeys[index] = key;
-            imageRowMasks[index] = 0;
+        if (imageRowMasks[index] === 0) {
             this.images[index].fill(0);
         }
         for (let row = (top - y) >> 3; y + row * 8 < bottom; row++) {
@@ -138,7 +134,7 @@ export class SpritePass extends ScanlinePass {
             const index = this.onScreenIndices[position];
             const sprite = this.sprites[index];
             if (this.tiles.hasImageChanged(sprite.character, sprite.side >> 3, this.tileVersion)) {
-                this.imageKeys[index] = NO_IMAGE;
+                this.imageRowMasks[index] = 0;
                 this.invalidateSprite(sprite);
             }
         }

@@ -106,6 +106,16 @@ describe('VideoChip', () => {
         expect(findOpaquePixels(colors)).toEqual(['0,0', '1,1', '2,2']);
     });
 
+    it('redraws a character that changed while its sprite used another one', () => {
+        const machine = createMachine();
+        const switchCharacter = (line) => machine.sprites.set(0, 0, 20, line < 10 ? SOLID : DOT);
+        renderColors(machine, switchCharacter);
+
+        machine.memory.writeByte(CHARACTERS_START + DOT * CHARACTER_BYTES, 0x40);
+
+        expect(findOpaquePixels(renderColors(machine, switchCharacter))).toEqual(['1,20']);
+    });
+
     it('draws a black line without the backdrop', () => {
         const colors = renderColors(createMachine(), (line) => line === 1);
 
