@@ -10,6 +10,8 @@ import {getButton, getProgramCards, pressSheetButton, receiveProgram} from '../s
 export const Control = {
     SAVE: {x: 140, y: 8},
     SECOND_TAB: {x: 56, y: 8},
+    SONG_TAB: {x: 100, y: 8},
+    EDIT_NOTES: {x: 152, y: 56},
     FILL: {x: 136, y: 40},
     CANVAS: {x: 40, y: 48},
     NEXT_PAGE: {x: 150, y: 8},

@@ -28,6 +28,14 @@ export function getAssetType(entry) {
 
 /**
  * @param {RomEntry} entry
+ * @returns {boolean} Whether it holds characters or a font.
+ */
+export function isSheetEntry(entry) {
+    return getEntryType(entry) === 'characters';
+}
+
+/**
+ * @param {RomEntry} entry
  * @returns {boolean} Whether it holds the characters or the palettes that start-up loads.
  */
 export function isMainEntry({index}) {

@@ -64,6 +64,10 @@ describe('palettes', () => {
         expect(getNewIndices(plan)).toEqual({0: 3});
     });
 
+    it('leave palette 0 to a program that shows text', () => {
+        expect(getNewIndices(mergeAll([], [buildPalettesEntry([REDS])], {sourceCode: 'PRINT "HI"'}))).toEqual({0: 1});
+    });
+
     it('share one that the target already has', () => {
         expect(getNewIndices(mergeAll([buildPalettesEntry([GREENS, REDS])], [buildPalettesEntry([REDS])]))).toEqual({0: 1});
     });

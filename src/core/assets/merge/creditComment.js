@@ -1,5 +1,6 @@
 import {PLANE_SIDE} from 'core/machine/registers';
 import {EntryIndex} from 'core/machine/Rom';
+import {DEFAULT_COLORS} from 'core/machine/startUp';
 import {getAssetType} from '../assetEntries';
 import {decodeMap} from '../maps';
 import {decodePalettes} from '../palettes';
@@ -21,11 +22,17 @@ function listSoundStatements(bytes, entryIndex) {
     return [`SOUND SOURCE ROM(${entryIndex})`, ...listClips(bytes).slice(0, 1).map(formatClip)];
 }
 
+function listPaletteStatements(bytes, newIndices) {
+    const [backdrop] = decodePalettes(bytes)[0];
+    const [firstPalette] = newIndices.values();
+    return [`SPRITE 0 PAL ${firstPalette}`, ...(backdrop === DEFAULT_COLORS[0] ? [] : [`PALETTE 0,${backdrop},,,`])];
+}
+
 /**
  * @param {import('./planMerge').Placement} placement
- * @returns {string[]} The BASIC statements that put the added data to use. None if start-up loads it.
+ * @returns {string[]} BASIC statements that put the added data to use.
  */
-export function listUsageStatements({entry, newEntryIndex, newIndices, approximatedIndices}) {
+export function listUsageStatements({entry, newEntryIndex, newIndices}) {
     const type = getAssetType(entry);
     if (type === 'map') {
         return listMapStatements(entry.bytes, newEntryIndex);
@@ -33,11 +40,10 @@ export function listUsageStatements({entry, newEntryIndex, newIndices, approxima
     if (type === 'sound') {
         return listSoundStatements(entry.bytes, newEntryIndex);
     }
-    if (type === 'palettes' && newIndices) {
-        const keepsBackdrop = (newIndices.get(0) ?? 0) === 0 && !approximatedIndices.includes(0);
-        return keepsBackdrop ? [] : [`PALETTE 0,${decodePalettes(entry.bytes)[0][0]},,,`];
+    if (newIndices) {
+        return type === 'palettes' ? listPaletteStatements(entry.bytes, newIndices) : [`SPRITE 0,76,60,${Math.min(...newIndices.values())}`];
     }
-    const needsCopy = type !== 'custom' && !newIndices && newEntryIndex !== EntryIndex.FONT;
+    const needsCopy = type !== 'custom' && newEntryIndex !== EntryIndex.FONT;
     return needsCopy ? [`COPY ROM(${newEntryIndex}),SIZE(${newEntryIndex}) TO ${LOAD_ADDRESSES[type]}`] : [];
 }
 

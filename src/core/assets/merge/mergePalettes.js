@@ -7,6 +7,7 @@ import {PALETTE_COUNT, PALETTE_SIZE, decodePalettes, getColorDistances} from '..
 const ALL_PALETTES = listIndices(PALETTE_COUNT);
 const DEFAULT_PALETTES = decodePalettes();
 const PALETTE_LITERAL = /\bPAL(?:ETTE)?[ \t]*([0-7])\b/gi;
+const TEXT_STATEMENT = /\b(PRINT|INPUT|TEXT|NUMBER)\b/i;
 
 /** @typedef {{sourceCode: string, dataDisk: import('core/program/dataDisk').DataDisk}} Target */
 
@@ -28,11 +29,11 @@ function listUsedPalettes(disk) {
 
 /**
  * @param {Target} target
- * @returns {number[]} The palettes that its data does not use and its code does not name.
+ * @returns {number[]} The palettes that its data does not use and its code does not name. Code that shows text uses palette 0.
  */
 export function listFreePalettes({sourceCode, dataDisk}) {
     const namedPalettes = Array.from(sourceCode.matchAll(PALETTE_LITERAL), (match) => Number(match[1]));
-    const usedPalettes = new Set([...listUsedPalettes(dataDisk), ...namedPalettes]);
+    const usedPalettes = new Set([...listUsedPalettes(dataDisk), ...namedPalettes, ...(TEXT_STATEMENT.test(sourceCode) ? [0] : [])]);
     return ALL_PALETTES.filter((index) => !usedPalettes.has(index));
 }
 

@@ -1,4 +1,5 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {isSheetEntry} from 'core/assets/assetEntries';
 import {PixelImage} from 'app/components';
 import {useEntryImage} from './useEntryImage';
 
@@ -16,7 +17,7 @@ export function EntryPicture({dataDisk, entry, label}) {
     const maxWidth = width * Math.min(MAX_POINTS_PER_PIXEL, maxHeight / height);
 
     return (
-        <View style={[styles.backdrop, {backgroundColor}]}>
+        <View style={[styles.backdrop, isSheetEntry(entry) && styles.sheetBackdrop, {backgroundColor}]}>
             <View style={[styles.frame, {maxWidth}]}>
                 <PixelImage uri={uri} label={label} style={{aspectRatio: width / height}} />
             </View>
@@ -26,5 +27,6 @@ export function EntryPicture({dataDisk, entry, label}) {
 
 const styles = StyleSheet.create({
     backdrop: {minHeight: 96, alignItems: 'center', justifyContent: 'center'},
+    sheetBackdrop: {padding: 12},
     frame: {width: '100%'},
 });

@@ -1,6 +1,6 @@
 import {ImageDown, ImageUp, Trash2} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
-import {getAssetType} from 'core/assets/assetEntries';
+import {getAssetType, isSheetEntry} from 'core/assets/assetEntries';
 import {replaceSheet} from 'core/assets/picture/replaceSheet';
 import {exportSheetPng} from 'core/assets/preview/renderSheet';
 import {removeEntry, setEntry} from 'core/program/dataDisk';
@@ -42,8 +42,7 @@ export function EntrySheets({program, entry, visible, onClose}) {
     const {name, dataDisk} = program;
     const {index} = entry;
     const {title, content} = describeEntry(entry, t);
-    const type = getAssetType(entry);
-    const isSheet = type === 'characters' || type === 'font';
+    const isSheet = isSheetEntry(entry);
 
     function exportPng() {
         const file = {fileName: `${name} - ${title}.png`, mimeType: 'image/png', bytes: exportSheetPng(dataDisk, entry)};
@@ -63,7 +62,7 @@ export function EntrySheets({program, entry, visible, onClose}) {
     return (
         <>
             <ActionSheet title={title} message={content} actions={actions} visible={visible} onClose={onClose}>
-                {type !== 'custom' && (
+                {getAssetType(entry) !== 'custom' && (
                     <Card>
                         <EntryPicture dataDisk={dataDisk} entry={entry} label={title} />
                     </Card>

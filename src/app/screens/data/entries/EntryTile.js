@@ -1,6 +1,6 @@
 import {Binary, Music, Play, Square} from 'lucide-react-native';
 import {StyleSheet, View} from 'react-native';
-import {getAssetType} from 'core/assets/assetEntries';
+import {getAssetType, isSheetEntry} from 'core/assets/assetEntries';
 import {PixelImage} from 'app/components';
 import {useTheme} from 'app/theme';
 import {useEntryImage} from './useEntryImage';
@@ -27,7 +27,11 @@ export function IconTile({icon: Icon, isActive = false}) {
 function PictureTile({dataDisk, entry}) {
     const {uri, backgroundColor} = useEntryImage(dataDisk, entry, 1);
 
-    return <PixelImage uri={uri} style={[styles.tile, {backgroundColor}]} />;
+    return (
+        <View style={[styles.tile, {backgroundColor}]}>
+            <PixelImage uri={uri} style={[StyleSheet.absoluteFill, isSheetEntry(entry) && styles.sheet]} />
+        </View>
+    );
 }
 
 /**
@@ -43,5 +47,6 @@ export function EntryTile({dataDisk, entry, isPlaying}) {
 }
 
 const styles = StyleSheet.create({
-    tile: {width: TILE_WIDTH, height: 56, alignItems: 'center', justifyContent: 'center', borderRadius: 6},
+    tile: {width: TILE_WIDTH, height: 56, alignItems: 'center', justifyContent: 'center', borderRadius: 6, overflow: 'hidden'},
+    sheet: {margin: 4},
 });
