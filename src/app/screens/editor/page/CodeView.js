@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useRef} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {MAX_SOURCE_BYTES} from 'core/program/limits';
@@ -20,19 +20,19 @@ function buildAppearance({scheme, colors, syntax}, fontSize) {
 
 function useSharedBreakpoints(page, programRef) {
     const {lines, setLines} = useBreakpoints(programRef);
-    const reportedLinesRef = useRef(lines);
+    const [reportedArrays] = useState(() => new WeakSet());
 
     usePageEvent(page, PageEvent.BREAKPOINTS_CHANGED, (payload) => {
-        reportedLinesRef.current = payload.lines;
+        reportedArrays.add(payload.lines);
         setLines(payload.lines);
     });
 
     // Lines that the page reported are not sent back, because further edits may already have moved them.
     useEffect(() => {
-        if (lines !== reportedLinesRef.current) {
+        if (!reportedArrays.has(lines)) {
             page.sendRequest(PageRequest.SET_BREAKPOINTS, {lines});
         }
-    }, [lines, page]);
+    }, [lines, page, reportedArrays]);
 
     return lines;
 }
