@@ -1,6 +1,6 @@
 import {chooseEditorMenuItem, createProgram, getCodeField, pasteText, toggleBreakpoint} from '../support/editor';
-import {getButton, pressSheetButton} from '../support/library';
-import {test} from '../support/test';
+import {getButton, getProgramCards, pressSheetButton, receiveProgram} from '../support/library';
+import {openApp, test} from '../support/test';
 import {GAME_SOURCE, openExampleSource, openSource} from './programs';
 
 const ORIGIN = {originId: '7b0c2f6e-52a1-4c58-9d0e-3f1a6b8c9d20', originTitle: 'Hill Runner', originHandle: 'test_author'};
@@ -14,6 +14,15 @@ async function openGame(page, sourceCode = GAME_SOURCE, fields = ORIGIN) {
 function reserveKeyboardSpace(page) {
     const {width, height} = page.viewportSize();
     return page.setViewportSize({width, height: Math.round(height * 0.6)});
+}
+
+// Runs in the preview, whose file system is an IndexedDB store.
+async function truncateStoredFiles() {
+    const getResult = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const transaction = (await getResult(indexedDB.open('dotcade-files'))).transaction('files', 'readwrite');
+    const files = transaction.objectStore('files');
+    (await getResult(files.getAllKeys())).forEach((filePath) => files.put(new Uint8Array(0), filePath));
+    await new Promise((resolve) => (transaction.oncomplete = resolve));
 }
 
 test('an error and a breakpoint', {tag: '@layout'}, async ({page, captureScreen}) => {
@@ -98,4 +107,13 @@ test('a failed save and the longest names', {tag: '@layout'}, async ({page, capt
 test('a read-only program', {tag: '@layout'}, async ({page, captureScreen}) => {
     await openExampleSource(page);
     await captureScreen('editor-read-only');
+});
+
+test('a program whose files are damaged', async ({page, captureScreen}) => {
+    await receiveProgram(page, {name: 'Hop Hill'});
+    await page.evaluate(truncateStoredFiles);
+    await openApp(page);
+    await getProgramCards(page).getByText('Hop Hill').click();
+    await getButton(page, 'Try again').waitFor();
+    await captureScreen('editor-load-failed');
 });
