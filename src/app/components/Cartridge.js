@@ -30,16 +30,17 @@ export function CartridgeShell({style, children, ...viewProps}) {
  * @param {string} [props.caption]
  * @param {import('react').ReactNode} [props.badge] Shown at the right of the caption.
  * @param {string | null} [props.thumbnailUri]
+ * @param {boolean} [props.isThumbnailLoading]
  * @param {'game' | 'tool' | 'asset'} [props.kind]
  * @param {import('react').ReactNode} [props.children] Absolutely positioned controls, outside the pressable area. Other props go to `Touchable`.
  */
-export function Cartridge({title, caption, badge, thumbnailUri, kind, style, titleStyle, children, ...touchableProps}) {
+export function Cartridge({title, caption, badge, thumbnailUri, isThumbnailLoading, kind, style, titleStyle, children, ...touchableProps}) {
     const styles = useStyles();
 
     return (
         <CartridgeShell style={style}>
             <Touchable {...touchableProps}>
-                <Thumbnail uri={thumbnailUri} kind={kind} />
+                <Thumbnail uri={thumbnailUri} isLoading={isThumbnailLoading} kind={kind} />
                 <View style={styles.details}>
                     <Text variant="label" numberOfLines={1} style={titleStyle}>
                         {title}

@@ -23,16 +23,16 @@ function UploadProgress({upload: {progress, cancel}}) {
 
 /**
  * The Publish button with the reason of the last failure, or the progress of the upload with Cancel.
- * @param {{label: string, upload: import('./useUpload').Upload, error: string | null, disabled: boolean, onSubmit: () => void}} props
+ * @param {{upload: import('./useUpload').Upload, error: string | null}} props Other props go to the button.
  */
-export function PublishBar({label, upload, error, disabled, onSubmit}) {
+export function PublishBar({upload, error, ...buttonProps}) {
     if (upload.mutation.isPending) {
         return <UploadProgress upload={upload} />;
     }
     return (
         <BottomBar>
             {error && <FieldError>{error}</FieldError>}
-            <Button icon={Upload} label={label} disabled={disabled} onPress={onSubmit} />
+            <Button icon={Upload} {...buttonProps} />
         </BottomBar>
     );
 }

@@ -46,7 +46,8 @@ export function PublishForm({summary, onChangeProgram, onPublished}) {
                 upload={form.upload}
                 error={form.formError}
                 disabled={!isOnline || !form.canSubmit}
-                onSubmit={form.submitForm}
+                isBusy={!form.published.isKnown && !form.published.error}
+                onPress={form.submitForm}
             />
             <ProgramPickerSheet visible={pickerSheet.visible} onPick={onChangeProgram} onClose={pickerSheet.close} />
             <DraftGuard hasDraft={form.hasDraft || isUploading} title={t('publish.discardTitle')} message={t('publish.discardMessage')} />

@@ -1,11 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {Check, Share} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {BottomBar, Button, ButtonRow, Card, CartridgeShell, Header, ScrollContent, StateView, Text, Thumbnail} from 'app/components';
 import {useLinkSharer} from 'app/screens/gallery/useLinkSharer';
 import {useScreenshot} from 'app/screens/gallery/useScreenshot';
 import {createStyleHook, RADIUS, useTheme} from 'app/theme';
+
+const MIN_HEIGHT_FOR_CARTRIDGE = 560;
 
 function PublishedCartridge({item}) {
     const styles = useStyles();
@@ -34,6 +36,7 @@ export function PublishSuccess({item, isUpdate}) {
     const styles = useStyles();
     const navigation = useNavigation();
     const shareLink = useLinkSharer();
+    const hasCartridge = useWindowDimensions().height >= MIN_HEIGHT_FOR_CARTRIDGE;
     const context = isUpdate ? 'update' : undefined;
 
     function openItem() {
@@ -50,7 +53,7 @@ export function PublishSuccess({item, isUpdate}) {
             <Header leading="close" />
             <ScrollContent>
                 <StateView
-                    illustration={<PublishedCartridge item={item} />}
+                    illustration={hasCartridge && <PublishedCartridge item={item} />}
                     title={t('publish.successTitle', {context})}
                     message={t('publish.successMessage', {context})}>
                     <Card style={styles.link}>

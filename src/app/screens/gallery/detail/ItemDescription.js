@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {truncateText} from 'core/program/text';
 import {Button, Card, ListRow, Text} from 'app/components';
 
-// A longer description is folded, so that Play stays near the top of the screen.
+// A longer description is folded, so that the comments stay near the top of the screen.
 const FOLDED_LENGTH = 200;
 const FOLDED_LINE_COUNT = 4;
 

@@ -22,6 +22,7 @@ const MAX_DETAIL_WIDTH = 880;
 // How much of the content above the comments stays visible after scrolling to a new one.
 const SCROLL_MARGIN = 120;
 
+// The description loads later than the summary, so it comes after the buttons and does not move them.
 function Overview({summary, item, isOffline}) {
     const {t} = useTranslation('gallery');
     const screenshot = useScreenshot(summary);
@@ -34,8 +35,8 @@ function Overview({summary, item, isOffline}) {
             </View>
             <View style={[styles.stack, hasTwoColumns && styles.textColumn]}>
                 <ItemTitle summary={summary} isLikeDisabled={isOffline || !item} />
-                {item && <ItemDescription item={item} />}
                 <ItemActions itemId={summary.id} disabled={isOffline && !item} />
+                {item && <ItemDescription item={item} />}
             </View>
         </View>
     );
