@@ -94,7 +94,7 @@ describe('TileMap', () => {
     });
 
     it('copies byte by byte from a source that overlaps the destination', () => {
-        const {map, background, memory} = new Machine();
+        const {map, memory} = new Machine();
         memory.writeByte(PLANES_START - 1, 7);
         map.setSource(PLANES_START - 1, 32);
 
