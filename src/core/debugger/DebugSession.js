@@ -117,7 +117,7 @@ export class DebugSession extends Observable {
         const {emulator} = this.debugger;
         this.hiddenLayers ^= layerFlag;
         emulator.machine.video.setHiddenLayers(this.hiddenLayers);
-        if (this.isStopped() && !this.debugger.isInsideFrame() && emulator.frameCount > this.state.rewindRange.firstFrame) {
+        if (this.isStopped() && !this.debugger.isInsideFrame() && emulator.frameCount > this.state.rewindRange?.firstFrame) {
             // Replaying the last frame keeps its raster effects.
             this.seekFrame(emulator.frameCount);
             return;

@@ -15,13 +15,15 @@ export class Debugger {
     command = 'continue';
     /** The input of the frame in progress. */
     frameInput = null;
+    /** The cycle counter at the start of the frame in progress. */
+    carriedCycles = 0;
     /** The recorded inputs of the frames that a rewind has undone, which steps use again. */
     undoneInputs = [];
     isRewound = false;
 
     /**
      * @param {import('core/emulator/Emulator').Emulator} emulator It must be between two frames.
-     * @param {import('./TraceLog').TraceLog} log The receiver of the emulator's `onTrace`.
+     * @param {import('./TraceLog').TraceLog} log It may hold earlier output.
      */
     constructor(emulator, log) {
         this.emulator = emulator;
@@ -33,9 +35,10 @@ export class Debugger {
         /** @type {StopReason | null} Null while a command is in progress. */
         this.stopReason = this.getFinalState();
         if (emulator.frameCount > 0) {
-            this.profiler.recordTiming(emulator);
+            this.profiler.recordTiming(emulator, 0);
         }
         emulator.setObserver(this.stepper);
+        emulator.setTraceListener(log.addEntry);
     }
 
     /** @returns {Uint8Array} As of the newest frame that ran to its end: never half-written, and unaffected by `seekFrame`. */
@@ -115,6 +118,7 @@ export class Debugger {
         if (this.isInsideFrame()) {
             this.emulator.runFrame();
         }
+        this.log.discardFrames(this.emulator.frameCount);
     }
 
     /** @private */
@@ -130,12 +134,13 @@ export class Debugger {
             this.undoneInputs.length = 0;
         }
         this.frameInput = this.undoneInputs.shift() ?? liveInput;
+        this.carriedCycles = this.emulator.interpreter.meter.cycles;
     }
 
     /** @private */
     finishFrame() {
         this.history.recordFrame(this.frameInput);
-        this.profiler.recordTiming(this.emulator);
+        this.profiler.recordTiming(this.emulator, this.carriedCycles);
         this.profiler.profiledFrameCount++;
         this.persistentRam = this.emulator.getPersistentRam();
         this.stopReason = this.getFinalState() ?? (this.command === 'frame' ? 'step' : null);

@@ -1,3 +1,4 @@
+import {CYCLES_PER_FRAME} from 'core/basic/limits';
 import {HISTORY_FRAME_COUNT} from './RewindHistory';
 
 /** The number of frames that `listTimings` returns: one second. */
@@ -9,6 +10,7 @@ export const CHART_FRAME_COUNT = 60;
  * @property {number} main Cycles of the main program.
  * @property {number} vbl
  * @property {number} raster
+ * @property {boolean} isOverBudget Whether the main program ran out of cycles.
  * @property {Uint8Array | null} overrunLines For each scanline, 1 if it was black; null if none was.
  */
 
@@ -24,9 +26,13 @@ export class Profiler {
         this.statementCycles = new Float64Array(statementCount);
     }
 
-    /** @param {import('core/emulator/Emulator').Emulator} emulator An emulator that has just completed a frame. */
-    recordTiming({frameCount, cycleUsage, overrunLines}) {
-        this.timings.push({frame: frameCount - 1, ...cycleUsage, overrunLines: overrunLines.includes(1) ? overrunLines.slice() : null});
+    /**
+     * @param {import('core/emulator/Emulator').Emulator} emulator An emulator that has just completed a frame.
+     * @param {number} carriedCycles What earlier frames had used of its budget.
+     */
+    recordTiming({frameCount, cycleUsage, overrunLines}, carriedCycles) {
+        const isOverBudget = carriedCycles + cycleUsage.vbl + cycleUsage.main >= CYCLES_PER_FRAME;
+        this.timings.push({frame: frameCount - 1, ...cycleUsage, isOverBudget, overrunLines: overrunLines.includes(1) ? overrunLines.slice() : null});
         if (this.timings.length > HISTORY_FRAME_COUNT + 2 * CHART_FRAME_COUNT) {
             this.timings = this.timings.slice(CHART_FRAME_COUNT);
         }

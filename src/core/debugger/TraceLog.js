@@ -11,7 +11,7 @@ export class TraceLog {
     nextId = 0;
 
     /** @param {{text: string, line: number, frame: number}} entry */
-    addEntry({text, line, frame}) {
+    addEntry = ({text, line, frame}) => {
         if (this.isMuted) {
             return;
         }
@@ -20,6 +20,15 @@ export class TraceLog {
             this.entries = this.entries.slice(MAX_LOG_ENTRY_COUNT);
         }
         this.entries.push({id: this.nextId++, text, line, frame});
+    };
+
+    /**
+     * @param {number} frame
+     * @returns {boolean} Whether every entry is from that one frame.
+     */
+    isFilledByFrame(frame) {
+        const {entries} = this;
+        return entries.length >= MAX_LOG_ENTRY_COUNT && entries[entries.length - MAX_LOG_ENTRY_COUNT].frame === frame;
     }
 
     /**

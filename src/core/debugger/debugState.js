@@ -4,7 +4,7 @@
  * @property {import('./Debugger').StopReason | null} stopReason Null while the program runs.
  * @property {ReturnType<import('core/emulator/Emulator').Emulator['getPosition']>} position
  * @property {number} frame The frame that is in progress or comes next.
- * @property {{firstFrame: number, lastFrame: number}} rewindRange
+ * @property {{firstFrame: number, lastFrame: number} | null} rewindRange
  * @property {boolean} isTooLargeToRewind
  * @property {import('core/basic/runtime/inspection').StackFrame[]} callStack
  * @property {import('core/basic/runtime/inspection').VariableView[]} variables An array's `values` are not copied.
@@ -30,7 +30,7 @@ export function readMachineState(programDebugger) {
         stopReason,
         position: emulator.getPosition(),
         frame,
-        rewindRange: history.getRange() ?? {firstFrame: frame, lastFrame: frame},
+        rewindRange: history.getRange(),
         isTooLargeToRewind: history.isProgramTooLarge,
         callStack: emulator.getCallStack(),
         variables: emulator.getVariables(),

@@ -21,6 +21,9 @@ const VOICE_FIELDS = [
     'lfoDepth',
 ];
 
+/** Bytes in a row of the hex view. */
+export const ROW_BYTE_COUNT = 8;
+
 /**
  * The address space in ascending order. A region with `itemBytes` is an array of items; `fields` names the bytes of an item, or of the region.
  * @type {{id: string, start: number, itemBytes?: number, fields?: string[]}[]}
@@ -71,6 +74,21 @@ export function formatHex(value, digitCount) {
  */
 export function formatAddress(address) {
     return `$${formatHex(address, 4)}`;
+}
+
+/**
+ * @param {Uint8Array} memory
+ * @param {Uint8Array} previousMemory
+ * @param {number} rowIndex
+ * @returns {{hexBytes: string, changeMask: number}} The row's bytes separated by spaces, and a bit for each that differs from `previousMemory`.
+ */
+export function readMemoryRow(memory, previousMemory, rowIndex) {
+    const start = rowIndex * ROW_BYTE_COUNT;
+    const bytes = Array.from(memory.subarray(start, start + ROW_BYTE_COUNT));
+    return {
+        hexBytes: bytes.map((byte) => formatHex(byte, 2)).join(' '),
+        changeMask: bytes.reduce((mask, byte, column) => (byte === previousMemory[start + column] ? mask : mask | (1 << column)), 0),
+    };
 }
 
 /**

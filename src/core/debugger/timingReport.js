@@ -8,14 +8,14 @@ const MAX_HOT_SPOT_COUNT = 8;
 /** The cycles that each part of a frame may use. Those of the interrupts also count against `main`. */
 export const CYCLE_BUDGETS = Object.freeze({main: CYCLES_PER_FRAME, vbl: VBL_CYCLE_ALLOWANCE, raster: RASTER_CYCLE_ALLOWANCE * SCREEN_HEIGHT});
 
-/** @typedef {{line: number, subName: string | null, cycles: number}} HotSpot `cycles` is the mean for a frame. */
+/** @typedef {{line: number, cycles: number}} HotSpot `cycles` is the mean for a frame. */
 
 /**
- * @param {import('./Profiler').FrameTiming} timing
- * @returns {boolean} Whether the frame used all of its cycles.
+ * @param {number} cycles
+ * @returns {number} Their share of a frame's budget, where 100 is all of it.
  */
-export function isOverBudget({main, vbl, raster}) {
-    return main + vbl + raster >= CYCLES_PER_FRAME;
+export function getFramePercentage(cycles) {
+    return (100 * cycles) / CYCLES_PER_FRAME;
 }
 
 /**
@@ -27,15 +27,19 @@ export function findLatestOverrun(timings) {
     return timing ? {frame: timing.frame, ranges: groupIntoRanges(listIndices(SCREEN_HEIGHT).filter((line) => timing.overrunLines[line]))} : null;
 }
 
-function addCycles(hotSpotsByLine, {line, subName}, cycles) {
-    if (!hotSpotsByLine.has(line)) {
-        hotSpotsByLine.set(line, {line, subName, cycles: 0});
-    }
-    hotSpotsByLine.get(line).cycles += cycles;
-}
-
-function selectCostliest(hotSpotsByLine) {
-    return [...hotSpotsByLine.values()].sort((first, second) => second.cycles - first.cycles || first.line - second.line).slice(0, MAX_HOT_SPOT_COUNT);
+// A long program has thousands of costs, of which all but a few fail the first comparison.
+function selectCostliest(cyclesByLine, frameCount) {
+    let hotSpots = [];
+    let minCycles = 0;
+    cyclesByLine.forEach((cycles, line) => {
+        if (cycles > minCycles) {
+            const index = hotSpots.findLastIndex((hotSpot) => hotSpot.cycles >= cycles) + 1;
+            hotSpots.splice(index, 0, {line, cycles});
+            hotSpots = hotSpots.slice(0, MAX_HOT_SPOT_COUNT);
+            minCycles = hotSpots[MAX_HOT_SPOT_COUNT - 1]?.cycles ?? 0;
+        }
+    });
+    return hotSpots.map(({line, cycles}) => ({line, cycles: cycles / Math.max(1, frameCount)}));
 }
 
 /**
@@ -44,17 +48,16 @@ function selectCostliest(hotSpotsByLine) {
  * @returns {{lines: HotSpot[], subs: HotSpot[]}} Costliest first. A SUB's cycles exclude those of the SUBs that it calls.
  */
 export function findHotSpots({statements, subs}, {statementCycles, frameCount}) {
-    const lineHotSpots = new Map();
-    const subHotSpots = new Map();
-    for (let index = 0; index < statements.length; index++) {
-        if (statementCycles[index] > 0) {
+    const cyclesByLine = new Float64Array(statements[statements.length - 1].line + 1);
+    const cyclesBySubLine = new Float64Array(cyclesByLine.length);
+    statementCycles.forEach((cycles, index) => {
+        if (cycles > 0) {
             const {line, subName} = statements[index];
-            const cycles = statementCycles[index] / Math.max(1, frameCount);
-            addCycles(lineHotSpots, {line, subName}, cycles);
+            cyclesByLine[line] += cycles;
             if (subName !== null) {
-                addCycles(subHotSpots, {line: subs.get(subName).line, subName}, cycles);
+                cyclesBySubLine[subs.get(subName).line] += cycles;
             }
         }
-    }
-    return {lines: selectCostliest(lineHotSpots), subs: selectCostliest(subHotSpots)};
+    });
+    return {lines: selectCostliest(cyclesByLine, frameCount), subs: selectCostliest(cyclesBySubLine, frameCount)};
 }

@@ -43,6 +43,17 @@ export function formatElementName({name, sizes}, elementIndex) {
 }
 
 /**
+ * @param {VariableView} array
+ * @param {string} text Indices separated by commas. Those that are left out at the end are 0.
+ * @returns {number | null} An index of `array.values`, or null if `text` names no element.
+ */
+export function findElementIndex({sizes}, text) {
+    const indices = text.split(',').map(Number);
+    const isValid = text.trim() !== '' && indices.every((index, dimension) => Number.isInteger(index) && index >= 0 && index < sizes[dimension]);
+    return isValid ? sizes.reduce((elementIndex, size, dimension) => elementIndex * size + (indices[dimension] ?? 0), 0) : null;
+}
+
+/**
  * @param {VariableView} variable
  * @param {VariableView[]} previousVariables
  * @returns {boolean} Whether `variable` is a scalar that is new or has another value.

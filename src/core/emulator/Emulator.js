@@ -38,10 +38,8 @@ export class Emulator {
     constructor({sourceCode, timerStart = 0, onTrace, ...machineOptions}) {
         this.program = parseProgram(sourceCode);
         this.machine = new Machine(machineOptions);
-        this.interpreter = new Interpreter(this.program, this.machine, {
-            timerStart: Math.floor(timerStart),
-            onTrace: onTrace ? (text, line) => onTrace({text, line, frame: this.frameCount}) : null,
-        });
+        this.interpreter = new Interpreter(this.program, this.machine, {timerStart: Math.floor(timerStart)});
+        this.setTraceListener(onTrace);
         this.frameLoop = new FrameLoop(this.interpreter, this.machine);
         /** The indexed picture. Each frame overwrites it. */
         this.frame = this.machine.video.frame;
@@ -107,6 +105,13 @@ export class Emulator {
             needsStartButton: state.needsStartButton || state.isPaused,
             hasUnsavedChanges: diskDrive.state.hasUnsavedChanges,
         };
+    }
+
+    /** @param {EmulatorOptions['onTrace'] | null} onTrace Without one, TRACE formats nothing. Call this between frames. */
+    setTraceListener(onTrace) {
+        const {runtime, codeCache} = this.interpreter;
+        runtime.onTrace = onTrace ? (text, line) => onTrace({text, line, frame: this.frameCount}) : null;
+        codeCache.discardCode();
     }
 
     /** @param {import('core/basic/runtime/Interpreter').StatementObserver | null} observer Takes effect with the next `runFrame`. */

@@ -7,7 +7,7 @@ const PALETTE_BYTES = 4;
  * @param {Uint8Array} memoryBytes
  * @param {number} index 0 to 3: BG 0 x, BG 0 y, BG 1 x, BG 1 y.
  */
-function readScrollOffset(memoryBytes, index) {
+export function readScrollOffset(memoryBytes, index) {
     return memoryBytes[SCROLL_START + index] | (((memoryBytes[SCROLL_HIGH_REGISTER] >> index) & 1) << 8);
 }
 

@@ -93,6 +93,10 @@ export class RunSession extends Observable {
         if (this.keyboardPanel.mode === 'off') {
             this.input.clearKeys();
         }
+        // Formatting thousands of messages in each frame would slow a game that nobody is debugging.
+        if (this.debugSession === null && this.traceLog.isFilledByFrame(emulator.frameCount - 1)) {
+            emulator.setTraceListener(null);
+        }
         return emulator;
     }
 
@@ -189,7 +193,7 @@ export class RunSession extends Observable {
                 persistentRam: persistentRam.bytes,
                 onDiskSave: (contents) => this.trackWrite(disk.save(contents)),
                 onDiskFull: () => disk.markFull(),
-                onTrace: (entry) => this.traceLog.addEntry(entry),
+                onTrace: this.traceLog.addEntry,
             });
         } catch (error) {
             if (!(error instanceof BasicError)) {

@@ -17,10 +17,10 @@ export class Interpreter {
     /**
      * @param {import('../parser/parseProgram').ParsedProgram} program
      * @param {import('core/machine/Machine').Machine} machine
-     * @param {{timerStart: number, onTrace: ((text: string, line: number) => void) | null}} options
+     * @param {{timerStart: number}} options
      */
-    constructor(program, machine, {timerStart, onTrace}) {
-        this.runtime = new Runtime(program, machine, {timerStart: timerStart % TIMER_PERIOD, onTrace});
+    constructor(program, machine, {timerStart}) {
+        this.runtime = new Runtime(program, machine, {timerStart: timerStart % TIMER_PERIOD});
         this.state = this.runtime.state;
         this.meter = this.runtime.meter;
         this.codeCache = new CodeCache(this.runtime);
@@ -129,10 +129,10 @@ export class Interpreter {
         let {instruction} = state;
         let {cycles} = meter;
         let canSuspend = !isResuming;
-        meter.sliceLimit = 0;
         while (!state.hasYielded && cycles < maxCycles && meter.work < maxWork) {
             const {index} = instruction.statement;
-            if (watchFlags[index] && canSuspend && observer.shouldSuspend(instruction.statement, this.runtime.callStack.depth)) {
+            const isWatched = watchFlags[index];
+            if (isWatched && canSuspend && observer.shouldSuspend(instruction.statement, this.runtime.callStack.depth)) {
                 state.isSuspended = true;
                 return;
             }
@@ -140,6 +140,8 @@ export class Interpreter {
             canSuspend = true;
             meter.cycles = cycles + instruction.cycles;
             meter.work++;
+            // A jump to itself spends the whole slice at once.
+            meter.sliceLimit = isWatched ? 0 : maxCycles - cycles;
             instruction = instruction.execute();
             state.instruction = instruction;
             cycles = meter.cycles;

@@ -41,12 +41,13 @@ export class Runtime {
     /**
      * @param {import('../parser/parseProgram').ParsedProgram} program
      * @param {import('core/machine/Machine').Machine} machine
-     * @param {{timerStart: number, onTrace: ((text: string, line: number) => void) | null}} options
+     * @param {{timerStart: number}} options
      */
-    constructor(program, machine, {timerStart, onTrace}) {
+    constructor(program, machine, {timerStart}) {
         this.program = program;
         this.machine = machine;
-        this.onTrace = onTrace;
+        /** @type {((text: string, line: number) => void) | null} */
+        this.onTrace = null;
         this.state = createState(timerStart);
         this.meter = new CycleMeter();
         this.callStack = new CallStack();

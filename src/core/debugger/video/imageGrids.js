@@ -36,6 +36,15 @@ export function getGridSide({columnCount, cellSpan}) {
 /**
  * @param {ImageGrid} grid
  * @param {number} index
+ * @returns {ImageGrid} That cell alone.
+ */
+export function extractGridCell({cellSpan, cells, imageSpans}, index) {
+    return {columnCount: 1, cellSpan, cells: cells.subarray(2 * index, 2 * index + 2), imageSpans: imageSpans && [imageSpans[index]]};
+}
+
+/**
+ * @param {ImageGrid} grid
+ * @param {number} index
  * @returns {{character: number, palette: number, flipX: number, flipY: number, priority: number}} With the values that BASIC uses.
  */
 export function readGridCell({cells}, index) {
@@ -50,12 +59,29 @@ export function readGridCell({cells}, index) {
     };
 }
 
+function findCharacterPalettes(memory) {
+    const palettes = new Uint8Array(CHARACTER_COUNT);
+    for (const {columnCount, cellSpan, cells, imageSpans} of [readPlaneGrid(memory, 1), readPlaneGrid(memory, 0), readSpriteGrid(memory)]) {
+        for (let index = 0; index < columnCount * columnCount; index++) {
+            const span = imageSpans ? imageSpans[index] : cellSpan;
+            for (let y = 0; y < span; y++) {
+                for (let x = 0; x < span; x++) {
+                    palettes[cells[2 * index] + y * SHEET_COLUMNS + x] = cells[2 * index + 1] & Attribute.PALETTE;
+                }
+            }
+        }
+    }
+    return palettes;
+}
+
 /**
- * @param {number} palette
+ * @param {Uint8Array} memory
+ * @param {number | null} palette Null gives each character the palette of a cell or sprite that shows it, or else palette 0.
  * @returns {ImageGrid} All characters.
  */
-export function buildCharacterGrid(palette) {
-    const cells = new Uint8Array(2 * CHARACTER_COUNT).map((_, offset) => (offset % 2 === 0 ? offset / 2 : palette));
+export function readCharacterGrid(memory, palette) {
+    const palettes = palette === null ? findCharacterPalettes(memory) : new Uint8Array(CHARACTER_COUNT).fill(palette);
+    const cells = new Uint8Array(2 * CHARACTER_COUNT).map((_, offset) => (offset % 2 === 0 ? offset >> 1 : palettes[offset >> 1]));
     return {columnCount: SHEET_COLUMNS, cellSpan: 1, cells};
 }
 
