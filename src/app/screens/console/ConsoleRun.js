@@ -1,6 +1,7 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useState, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
+import {DebuggerView} from 'app/screens/debugger/DebuggerView';
 import {describeNotice} from './describeNotice';
 import {Handheld} from './Handheld';
 import {openSourceLine} from './openSourceLine';
@@ -12,7 +13,7 @@ import {ErrorSheet} from './sheets/ErrorSheet';
 import {PauseSheet} from './sheets/PauseSheet';
 
 /**
- * The handheld and its sheets around an open session. The program runs while no sheet is open.
+ * The handheld or the debugger, and their sheets, around an open session. The program runs while no sheet is open and the debugger has not stopped it.
  * @param {{session: import('core/playback/RunSession').RunSession, programRef: object}} props
  */
 export function ConsoleRun({session, programRef}) {
@@ -27,8 +28,12 @@ export function ConsoleRun({session, programRef}) {
 
     const openMenu = () => setIsMenuOpen(true);
     const exit = () => navigation.goBack();
-    const isPlaying = isFocused && !runState.error && !isMenuOpen && !discardGuard.isAsking && !sharing.isSharingScreenshot;
-    usePlayback(session, {isPlaying, keepsDisplayAwake: runState.state !== 'ended', onPauseRequest: openMenu});
+    const {debugSession} = session;
+    const openDebugger = session.canDebug() ? () => session.openDebugger() : undefined;
+    const editLine = (line) => openSourceLine(navigation, programRef, line);
+    const isCovered = !isFocused || isMenuOpen || discardGuard.isAsking || sharing.isSharingScreenshot;
+    const isPlaying = !isCovered && !runState.error && runState.debuggerMode !== 'stopped';
+    usePlayback(session, {isPlaying, keepsDisplayAwake: runState.state !== 'ended', onPauseRequest: debugSession ? () => debugSession.pause() : openMenu});
 
     function closeMenu() {
         sharing.cancelGif();
@@ -51,18 +56,15 @@ export function ConsoleRun({session, programRef}) {
 
     const diskOwner = session.storage.disk.owner;
     const notice = describeNotice(runState, diskOwner, t, {restart, retrySave: () => session.retrySave(), showError: () => setDismissedError(null)});
+    const deviceProps = {session, runState, isPlaying, notice, onExit: exit};
 
     return (
         <>
-            <Handheld
-                session={session}
-                runState={runState}
-                isPlaying={isPlaying}
-                notice={notice}
-                onExit={exit}
-                onPause={openMenu}
-                onScreenshot={() => sharing.shareScreenshot({onFinish: openMenu})}
-            />
+            {debugSession ? (
+                <DebuggerView {...deviceProps} debugSession={debugSession} programRef={programRef} onRestart={restart} onEditLine={editLine} />
+            ) : (
+                <Handheld {...deviceProps} onPause={openMenu} onScreenshot={() => sharing.shareScreenshot({onFinish: openMenu})} onDebug={openDebugger} />
+            )}
             <PauseSheet
                 visible={isMenuOpen}
                 session={session}
@@ -74,10 +76,11 @@ export function ConsoleRun({session, programRef}) {
                 onExit={exit}
             />
             <ErrorSheet
-                error={runState.error === dismissedError ? null : runState.error}
+                error={debugSession || runState.error === dismissedError ? null : runState.error}
                 sourceCode={session.program.sourceCode}
                 onClose={() => setDismissedError(runState.error)}
-                onGoToLine={(line) => openSourceLine(navigation, programRef, line)}
+                onGoToLine={editLine}
+                onDebug={openDebugger}
                 onRestart={runState.isCompiled ? restart : undefined}
                 onExit={exit}
             />

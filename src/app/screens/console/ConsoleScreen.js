@@ -5,12 +5,12 @@ import {useTheme} from 'app/theme';
 import {ConsoleRun} from './ConsoleRun';
 import {useRunSession} from './session/useRunSession';
 
-/** Runs `route.params.programRef`. A tool also gets `diskRef`, the program whose data it edits. */
+/** Runs `route.params.programRef`. A tool also gets `diskRef`, the program whose data it edits. `debug: 'start'` stops at the first line. */
 export function ConsoleScreen({route}) {
-    const {programRef, diskRef} = route.params;
+    const {programRef, diskRef, debug} = route.params;
     const {t} = useTranslation('console');
     const {device} = useTheme();
-    const {session, error, reload} = useRunSession(programRef, diskRef);
+    const {session, error, reload} = useRunSession(programRef, diskRef, debug);
 
     if (session) {
         return <ConsoleRun session={session} programRef={programRef} />;

@@ -22,8 +22,9 @@ import {NOTICE_HEIGHT} from './layout/geometry';
  * @param {() => void} props.onExit
  * @param {() => void} props.onPause
  * @param {() => void} props.onScreenshot
+ * @param {() => void} [props.onDebug]
  */
-export function Handheld({session, runState, isPlaying, notice, onExit, onPause, onScreenshot}) {
+export function Handheld({session, runState, isPlaying, notice, onExit, onPause, onScreenshot, onDebug}) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const {width, height, scale} = useWindowDimensions();
@@ -44,6 +45,7 @@ export function Handheld({session, runState, isPlaying, notice, onExit, onPause,
                 rect={layout.header}
                 title={layout.isLandscape ? undefined : session.program.name}
                 onExit={onExit}
+                onToggleDebugger={onDebug}
                 onShowKeyboard={canShowKeyboard ? () => session.setKeyboardOpen(true) : undefined}
                 {...(hasSystemButtons ? {onScreenshot} : systemActions)}
             />

@@ -9,17 +9,19 @@ import {CircleAlert, CircleCheck, CirclePause, HardDrive, Lightbulb, Lock} from 
  * @returns {object | null} Props of a `Banner`.
  */
 export function describeNotice(runState, diskOwner, t, actions) {
+    // The debugger has its own way to show an error and the end of the program.
+    const isDebugging = runState.debuggerMode !== 'closed';
     if (runState.saveFailure === 'writeFailed') {
         return {tone: 'error', icon: CircleAlert, message: t('notice.writeFailed'), action: {label: t('common:retry'), onPress: actions.retrySave}};
     }
-    if (runState.error) {
+    if (runState.error && !isDebugging) {
         const action = {label: t('notice.showError'), onPress: actions.showError};
         return {tone: 'error', icon: CircleAlert, message: t('notice.failed', {line: runState.error.line}), action};
     }
     if (runState.saveFailure === 'full') {
         return {tone: 'error', icon: HardDrive, message: t('notice.diskFull')};
     }
-    if (runState.state === 'ended') {
+    if (runState.state === 'ended' && !isDebugging) {
         return {tone: 'success', icon: CircleCheck, message: t('notice.ended'), action: {label: t('notice.runAgain'), onPress: actions.restart}};
     }
     if (runState.state === 'paused') {

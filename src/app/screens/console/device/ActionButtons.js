@@ -19,6 +19,8 @@ const REACH = 0.4;
 // A thumb presses both buttons when its distances to them differ by less than this.
 const SHARED_BAND = 0.09;
 
+const MIN_LABEL_POINTS = 16;
+
 function findPressedBits(point, size) {
     const distances = BUTTONS.map(({x, y}) => Math.hypot(point.x / size - x, point.y / size - y));
     const maxDistance = Math.min(Math.min(...distances) + SHARED_BAND, REACH);
@@ -27,9 +29,9 @@ function findPressedBits(point, size) {
 
 /**
  * The A and B buttons. A thumb can roll from one to the other, or press both from between them.
- * @param {{size: number, input: import('core/input/InputBuffer').InputBuffer}} props `size` is the side of their square, in points.
+ * @param {{size: number, input: import('core/input/InputBuffer').InputBuffer, latchedBits: number}} props `size` is the side of their square, in points.
  */
-export function ActionButtons({size, input}) {
+export function ActionButtons({size, input, latchedBits}) {
     const {t} = useTranslation('console');
     const {pressedBits, updatePressedBits, tapButton} = usePressedButtons(input, 'actionButtons', 'press');
     const diameter = Math.round(size * DIAMETER);
@@ -46,9 +48,10 @@ export function ActionButtons({size, input}) {
                         styles.button,
                         {left: x * size - diameter / 2, top: y * size - diameter / 2, width: diameter, height: diameter},
                         (pressedBits & BUTTON_BITS[name]) !== 0 && styles.pressed,
+                        (latchedBits & BUTTON_BITS[name]) !== 0 && [styles.pressed, styles.latched],
                     ]}
                     onActivate={() => tapButton(BUTTON_BITS[name])}>
-                    <DeviceText size={Math.round(size * LABEL_SIZE)} color={DEVICE_COLORS.buttonText}>
+                    <DeviceText size={Math.max(MIN_LABEL_POINTS, Math.round(size * LABEL_SIZE))} color={DEVICE_COLORS.buttonText}>
                         {t(`gamepad.${name}`)}
                     </DeviceText>
                 </SurfaceButton>
@@ -69,4 +72,5 @@ const styles = StyleSheet.create({
         boxShadow: `inset 0 2px 0 ${highlight}, inset 0 -26px 24px -10px ${buttonShade}, 0 5px 0 ${buttonEdge}, 0 9px 10px ${dropShadow}`,
     },
     pressed: {backgroundColor: buttonShade, boxShadow: `inset 0 2px 5px ${dropShadow}, 0 1px 0 ${buttonEdge}`, transform: [{translateY: 4}]},
+    latched: {borderWidth: 2, borderColor: DEVICE_COLORS.keyText},
 });

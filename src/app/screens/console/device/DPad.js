@@ -33,12 +33,13 @@ function buildTilt(pressedBits, size) {
 
 /**
  * An eight-way d-pad that rocks under a sliding thumb.
- * @param {{size: number, input: import('core/input/InputBuffer').InputBuffer}} props `size` is the diameter of its recess, in points.
+ * @param {{size: number, input: import('core/input/InputBuffer').InputBuffer, latchedBits: number}} props `size` is the diameter of its recess, in points.
  */
-export function DPad({size, input}) {
+export function DPad({size, input, latchedBits}) {
     const {t} = useTranslation('console');
     const {device} = useTheme();
     const {pressedBits, updatePressedBits, tapButton} = usePressedButtons(input, 'dpad', 'tick');
+    const heldBits = pressedBits | latchedBits;
 
     function handlePoints(points) {
         const point = points.at(-1);
@@ -52,12 +53,12 @@ export function DPad({size, input}) {
             </Svg>
             {/* The outer view flattens the tilt, which on iOS would otherwise sink half of the cross behind its edge. */}
             <View collapsable={false} style={StyleSheet.absoluteFill}>
-                <View style={{transform: buildTilt(pressedBits, size)}}>
+                <View style={{transform: buildTilt(heldBits, size)}}>
                     <Svg width={size} height={size} viewBox={VIEW_BOX}>
                         <Path d={CROSS_PATH} fill={device.key} stroke={DEVICE_COLORS.highlight} strokeWidth={0.5} />
                         <Circle r={7.5} fill={DEVICE_COLORS.recessShadow} />
                         {DIRECTIONS.map(({name, arrowPath}) => (
-                            <Path key={name} d={arrowPath} fill={pressedBits & BUTTON_BITS[name] ? DEVICE_COLORS.button : DEVICE_COLORS.engraving} />
+                            <Path key={name} d={arrowPath} fill={heldBits & BUTTON_BITS[name] ? DEVICE_COLORS.button : DEVICE_COLORS.engraving} />
                         ))}
                     </Svg>
                 </View>

@@ -9,14 +9,15 @@ import {SystemButton} from './SystemButton';
 /**
  * The d-pad, A and B, Start, Pause and the speaker, where `layout` puts them.
  * @param {object} props
- * @param {import('../layout/computeLayout').ConsoleLayout} props.layout
- * @param {import('core/input/InputBuffer').InputBuffer} props.input
+ * @param {Partial<import('../layout/computeLayout').ConsoleLayout>} props.layout
+ * @param {Pick<import('core/input/InputBuffer').InputBuffer, 'setButtons'>} props.input
+ * @param {number} [props.latchedBits] Buttons that look pressed without a finger.
  * @param {boolean} props.isVisible
  * @param {boolean} props.isPlaying
  * @param {() => void} [props.onStart] Without it, there is no Start button.
- * @param {() => void} props.onPause
+ * @param {() => void} [props.onPause]
  */
-export function Gamepad({layout, input, isVisible, isPlaying, onStart, onPause}) {
+export function Gamepad({layout, input, latchedBits = 0, isVisible, isPlaying, onStart, onPause}) {
     const {t} = useTranslation('console');
     const {dpad, actionButtons, systemButtons, speaker} = layout;
     // A pause remounts the controls, because a finger that lifts while the app is in the background sends no event.
@@ -25,10 +26,10 @@ export function Gamepad({layout, input, isVisible, isPlaying, onStart, onPause})
     return (
         <>
             <SlidingView rect={dpad} isVisible={isVisible}>
-                <DPad key={controlKey} size={dpad.width} input={input} />
+                <DPad key={controlKey} size={dpad.width} input={input} latchedBits={latchedBits} />
             </SlidingView>
             <SlidingView rect={actionButtons} isVisible={isVisible}>
-                <ActionButtons key={controlKey} size={actionButtons.width} input={input} />
+                <ActionButtons key={controlKey} size={actionButtons.width} input={input} latchedBits={latchedBits} />
             </SlidingView>
             {speaker && (
                 <SlidingView rect={speaker} isVisible={isVisible}>

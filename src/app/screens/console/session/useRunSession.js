@@ -9,9 +9,10 @@ import {useToast} from 'app/providers/ToastProvider';
  * Opens a run session, and closes it when the component unmounts.
  * @param {import('app/hooks/useProgramLoader').ProgramRef} programRef
  * @param {import('app/hooks/useProgramLoader').ProgramRef} [diskRef]
+ * @param {'start'} [debug] See `openRunSession`.
  * @returns {{session?: import('core/playback/RunSession').RunSession, error?: Error, reload: () => void}}
  */
-export function useRunSession(programRef, diskRef) {
+export function useRunSession(programRef, diskRef, debug) {
     const {t} = useTranslation();
     const {showToast} = useToast();
     const services = useServices();
@@ -19,7 +20,7 @@ export function useRunSession(programRef, diskRef) {
     const [result, setResult] = useState({});
     const [attemptCount, setAttemptCount] = useState(0);
 
-    const openSession = useEffectEvent(() => openRunSession({programRef, diskRef, loadProgram, services}));
+    const openSession = useEffectEvent(() => openRunSession({programRef, diskRef, debug, loadProgram, services}));
     const closeSession = useEffectEvent(async (session) => {
         if (!(await session.close())) {
             showToast(t('saveFailed'), {tone: 'error'});
@@ -38,7 +39,7 @@ export function useRunSession(programRef, diskRef) {
             setResult({});
             outcome.then(({session}) => session && closeSession(session));
         };
-    }, [attemptCount, diskRef, programRef]);
+    }, [attemptCount, debug, diskRef, programRef]);
 
     return {...result, reload: () => setAttemptCount(attemptCount + 1)};
 }

@@ -1,7 +1,7 @@
-import {CircleAlert, CornerDownRight} from 'lucide-react-native';
+import {Bug, CircleAlert, CornerDownRight} from 'lucide-react-native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, CodeBlock, Sheet} from 'app/components';
+import {Button, ButtonRow, Card, CodeBlock, Sheet} from 'app/components';
 import {describeBasicError} from 'app/i18n/describeBasicError';
 import {useTheme} from 'app/theme';
 import {RestartExitRow} from './RestartExitRow';
@@ -13,10 +13,11 @@ import {RestartExitRow} from './RestartExitRow';
  * @param {string} props.sourceCode
  * @param {() => void} props.onClose
  * @param {(line: number) => void} props.onGoToLine
+ * @param {() => void} [props.onDebug]
  * @param {() => void} [props.onRestart]
  * @param {() => void} props.onExit
  */
-export function ErrorSheet({error, sourceCode, onClose, onGoToLine, onRestart, onExit}) {
+export function ErrorSheet({error, sourceCode, onClose, onGoToLine, onDebug, onRestart, onExit}) {
     const {t} = useTranslation('console');
     const {colors} = useTheme();
     // Outlives `error`, so that the sheet keeps its content while it slides out.
@@ -43,7 +44,10 @@ export function ErrorSheet({error, sourceCode, onClose, onGoToLine, onRestart, o
             <Card>
                 <CodeBlock code={contextLines.join('\n').trimEnd()} firstLine={firstLine} markedLine={line} />
             </Card>
-            <Button icon={CornerDownRight} label={t('error.goToLine')} onPress={() => onGoToLine(line)} />
+            <ButtonRow>
+                <Button icon={CornerDownRight} label={t('error.goToLine')} onPress={() => onGoToLine(line)} />
+                {onDebug && <Button variant="secondary" icon={Bug} label={t('debugger:open')} onPress={onDebug} />}
+            </ButtonRow>
             <RestartExitRow onRestart={onRestart} onExit={onExit} />
         </Sheet>
     );
