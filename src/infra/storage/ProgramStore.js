@@ -20,6 +20,7 @@ import {ProgramSummaries} from './ProgramSummaries';
 export class ProgramStore extends Observable {
     #mutex = new Mutex();
     #editLocks = new Set();
+    #isBatching = false;
     #files;
     #repository;
     #summaries;
@@ -172,6 +173,20 @@ export class ProgramStore extends Observable {
         }
     }
 
+    /** @param {() => Promise<void>} runWrites For sync: listeners are notified once, when it ends, so the Library does not render for each write. */
+    async batchNotifications(runWrites) {
+        const previousLists = this.#summaries.getLists();
+        this.#isBatching = true;
+        try {
+            await runWrites();
+        } finally {
+            this.#isBatching = false;
+            if (this.#summaries.getLists() !== previousLists) {
+                this.notifyListeners();
+            }
+        }
+    }
+
     /**
      * For sync: reads and replaces a whole record, with no other operation in between.
      * @template Result
@@ -201,7 +216,9 @@ export class ProgramStore extends Observable {
 
     #handleChange() {
         this.#summaries.invalidateLists();
-        this.notifyListeners();
+        if (!this.#isBatching) {
+            this.notifyListeners();
+        }
     }
 
     #requireProgram(id, program) {

@@ -146,14 +146,18 @@ export class AccountSync {
         let hasMore = true;
         while (hasMore) {
             const page = await this.#syncApi.listChanges(this.#progress.cursor);
-            for (const change of this.#excludeMergedChanges(page.changes)) {
-                // A program that cannot be read must not hold up the cursor. The next pass retries its change and reports the error.
-                await this.merger.mergeChange(change).catch(() => this.#inbox.writeRecord(change));
-            }
+            await this.#programStore.batchNotifications(() => this.#mergeChanges(page.changes));
             if (page.cursor !== this.#progress.cursor) {
                 await this.#saveProgress({cursor: page.cursor});
             }
             hasMore = page.hasMore;
+        }
+    }
+
+    async #mergeChanges(changes) {
+        for (const change of this.#excludeMergedChanges(changes)) {
+            // A program that cannot be read must not hold up the cursor. The next pass retries its change and reports the error.
+            await this.merger.mergeChange(change).catch(() => this.#inbox.writeRecord(change));
         }
     }
 

@@ -53,6 +53,26 @@ describe('transfer', () => {
         expect(tablet.programStore.getSummaries()).toHaveLength(250);
     });
 
+    it('notifies the Library once for a page of downloads', async () => {
+        await Promise.all(Array.from({length: 20}, () => phone.programStore.createProgram(buildFields())));
+        await phone.syncEngine.syncNow();
+        const listener = jest.fn();
+        tablet.programStore.subscribe(listener);
+
+        await tablet.syncEngine.syncNow();
+
+        expect(listener).toHaveBeenCalledTimes(1);
+    });
+
+    it('keeps to the backoff while only an upload fails', async () => {
+        server.addRoute('PUT', /programs/, () => buildErrorResponse(500, 'internal_error'));
+
+        await phone.saveAndSync(id, {sourceCode: 'NEW'});
+        await jest.advanceTimersByTimeAsync(60000);
+
+        expect(listUploads().length).toBeLessThan(8);
+    });
+
     it("replaces a damaged program with the server's copy", async () => {
         const {fileSystem} = tablet.storage.adapters;
         const [fileName] = await fileSystem.listDirectory(`/documents/programs/${id}`);
