@@ -17,6 +17,9 @@ const settingsSchema = z.object({
     syncEnabled: z.boolean().catch(true),
     keyMap: z.object({player1: playerKeysSchema, player2: playerKeysSchema}).catch(DEFAULT_KEY_MAP),
     blockedAuthors: z.array(z.object({id: z.string(), handle: z.string()})).catch([]),
+    tutorialProgress: z
+        .object({completedChapterIds: z.array(z.string()), lastChapterId: z.string().nullable()})
+        .catch({completedChapterIds: [], lastChapterId: null}),
 });
 
 /** @typedef {z.infer<typeof settingsSchema>} Settings */

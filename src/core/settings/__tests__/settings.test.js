@@ -10,6 +10,7 @@ it('has a default for every setting', () => {
         syncEnabled: true,
         keyMap: DEFAULT_KEY_MAP,
         blockedAuthors: [],
+        tutorialProgress: {completedChapterIds: [], lastChapterId: null},
     });
 });
 
