@@ -6,7 +6,7 @@ import {useStorageAction} from 'app/hooks/useStorageAction';
 import {useServices} from 'app/providers/ServicesProvider';
 
 /**
- * The Library's actions on programs. Each takes a `ProgramSummary`, except `createProgram`, which takes a kind.
+ * The Library's actions on programs. Each takes a `ProgramSummary`, except `createProgram`, which takes a kind and optional `ProgramFields`.
  * @returns {{getUnusedName: (baseName: string) => string, createProgram: Function, openProgram: Function, playProgram: Function, duplicateProgram: Function}}
  */
 export function useProgramActions() {
@@ -32,11 +32,11 @@ export function useProgramActions() {
         navigation.navigate('Console', {programRef: {source: 'library', id}});
     }
 
-    async function createProgram(kind) {
+    async function createProgram(kind, {name = t(`defaultName.${kind}`), ...content} = {}) {
         // A double tap must not create two programs.
         if (!isCreatingRef.current) {
             isCreatingRef.current = true;
-            await runStorageAction(async () => openProgram(await programStore.createProgram({name: getUnusedName(t(`defaultName.${kind}`)), kind})));
+            await runStorageAction(async () => openProgram(await programStore.createProgram({...content, name: getUnusedName(name), kind})));
             isCreatingRef.current = false;
         }
     }
