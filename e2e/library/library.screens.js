@@ -1,5 +1,6 @@
 import {chooseProgramAction, getButton, pickFile, pressSheetButton, readExample, receiveProgram} from '../support/library';
 import {test} from '../support/test';
+import {damageStoredPrograms, openHistoryAfterEdit} from './scenarios';
 
 const EXAMPLE_IDS = ['meadow-tiles', 'the-lighthouse', 'brick-out', 'raster-wave', 'star-patrol', 'hop-hill'];
 
@@ -16,6 +17,28 @@ test('import', async ({page, captureScreen}) => {
     await pickFile(page, 'Broken.nx', 'END\n#2:MAIN CHARACTERS\n00ZZ\n');
     await page.getByText('Not a valid program file').waitFor();
     await captureScreen('library-import-error');
+});
+
+test('version history', async ({page, captureScreen}) => {
+    const program = readExample('raster-wave');
+    await openHistoryAfterEdit(page, program, program.sourceCode.replace('WAIT VBL', "' HALF SPEED\nWAIT 2"));
+    await captureScreen('history');
+    await getButton(page, /Created/).click();
+    await captureScreen('history-restore');
+});
+
+test('damaged program', async ({page, captureScreen}) => {
+    await receiveProgram(page, {name: 'Maze'});
+    await damageStoredPrograms(page);
+    await getButton(page, /Damaged/).click();
+    await captureScreen('library-damaged');
+});
+
+test('nothing deleted', async ({page, captureScreen}) => {
+    await getButton(page, 'Library menu').click();
+    await pressSheetButton(page, /^Recently deleted/);
+    await page.getByText('Nothing deleted').waitFor();
+    await captureScreen('library-recently-deleted-empty');
 });
 
 test.describe('with programs', () => {
