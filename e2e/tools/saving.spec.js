@@ -49,6 +49,12 @@ test.describe('Unsaved work in a tool @tools', () => {
         await expect(getProgramCards(page, 'Gift')).toBeVisible();
     });
 
+    test('an incoming Gallery link asks first', async ({page}) => {
+        await receiveUrl(page, `dotcade://gallery/${crypto.randomUUID()}`);
+
+        await expect(getDiscardSheet(page)).toBeVisible();
+    });
+
     test('a failed write is reported and can be repeated', async ({page}) => {
         await page.evaluate(() => (window.shouldFailFileWrites = true));
         await tapConsole(page, Control.SAVE);
