@@ -50,6 +50,7 @@ test.describe('opening the debugger @debugger', () => {
         await focusCode(page);
         await page.keyboard.press('Control+Home');
         await page.keyboard.press('Enter');
+        await pressButtons(page, 'Hide keyboard');
 
         await chooseEditorMenuItem(page, 'Debug');
         await pressButtons(page, 'Continue');

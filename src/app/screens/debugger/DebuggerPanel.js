@@ -1,12 +1,11 @@
-import {CircleAlert} from 'lucide-react-native';
 import {useCallback, useMemo, useState, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Banner, SegmentedControl} from 'app/components';
-import {describeBasicError} from 'app/i18n/describeBasicError';
+import {Banner, SegmentedControl, Text} from 'app/components';
 import {createStyleHook, RADIUS, SCREEN_PADDING} from 'app/theme';
 import {CodeTab} from './code/CodeTab';
+import {ErrorBanner} from './code/ErrorBanner';
 import {useSourceFocus} from './code/useSourceFocus';
 import {RewindBar} from './controls/RewindBar';
 import {StepButtons} from './controls/StepButtons';
@@ -18,13 +17,8 @@ import {VideoTab} from './video/VideoTab';
 
 const TAB_NAMES = ['code', 'timing', 'video', 'memory', 'log'];
 const VERTICAL_PADDING = 12;
-const MIN_CONTENT_HEIGHT = 60;
-
-function describeError(error, t, onEditLine) {
-    const {title, hint} = describeBasicError(error, t);
-    const action = {label: t('code.edit'), onPress: () => onEditLine(error.line)};
-    return {tone: 'error', icon: CircleAlert, title: t('code.errorTitle', {title}), message: hint, action};
-}
+const MIN_HEIGHT_WITH_CONTENT = 270;
+const MIN_HEIGHT_WITH_ERROR_HINT = 460;
 
 /**
  * The tabs, above the controls that all of them share.
@@ -49,6 +43,7 @@ export function DebuggerPanel({session, debugSession, layout, error, notice, bre
     const [focus, selectLine] = useSourceFocus(state);
     const [size, onLayout] = useLayoutSize();
     const {program, machine} = session.emulator;
+    const hasContent = layout.panelEdge !== 'none' || layout.panel.height >= MIN_HEIGHT_WITH_CONTENT;
 
     const showLine = useCallback(
         (line) => {
@@ -78,11 +73,18 @@ export function DebuggerPanel({session, debugSession, layout, error, notice, bre
         <View style={[styles.panel, layout.panel, styles[`${layout.panelEdge}Edge`], safeArea[layout.panelEdge]]}>
             <SegmentedControl label={t('title')} options={TAB_NAMES.map((value) => ({value, label: t(`tabs.${value}`)}))} value={tab} onChange={setTab} />
             {notice && <Banner {...notice} style={styles.banner} />}
-            {error && tab === 'code' && <Banner {...describeError(error, t, onEditLine)} style={styles.banner} />}
+            {error && tab === 'code' && (
+                <ErrorBanner error={error} hasHint={layout.panel.height >= MIN_HEIGHT_WITH_ERROR_HINT} onEditLine={onEditLine} style={styles.banner} />
+            )}
             <View style={styles.content} onLayout={onLayout}>
-                {size.height >= MIN_CONTENT_HEIGHT && tabElements[tab]}
+                {hasContent && size.height > 0 && tabElements[tab]}
+                {!hasContent && (
+                    <Text variant="caption" color="textSecondary" align="center">
+                        {t('noRoom')}
+                    </Text>
+                )}
             </View>
-            <RewindBar state={state} debugSession={debugSession} />
+            {hasContent && <RewindBar state={state} debugSession={debugSession} />}
             <StepButtons stopReason={state.stopReason} debugSession={debugSession} width={size.width} onRestart={onRestart} />
         </View>
     );

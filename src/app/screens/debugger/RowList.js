@@ -8,7 +8,7 @@ const WINDOW_SIZE = 3;
 function MeasuredRowList({height, rowCount, rowHeight, target, targetAlignment = 'center', renderRow}) {
     const listRef = useRef(null);
     const visibleRowCount = height / rowHeight;
-    const leadingRowCount = targetAlignment === 'center' ? Math.floor((visibleRowCount - 1) / 2) : 0;
+    const leadingRowCount = targetAlignment === 'center' ? Math.trunc((visibleRowCount - 1) / 2) : 0;
     const alignedTopIndex = Math.max(0, Math.min((target?.index ?? 0) - leadingRowCount, rowCount - Math.max(1, Math.floor(visibleRowCount))));
     const [initialIndex] = useState(alignedTopIndex);
     const topIndex = useRef(initialIndex);

@@ -9,10 +9,10 @@ const MIN_PAD_SIZE = 70;
 const MIN_PAD_SHARE = 0.2;
 const MAX_PAD_SIZE = 150;
 const MAX_KEYBOARD_HEIGHT = 248;
-const KEYBOARD_HEIGHT_SHARES = {portrait: 0.32, landscape: 0.5};
+const KEYBOARD_HEIGHT_SHARES = {portrait: 0.32, landscape: 0.53};
 const LANDSCAPE_DEVICE_SHARE = 0.42;
 // A touch program has no other controls, and needs a screen that a finger can aim at.
-const SCREEN_HEIGHT_SHARES = {gamepad: 0.28, keyboard: 0.23, none: 0.34};
+const SCREEN_HEIGHT_SHARES = {gamepad: 0.28, keyboard: 0.23, none: 0.31};
 
 function placeScreen(area, pixelRatio) {
     const size = fitScreen(area.width - 2 * BEZEL, area.height - 2 * BEZEL, pixelRatio);

@@ -78,7 +78,7 @@ export function SourceList({sourceLines, focus, currentLine, currentTone, breakp
 }
 
 const useStyles = createStyleHook(({colors, syntax}) => ({
-    content: {minWidth: '100%'},
+    content: {flexGrow: 1},
     line: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 3, borderLeftWidth: 3, borderLeftColor: 'transparent'},
     warning: {borderLeftColor: colors.warning, backgroundColor: colors.warningSurface},
     error: {borderLeftColor: colors.error, backgroundColor: colors.errorSurface},
