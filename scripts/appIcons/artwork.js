@@ -17,7 +17,7 @@ const CARTRIDGE_ROWS = [
     'KWSPPPPPPyyyyPPPPPPSsK',
     'KWSMMMMMMMMMMMMMMMMSsK',
     'KWSGGGGGGGGGGGGGGGGSsK',
-    'KWSSgGggGggggGggGgSSsK',
+    'KWSSggggggggggggggSSsK',
     'KWSSSSSSSSSSSSSSSSSSsK',
     'KssssssssssssssssssssK',
     '.KKKKKKKKKKKKKKKKKKKK.',
