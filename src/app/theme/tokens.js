@@ -10,10 +10,11 @@ export const TOUCH_TARGET = 44;
 /** Largest width in points of a column of text or controls, reached on tablets and in landscape. */
 export const MAX_CONTENT_WIDTH = 640;
 
-/** Families of the fonts in assets/fonts. Each is both the file name (Android) and the PostScript name (iOS). */
+/**
+ * Families of the fonts in assets/fonts. Each is both the file name (Android) and the PostScript name (iOS).
+ * The code font's files have no ligatures, because `fontVariant` cannot turn them off on a phone.
+ */
 export const FONTS = {code: 'JetBrainsMono-Regular', codeBold: 'JetBrainsMono-Bold', pixel: 'Silkscreen-Regular'};
-
-const NO_LIGATURES = ['no-common-ligatures', 'no-contextual'];
 
 /** Text styles by the `variant` of `Text`. */
 export const TYPOGRAPHY = {
@@ -24,8 +25,8 @@ export const TYPOGRAPHY = {
     smallLabel: {fontSize: 13, lineHeight: 18, fontWeight: '600'},
     caption: {fontSize: 13, lineHeight: 18},
     footnote: {fontSize: 12, lineHeight: 16},
-    code: {fontSize: 13, lineHeight: 22, fontFamily: FONTS.code, fontVariant: NO_LIGATURES},
-    codeBold: {fontSize: 13, lineHeight: 22, fontFamily: FONTS.codeBold, fontVariant: NO_LIGATURES},
+    code: {fontSize: 13, lineHeight: 22, fontFamily: FONTS.code},
+    codeBold: {fontSize: 13, lineHeight: 22, fontFamily: FONTS.codeBold},
     pixel: {fontSize: 10, lineHeight: 14, fontFamily: FONTS.pixel, letterSpacing: 0.5},
 };
 

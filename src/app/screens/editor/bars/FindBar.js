@@ -111,6 +111,6 @@ const styles = StyleSheet.create({
     row: {flex: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: 3, paddingLeft: 8, paddingRight: 4},
     replaceRow: {gap: 6, paddingRight: 8},
     field: {flex: 1},
-    input: {fontFamily: TYPOGRAPHY.code.fontFamily, fontVariant: TYPOGRAPHY.code.fontVariant, fontSize: 14, paddingRight: 0},
+    input: {fontFamily: TYPOGRAPHY.code.fontFamily, fontSize: 14, paddingRight: 0},
     matchCount: {paddingRight: 12},
 });
