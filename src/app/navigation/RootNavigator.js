@@ -22,10 +22,12 @@ function buildNavigationTheme({scheme, colors}) {
 export function RootNavigator() {
     const theme = useTheme();
     const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+    // On iOS, a native screen's own style overrides the StatusBar component.
+    const statusBarStyle = theme.scheme === 'dark' ? 'light' : 'dark';
 
     return (
         <NavigationContainer theme={navigationTheme}>
-            <Stack.Navigator initialRouteName="Library" screenOptions={{headerShown: false}}>
+            <Stack.Navigator initialRouteName="Library" screenOptions={{headerShown: false, statusBarStyle}}>
                 {ROUTES.map((route) => (
                     <Stack.Screen key={route.name} {...route} />
                 ))}
