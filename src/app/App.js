@@ -1,8 +1,9 @@
 import {useCallback} from 'react';
+import {I18nextProvider} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {LoadingView, Screen} from './components';
-import {createServices} from './composition/createServices';
+import {loadServices} from './composition/loadServices';
 import {useAsyncResult} from './hooks/useAsyncResult';
 import {i18n} from './i18n';
 import {RootNavigator} from './navigation/RootNavigator';
@@ -36,21 +37,23 @@ function StartupScreen({error, onRetry}) {
  * @param {{adapters: object}} props Implementations of core/ports by port name.
  */
 export function App({adapters}) {
-    const {value: services, error, reload} = useAsyncResult(useCallback(() => createServices(adapters), [adapters]));
+    const {value: services, error, reload} = useAsyncResult(useCallback(() => loadServices(adapters), [adapters]));
 
     return (
-        <GestureHandlerRootView>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                {services ? (
-                    <AppProviders services={services}>
-                        <CrashBoundary>
-                            <RootNavigator />
-                        </CrashBoundary>
-                    </AppProviders>
-                ) : (
-                    <StartupScreen error={error} onRetry={reload} />
-                )}
-            </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <I18nextProvider i18n={i18n}>
+            <GestureHandlerRootView>
+                <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                    {services ? (
+                        <AppProviders services={services}>
+                            <CrashBoundary>
+                                <RootNavigator />
+                            </CrashBoundary>
+                        </AppProviders>
+                    ) : (
+                        <StartupScreen error={error} onRetry={reload} />
+                    )}
+                </SafeAreaProvider>
+            </GestureHandlerRootView>
+        </I18nextProvider>
     );
 }
