@@ -21,7 +21,7 @@
 /**
  * `services.incomingLinks` reports the links and files that other apps open with this one.
  * @typedef {object} IncomingLinks
- * @property {(listener: (url: string) => void) => () => void} subscribe The URL that started the app reaches only the first subscriber.
+ * @property {(listener: (url: string) => void) => () => void} subscribe Each URL is delivered once, to the current subscriber or else the next.
  * @property {(url: string, options: {maxBytes: number}) => Promise<ExternalFile>} readFile Reads a received file, with the limit of `pickFile`.
  */
 

@@ -35,7 +35,9 @@ export function createSkiaImageScaler() {
         async enlargeImage(uri, pixelWidth) {
             const key = `${pixelWidth} ${uri}`;
             if (!cache.has(key)) {
-                const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(await readImageBytes(uri)));
+                const data = Skia.Data.fromBytes(await readImageBytes(uri));
+                const image = Skia.Image.MakeImageFromEncoded(data);
+                data.dispose();
                 if (!image) {
                     throw new Error(`uri ${uri.slice(0, 100)} is not a decodable image`);
                 }

@@ -12,10 +12,6 @@ export const nativeFileSharer = {
         const directory = `${RNFS.CachesDirectoryPath}/outgoing`;
         const filePath = `${directory}/${fileName.replace(UNSAFE_FILE_NAME_CHARACTERS, '_')}`;
         await RNFS.mkdir(directory);
-        if (await RNFS.exists(filePath)) {
-            // From Android 10, writeFile does not truncate an existing file.
-            await RNFS.unlink(filePath);
-        }
         await RNFS.writeFile(filePath, fromByteArray(bytes), 'base64');
         await Share.open({url: `file://${encodeURI(filePath)}`, type: mimeType, failOnCancel: false});
     },

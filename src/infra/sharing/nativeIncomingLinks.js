@@ -3,16 +3,34 @@ import {readExternalFile} from './readExternalFile';
 
 /** @returns {import('core/ports/Sharing').IncomingLinks} */
 export function createNativeIncomingLinks() {
-    let hasDeliveredInitialUrl = false;
+    // A URL can arrive while nothing listens: during start-up, on the crash screen, or between two Android activities.
+    const pendingUrls = [];
+    let currentListener = null;
+
+    function deliverPendingUrls() {
+        while (currentListener && pendingUrls.length > 0) {
+            currentListener(pendingUrls.shift());
+        }
+    }
+
+    function receiveUrl(url) {
+        pendingUrls.push(url);
+        deliverPendingUrls();
+    }
+
+    Linking.getInitialURL().then((url) => url && receiveUrl(url));
+    Linking.addEventListener('url', ({url}) => receiveUrl(url));
 
     return {
         subscribe(listener) {
-            if (!hasDeliveredInitialUrl) {
-                hasDeliveredInitialUrl = true;
-                Linking.getInitialURL().then((url) => url && listener(url));
-            }
-            const subscription = Linking.addEventListener('url', ({url}) => listener(url));
-            return () => subscription.remove();
+            currentListener = listener;
+            // Deferred, because a screen subscribes before its navigator has finished mounting.
+            setImmediate(deliverPendingUrls);
+            return () => {
+                if (currentListener === listener) {
+                    currentListener = null;
+                }
+            };
         },
 
         async readFile(url, {maxBytes}) {

@@ -19,6 +19,7 @@ export async function readExternalFile(uri, maxBytes) {
         checkFileSize((await RNFS.stat(copyPath)).size, maxBytes);
         return toByteArray(await RNFS.readFile(copyPath, 'base64'));
     } finally {
-        await RNFS.unlink(copyPath);
+        // The library makes a new directory for each copy.
+        await RNFS.unlink(copyPath.slice(0, copyPath.lastIndexOf('/')));
     }
 }

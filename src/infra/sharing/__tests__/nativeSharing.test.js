@@ -10,7 +10,7 @@ jest.mock('@react-native-documents/picker', () => ({pick: jest.fn(), keepLocalCo
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 jest.mock('react-native-fs', () => ({
     CachesDirectoryPath: '/caches',
-    ...Object.fromEntries(['exists', 'mkdir', 'readFile', 'stat', 'unlink', 'writeFile'].map((name) => [name, jest.fn()])),
+    ...Object.fromEntries(['mkdir', 'readFile', 'stat', 'unlink', 'writeFile'].map((name) => [name, jest.fn()])),
 }));
 
 const BYTES = Uint8Array.of(1, 2, 3);
@@ -29,10 +29,10 @@ describe('pickFile', () => {
         await expect(nativeFilePicker.pickFile({maxBytes: 10})).resolves.toEqual({fileName: 'Maze.nx', bytes: BYTES});
     });
 
-    it('removes the temporary copy by its decoded path', async () => {
+    it('removes the directory of the temporary copy by its decoded path', async () => {
         await nativeFilePicker.pickFile({maxBytes: 10});
 
-        expect(RNFS.unlink).toHaveBeenCalledWith('/App Caches/1/received');
+        expect(RNFS.unlink).toHaveBeenCalledWith('/App Caches/1');
     });
 
     it('returns null if the user cancels', async () => {
@@ -85,6 +85,21 @@ describe('incoming links', () => {
         handleUrlEvent({url: 'dotcade://import#UEs'});
 
         expect(listener).toHaveBeenCalledWith('dotcade://import#UEs');
+    });
+
+    it('keeps a URL that arrives without a listener for the next one', async () => {
+        Linking.getInitialURL.mockResolvedValue(null);
+        const incomingLinks = createNativeIncomingLinks();
+        const unsubscribe = incomingLinks.subscribe(jest.fn());
+        const listener = jest.fn();
+        const [, handleUrlEvent] = Linking.addEventListener.mock.calls[0];
+
+        unsubscribe();
+        handleUrlEvent({url: 'content://downloads/7#Maze.nx'});
+        incomingLinks.subscribe(listener);
+        await new Promise(setImmediate);
+
+        expect(listener.mock.calls).toEqual([['content://downloads/7#Maze.nx']]);
     });
 
     it.each([
