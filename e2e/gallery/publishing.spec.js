@@ -1,5 +1,6 @@
 import {submitCredentials} from '../support/account';
-import {getActiveLine} from '../support/editor';
+import {expectConsoleText} from '../support/console';
+import {chooseEditorMenuItem, createProgram, getActiveLine, setEditorText} from '../support/editor';
 import {chooseProgramAction, getButton, pressSheetButton, receiveProgram} from '../support/library';
 import {GREETER} from './ApiAccount';
 import {getField, getHeading, getItemCards, getText, goBack, openPublishForm, submitPublishForm} from './galleryActions';
@@ -106,6 +107,22 @@ test.describe('publishing', {tag: '@gallery'}, () => {
 
         await expect(getHeading(page, 'Greeter II')).toBeVisible();
         expect(await user.listOwnItems()).toMatchObject([{id, title: 'Greeter II'}]);
+    });
+
+    test('Play runs the new code after Publish update from the Editor', async ({page, user: _user}) => {
+        await createProgram(page, 'PRINT "ONE"');
+        await chooseEditorMenuItem(page, 'Publish');
+        await submitPublishForm(page);
+        await getButton(page, 'View in Gallery').click();
+        await goBack(page);
+        await setEditorText(page, 'PRINT "TWO"');
+
+        await chooseEditorMenuItem(page, 'Publish');
+        await getButton(page, 'Publish update').click();
+        await getButton(page, 'View in Gallery').click();
+        await getButton(page, 'Play').click();
+
+        await expectConsoleText(page, 'TWO');
     });
 
     test('a program whose item was deleted elsewhere is published anew', async ({page, user}) => {
