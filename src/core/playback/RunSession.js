@@ -45,6 +45,12 @@ export class RunSession extends Observable {
         return this.debugSession?.previewFrame ?? this.emulator?.frame ?? BLACK_FRAME;
     }
 
+    /** @returns {{frame: Uint8Array, durationMs: number}[]} The recording, or the screen as a still if no frame has run. */
+    getClip() {
+        const clip = this.recorder.getClip();
+        return clip.length > 0 ? clip : [{frame: this.getFrame(), durationMs: 0}];
+    }
+
     /** Makes the next `publishOutput` show a machine that has changed without completing a frame. */
     invalidateFrame() {
         this.isFramePending = true;
@@ -72,7 +78,7 @@ export class RunSession extends Observable {
         return () => {
             stopPlayback();
             this.input.reset();
-            this.trackWrite(this.storage.flush(this.getStorageSource()));
+            this.trackWrite(this.flushStorage());
         };
     }
 
@@ -143,12 +149,12 @@ export class RunSession extends Observable {
     /** Repeats the writes that failed. */
     retrySave() {
         const {disk} = this.storage;
-        return this.trackWrite(Promise.all([disk.save(disk.contents), this.storage.flush(this.getStorageSource())]));
+        return this.trackWrite(Promise.all([disk.save(disk.contents), this.flushStorage()]));
     }
 
     /** Runs the program from its first line, with its persistent RAM and with the disk as it was last saved. */
     restart() {
-        this.trackWrite(this.storage.flush(this.getStorageSource()));
+        this.trackWrite(this.flushStorage());
         this.bootEmulator();
     }
 
@@ -160,7 +166,7 @@ export class RunSession extends Observable {
 
     /** @returns {Promise<boolean>} False if something that the program saved could not be stored. */
     async close() {
-        await Promise.all([this.emulator && this.storage.flush(this.getStorageSource()), this.storage.disk.close()]);
+        await Promise.all([this.flushStorage(), this.storage.disk.close()]);
         return this.storage.getFailure() !== 'writeFailed';
     }
 
@@ -173,6 +179,13 @@ export class RunSession extends Observable {
         return debugSession
             ? {frame: emulator.frame, frameCount: emulator.frameCount, getPersistentRam: () => debugSession.debugger.getPersistentRam()}
             : emulator;
+    }
+
+    /** @private */
+    async flushStorage() {
+        if (this.emulator !== null) {
+            await this.storage.flush(this.getStorageSource());
+        }
     }
 
     /** @private */

@@ -87,6 +87,21 @@ describe('errors', () => {
         expect(session.getState()).toMatchObject({state: 'failed', isCompiled: false, error: {line: 1}});
     });
 
+    it.each(['restart', 'retrySave'])('completes %s after a compile error', async (methodName) => {
+        const {session} = await playSource('PRINT "HI');
+        const trackWrite = jest.spyOn(session, 'trackWrite');
+
+        session[methodName]();
+
+        await expect(trackWrite.mock.results[0].value).resolves.toBeUndefined();
+    });
+
+    it('has a clip of one frame after a compile error', async () => {
+        const {session} = await playSource('PRINT "HI');
+
+        expect(session.getClip().map(({frame}) => frame)).toEqual([session.getFrame()]);
+    });
+
     it('reports a runtime error with its line', async () => {
         const {session} = await playSource('PRINT\nPOKE 70000,1');
 

@@ -49,7 +49,7 @@ export function useRunSharing(session) {
 
     async function shareGif() {
         gifAbortController.current = new AbortController();
-        const bytes = await encodeGif(session.recorder.getClip(), {onProgress: setGifProgress, signal: gifAbortController.current.signal});
+        const bytes = await encodeGif(session.getClip(), {onProgress: setGifProgress, signal: gifAbortController.current.signal});
         setGifProgress(null);
         if (bytes) {
             await shareImage('gif', bytes);

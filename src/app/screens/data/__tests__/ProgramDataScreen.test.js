@@ -80,6 +80,16 @@ describe('a sound entry', () => {
         expect(services.audioOutput.stream.isClosed).toBe(true);
     });
 
+    it('stops when the audio device fails', async () => {
+        jest.spyOn(services.audioOutput.stream, 'enqueue').mockImplementation(() => {
+            throw new Error('The audio context is closed');
+        });
+
+        await act(async () => services.frameClock.runTicks(1));
+
+        expect(screen.getByRole('button', {name: 'Play Music and sound'})).toBeOnTheScreen();
+    });
+
     it('releases the audio device at its end', async () => {
         await act(async () => services.frameClock.runTicks(300));
 

@@ -32,7 +32,12 @@ export function useEntryPlayer() {
         }
         const player = new ClipPlayer(playingEntry.bytes);
         const requestStop = () => setPlayingEntry(null);
-        const callbacks = {runFrame: () => player.runFrame(), onFramesRun: () => player.isFinished && requestStop(), onInterruption: requestStop};
+        const callbacks = {
+            runFrame: () => player.runFrame(),
+            onFramesRun: () => player.isFinished && requestStop(),
+            onInterruption: requestStop,
+            onError: requestStop,
+        };
         const stopPlayback = startPlayback({frameClock, audioOutput, mode: 'background', volume, ...callbacks});
         const subscription = AppState.addEventListener('change', requestStop);
         return () => {
