@@ -1,6 +1,4 @@
-import {useTranslation} from 'react-i18next';
-import {Button} from '../Button';
-import {ButtonRow} from '../ButtonRow';
+import {ConfirmButtons} from '../ButtonRow';
 import {Sheet} from './Sheet';
 
 /**
@@ -14,12 +12,15 @@ import {Sheet} from './Sheet';
  * @param {boolean} [props.isBusy]
  */
 export function ConfirmSheet({confirmLabel, cancelLabel, onConfirm, onClose, isDestructive = false, isBusy = false, ...sheetProps}) {
-    const {t} = useTranslation();
     const footer = (
-        <ButtonRow>
-            <Button variant="secondary" label={cancelLabel ?? t('cancel')} onPress={onClose} />
-            <Button variant={isDestructive ? 'destructive' : 'primary'} label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
-        </ButtonRow>
+        <ConfirmButtons
+            variant={isDestructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            cancelLabel={cancelLabel}
+            isBusy={isBusy}
+            onPress={onConfirm}
+            onCancel={onClose}
+        />
     );
 
     return <Sheet onClose={onClose} footer={footer} {...sheetProps} />;

@@ -2,8 +2,7 @@ import {Eye, EyeOff} from 'lucide-react-native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ACCOUNT_LIMITS} from 'core/account/accountForms';
-import {IconButton, Text} from 'app/components';
-import {FormField} from 'app/components/FormField';
+import {FormField, IconButton, Text} from 'app/components';
 
 const PASSWORD_RULES = `minlength: ${ACCOUNT_LIMITS.minPasswordLength}; maxlength: ${ACCOUNT_LIMITS.maxPasswordLength};`;
 

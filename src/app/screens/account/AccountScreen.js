@@ -1,7 +1,6 @@
 import {Globe, KeyRound, Trash2} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
-import {Header, ListCard, ListRow, Screen, ScrollContent} from 'app/components';
-import {Avatar} from 'app/components/Avatar';
+import {Avatar, Header, ListCard, ListRow, Screen, ScrollContent} from 'app/components';
 import {useSheetState} from 'app/hooks/useSheetState';
 import {useUser} from 'app/hooks/useUser';
 import {ChangePasswordSheet} from './ChangePasswordSheet';

@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {UserRound} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
-import {Button, ListRow} from 'app/components';
-import {Avatar} from 'app/components/Avatar';
+import {Avatar, Button, ListRow} from 'app/components';
 import {useStorageAction} from 'app/hooks/useStorageAction';
 import {useUser} from 'app/hooks/useUser';
 import {useServices} from 'app/providers/ServicesProvider';

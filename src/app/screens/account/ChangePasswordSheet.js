@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {passwordChangeSchema} from 'core/account/accountForms';
-import {Button, ButtonRow, FieldError, Sheet} from 'app/components';
+import {ConfirmButtons, FieldError, Sheet} from 'app/components';
 import {useServices} from 'app/providers/ServicesProvider';
 import {useToast} from 'app/providers/ToastProvider';
 import {PasswordField} from './AccountFields';
@@ -39,10 +39,7 @@ function ChangePasswordForm({onClose}) {
                 onSubmitEditing={form.submitForm}
             />
             {form.formError && <FieldError>{form.formError}</FieldError>}
-            <ButtonRow>
-                <Button variant="secondary" label={t('common:cancel')} onPress={onClose} />
-                <Button label={t('common:save')} isBusy={form.isSubmitting} onPress={form.submitForm} />
-            </ButtonRow>
+            <ConfirmButtons label={t('common:save')} isBusy={form.isSubmitting} onPress={form.submitForm} onCancel={onClose} />
         </>
     );
 }

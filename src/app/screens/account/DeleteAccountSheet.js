@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {accountDeletionSchema} from 'core/account/accountForms';
-import {Button, ButtonRow, FieldError, Sheet} from 'app/components';
+import {ConfirmButtons, FieldError, Sheet} from 'app/components';
 import {useServices} from 'app/providers/ServicesProvider';
 import {useToast} from 'app/providers/ToastProvider';
 import {PasswordField} from './AccountFields';
@@ -26,10 +26,7 @@ function DeleteAccountForm({onClose}) {
         <>
             <PasswordField control={form.control} enterKeyHint="done" />
             {form.formError && <FieldError>{form.formError}</FieldError>}
-            <ButtonRow>
-                <Button variant="secondary" label={t('common:cancel')} onPress={onClose} />
-                <Button variant="destructive" label={t('deleteAccount.action')} isBusy={form.isSubmitting} onPress={form.submitForm} />
-            </ButtonRow>
+            <ConfirmButtons variant="destructive" label={t('deleteAccount.action')} isBusy={form.isSubmitting} onPress={form.submitForm} onCancel={onClose} />
         </>
     );
 }

@@ -1,6 +1,6 @@
 import {CircleAlert} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
-import {Button, Header, LoadingView, Screen, StateView} from 'app/components';
+import {Header, LoadStateView, Screen} from 'app/components';
 import {useTheme} from 'app/theme';
 import {ConsoleRun} from './ConsoleRun';
 import {useRunSession} from './session/useRunSession';
@@ -18,13 +18,13 @@ export function ConsoleScreen({route}) {
     return (
         <Screen style={!error && {backgroundColor: device.shell}}>
             <Header leading="close" />
-            {error ? (
-                <StateView icon={CircleAlert} tone="error" title={t('loadFailure.title')} message={t('loadFailure.message', {context: programRef.source})}>
-                    <Button label={t('common:retry')} onPress={reload} />
-                </StateView>
-            ) : (
-                <LoadingView />
-            )}
+            <LoadStateView
+                error={error}
+                icon={CircleAlert}
+                title={t('loadFailure.title')}
+                message={t('loadFailure.message', {context: programRef.source})}
+                onRetry={reload}
+            />
         </Screen>
     );
 }

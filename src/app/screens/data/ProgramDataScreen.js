@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Ellipsis, FileX, Play, Plus, Share, Upload} from 'lucide-react-native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BottomBar, Button, ButtonRow, Header, IconButton, LoadingView, Screen, ScrollContent, StateView} from 'app/components';
+import {BottomBar, Button, ButtonRow, Header, IconButton, LoadStateView, Screen, ScrollContent} from 'app/components';
 import {DataSheets} from './DataSheets';
 import {DiskSection} from './DiskSection';
 import {ToolCards} from './ToolCards';
@@ -58,13 +58,7 @@ export function ProgramDataScreen({route}) {
     return (
         <Screen>
             <Header />
-            {error ? (
-                <StateView icon={FileX} tone="error" title={t('data.loadFailureTitle')} message={t('data.loadFailureMessage')}>
-                    <Button label={t('common:retry')} onPress={reload} />
-                </StateView>
-            ) : (
-                <LoadingView />
-            )}
+            <LoadStateView error={error} icon={FileX} title={t('data.loadFailureTitle')} message={t('data.loadFailureMessage')} onRetry={reload} />
         </Screen>
     );
 }

@@ -1,6 +1,6 @@
 import {FileX} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
-import {Button, Header, LoadingView, Screen, StateView} from 'app/components';
+import {Header, LoadStateView, Screen} from 'app/components';
 import {EditorWorkspace} from './EditorWorkspace';
 import {useOpenProgram} from './hooks/useOpenProgram';
 
@@ -14,13 +14,13 @@ function ProgramEditor({programRef}) {
     return (
         <Screen>
             <Header />
-            {error ? (
-                <StateView icon={FileX} tone="error" title={t('loadFailure.title')} message={t('loadFailure.message', {context: programRef.source})}>
-                    <Button label={t('common:retry')} onPress={reload} />
-                </StateView>
-            ) : (
-                <LoadingView />
-            )}
+            <LoadStateView
+                error={error}
+                icon={FileX}
+                title={t('loadFailure.title')}
+                message={t('loadFailure.message', {context: programRef.source})}
+                onRetry={reload}
+            />
         </Screen>
     );
 }

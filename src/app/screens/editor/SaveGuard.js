@@ -1,8 +1,6 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {SaveOff} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
-import {Banner, ConfirmSheet} from 'app/components';
-import {useSheetState} from 'app/hooks/useSheetState';
+import {Banner, LeaveGuard} from 'app/components';
 
 /**
  * Shows a failed save. It delays leaving the screen until the text is saved, and asks first if that fails.
@@ -10,22 +8,6 @@ import {useSheetState} from 'app/hooks/useSheetState';
  */
 export function SaveGuard({buffer, saveStatus}) {
     const {t} = useTranslation('editor');
-    const navigation = useNavigation();
-    const leaveSheet = useSheetState();
-
-    usePreventRemove(saveStatus !== 'saved', async ({data: {action}}) => {
-        if (await buffer.saveNow()) {
-            navigation.dispatch(action);
-        } else {
-            leaveSheet.open(action);
-        }
-    });
-
-    function leaveWithoutSaving() {
-        leaveSheet.close();
-        buffer.discardEdits();
-        navigation.dispatch(leaveSheet.value);
-    }
 
     return (
         <>
@@ -37,15 +19,14 @@ export function SaveGuard({buffer, saveStatus}) {
                     action={{label: t('common:retry'), onPress: buffer.saveNow}}
                 />
             )}
-            <ConfirmSheet
-                isDestructive
-                visible={leaveSheet.visible}
+            <LeaveGuard
+                hasChanges={saveStatus !== 'saved'}
+                saveChanges={buffer.saveNow}
                 title={t('leave.title')}
                 message={t('leave.message')}
                 cancelLabel={t('leave.stay')}
                 confirmLabel={t('leave.confirm')}
-                onConfirm={leaveWithoutSaving}
-                onClose={leaveSheet.close}
+                onDiscard={() => buffer.discardEdits()}
             />
         </>
     );

@@ -1,7 +1,5 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from 'app/components';
-import {useSheetState} from 'app/hooks/useSheetState';
+import {LeaveGuard} from 'app/components';
 
 /**
  * Asks before any navigation removes a screen that holds unsent text.
@@ -9,26 +7,6 @@ import {useSheetState} from 'app/hooks/useSheetState';
  */
 export function DraftGuard({hasDraft, title, message}) {
     const {t} = useTranslation('gallery');
-    const navigation = useNavigation();
-    const question = useSheetState();
 
-    usePreventRemove(hasDraft, ({data}) => question.open(data.action));
-
-    function discardDraft() {
-        question.close();
-        navigation.dispatch(question.value);
-    }
-
-    return (
-        <ConfirmSheet
-            isDestructive
-            title={title}
-            message={message}
-            cancelLabel={t('draft.stay')}
-            confirmLabel={t('draft.discard')}
-            visible={question.visible}
-            onConfirm={discardDraft}
-            onClose={question.close}
-        />
-    );
+    return <LeaveGuard hasChanges={hasDraft} title={title} message={message} cancelLabel={t('draft.stay')} confirmLabel={t('draft.discard')} />;
 }

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {convertPngToUri} from 'core/image/dataUri';
 import {comparePrograms} from 'core/program/programDiff';
-import {Button, Card, Header, ListRow, LoadingView, Screen, ScrollContent, StateView, Tag, Text, Thumbnail} from 'app/components';
+import {Card, Header, ListRow, LoadStateView, Screen, ScrollContent, Tag, Text, Thumbnail} from 'app/components';
 import {useAsyncResult} from 'app/hooks/useAsyncResult';
 import {useProgramSummary} from 'app/hooks/useProgramSummaries';
 import {useSheetState} from 'app/hooks/useSheetState';
@@ -48,11 +48,8 @@ export function HistoryScreen({route, navigation}) {
     return (
         <Screen>
             <Header title={t('history.title')} subtitle={summary?.name} />
-            {!versions && !error && <LoadingView />}
-            {error && (
-                <StateView icon={TriangleAlert} tone="error" title={t('history.errorTitle')} message={t('history.errorMessage')}>
-                    <Button label={t('common:retry')} onPress={reload} />
-                </StateView>
+            {!versions && (
+                <LoadStateView error={error} icon={TriangleAlert} title={t('history.errorTitle')} message={t('history.errorMessage')} onRetry={reload} />
             )}
             {versions && (
                 <ScrollContent

@@ -1,8 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {comparePrograms} from 'core/program/programDiff';
-import {Card, ConfirmSheet, DiffLines, Text} from 'app/components';
+import {ConfirmSheet, DiffCard} from 'app/components';
 import {useStorageAction} from 'app/hooks/useStorageAction';
 import {joinParts, listDiffParts} from 'app/i18n/describeProgramDiff';
 import {formatDateTime} from 'app/i18n/format';
@@ -22,6 +21,7 @@ export function RestoreSheet({version, currentProgram, visible, onClose, onResto
     const runStorageAction = useStorageAction();
     const diff = useMemo(() => comparePrograms(currentProgram, version.program), [currentProgram, version]);
     const diffParts = listDiffParts(diff, t);
+    const diffSummary = diffParts.length > 0 ? t('history.restoreChanges', {parts: joinParts(diffParts, t)}) : t('history.sameAsCurrent');
 
     async function restoreVersion() {
         await programStore.restoreVersion(currentProgram.id, version.generation);
@@ -38,16 +38,7 @@ export function RestoreSheet({version, currentProgram, visible, onClose, onResto
             confirmLabel={t('history.restore')}
             onConfirm={() => runStorageAction(restoreVersion)}
             onClose={onClose}>
-            <Card>
-                <Text variant="caption" color="textSecondary" style={styles.summary}>
-                    {diffParts.length > 0 ? t('history.restoreChanges', {parts: joinParts(diffParts, t)}) : t('history.sameAsCurrent')}
-                </Text>
-                {diff.lines.length > 0 && <DiffLines lines={diff.lines} maxLineCount={40} sides={DIFF_SIDES} />}
-            </Card>
+            <DiffCard summary={diffSummary} lines={diff.lines} sides={DIFF_SIDES} />
         </ConfirmSheet>
     );
 }
-
-const styles = StyleSheet.create({
-    summary: {paddingHorizontal: 14, paddingVertical: 10},
-});

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_NAME_LENGTH} from 'core/program/limits';
 import {normalizeProgramName} from 'core/program/programName';
-import {Button, ButtonRow, Sheet, TextField} from 'app/components';
+import {ConfirmButtons, Sheet, TextField} from 'app/components';
 import {useProgramSummary} from 'app/hooks/useProgramSummaries';
 import {useServices} from 'app/providers/ServicesProvider';
 
@@ -40,10 +40,7 @@ function RenameForm({programId, onClose}) {
                 onChangeText={editName}
                 onSubmitEditing={submitName}
             />
-            <ButtonRow>
-                <Button variant="secondary" label={t('common:cancel')} onPress={onClose} />
-                <Button label={t('common:save')} onPress={submitName} />
-            </ButtonRow>
+            <ConfirmButtons label={t('common:save')} onPress={submitName} onCancel={onClose} />
         </>
     );
 }

@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {MAX_FIELD_LENGTHS} from 'core/gallery/galleryForms';
 import {PROGRAM_KINDS} from 'core/program/program';
-import {Card, Checkbox, SectionLabel, SegmentedControl, Text} from 'app/components';
-import {FormField} from 'app/components/FormField';
+import {Card, Checkbox, FormField, SectionLabel, SegmentedControl, Text} from 'app/components';
 import {createStyleHook} from 'app/theme';
 
 // The input has no maxLength, which would silently cut pasted text.

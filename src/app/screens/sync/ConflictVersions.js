@@ -2,14 +2,12 @@ import {Smartphone, Tablet} from 'lucide-react-native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Card, DiffLines, Text, Thumbnail} from 'app/components';
+import {Card, DiffCard, Text, Thumbnail} from 'app/components';
 import {joinParts, listDiffParts} from 'app/i18n/describeProgramDiff';
 import {formatDateTime} from 'app/i18n/format';
 import {useTheme} from 'app/theme';
 import {convertPngToUri} from 'core/image/dataUri';
 import {comparePrograms} from 'core/program/programDiff';
-
-const MAX_DIFF_LINES = 40;
 
 function VersionCard({icon: Icon, label, program, diff}) {
     const {t} = useTranslation();
@@ -53,12 +51,7 @@ export function ConflictVersions({conflict: {local, remote}}) {
                 <VersionCard icon={Smartphone} label={t('conflict.thisDevice')} program={local} diff={diff} />
                 <VersionCard icon={Tablet} label={t('conflict.otherDevice')} program={remote.fields} diff={diff} />
             </View>
-            <Card>
-                <Text variant="caption" color="textSecondary" style={styles.summary}>
-                    {t('conflict.differences', {parts: joinParts(listDiffParts(diff, t), t)})}
-                </Text>
-                {diff.lines.length > 0 && <DiffLines lines={diff.lines} maxLineCount={MAX_DIFF_LINES} sides={diffSides} />}
-            </Card>
+            <DiffCard summary={t('conflict.differences', {parts: joinParts(listDiffParts(diff, t), t)})} lines={diff.lines} sides={diffSides} />
         </>
     );
 }
@@ -72,5 +65,4 @@ const styles = StyleSheet.create({
     details: {flexShrink: 1, gap: 2, paddingHorizontal: 4, paddingVertical: 6},
     device: {flexDirection: 'row', alignItems: 'center', gap: 6},
     deviceLabel: {flexShrink: 1},
-    summary: {paddingHorizontal: 14, paddingVertical: 10},
 });

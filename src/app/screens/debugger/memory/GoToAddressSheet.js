@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {parseAddress} from 'core/debugger/memoryMap';
-import {Button, ButtonRow, Sheet, TextField} from 'app/components';
+import {ConfirmButtons, Sheet, TextField} from 'app/components';
 
 function AddressForm({onSelect, onClose}) {
     const {t} = useTranslation('debugger');
@@ -32,10 +32,7 @@ function AddressForm({onSelect, onClose}) {
                 onChangeText={setText}
                 onSubmitEditing={submitAddress}
             />
-            <ButtonRow>
-                <Button variant="secondary" label={t('common:cancel')} onPress={onClose} />
-                <Button label={t('memory.goTo.confirm')} onPress={submitAddress} />
-            </ButtonRow>
+            <ConfirmButtons label={t('memory.goTo.confirm')} onPress={submitAddress} onCancel={onClose} />
         </>
     );
 }

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ButtonRow, Sheet, TextField} from 'app/components';
+import {ConfirmButtons, Sheet, TextField} from 'app/components';
 
 function LineForm({getText, onSelect, onClose}) {
     const {t} = useTranslation('editor');
@@ -36,10 +36,7 @@ function LineForm({getText, onSelect, onClose}) {
                 onChangeText={editInput}
                 onSubmitEditing={submitLine}
             />
-            <ButtonRow>
-                <Button variant="secondary" label={t('common:cancel')} onPress={onClose} />
-                <Button label={t('goToLine.confirm')} onPress={submitLine} />
-            </ButtonRow>
+            <ConfirmButtons label={t('goToLine.confirm')} onPress={submitLine} onCancel={onClose} />
         </>
     );
 }

@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {moveEntriesToDisk} from 'core/editing/moveEntriesToDisk';
-import {Button, ButtonRow, FieldError, LoadingView, Sheet, Text} from 'app/components';
+import {Button, ConfirmButtons, FieldError, LoadingView, Sheet, Text} from 'app/components';
 import {useAsyncResult} from 'app/hooks/useAsyncResult';
 import {useStorageAction} from 'app/hooks/useStorageAction';
 import {describeImportError} from 'app/i18n/describeImportError';
@@ -49,10 +49,12 @@ function MoveEntriesForm({programId, buffer, onClose}) {
             {replacedIndices.length > 0 && (
                 <Text color="warning">{t('moveEntries.replaces', {count: replacedIndices.length, indices: replacedIndices.join(', ')})}</Text>
             )}
-            <ButtonRow>
-                <Button variant="secondary" label={t('moveEntries.cancel')} onPress={onClose} />
-                <Button label={t('moveEntries.confirm')} onPress={() => runStorageAction(moveEntries)} />
-            </ButtonRow>
+            <ConfirmButtons
+                cancelLabel={t('moveEntries.cancel')}
+                label={t('moveEntries.confirm')}
+                onPress={() => runStorageAction(moveEntries)}
+                onCancel={onClose}
+            />
         </>
     );
 }

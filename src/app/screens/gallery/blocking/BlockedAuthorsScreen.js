@@ -1,7 +1,6 @@
 import {UserRoundCheck} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
-import {Button, Header, ListCard, ListRow, Screen, ScrollContent, StateView, Text} from 'app/components';
-import {Avatar} from 'app/components/Avatar';
+import {Avatar, Button, Header, ListCard, ListRow, Screen, ScrollContent, StateView, Text} from 'app/components';
 import {useBlockedAuthors} from './useBlockedAuthors';
 
 function BlockedAuthorRow({author, onUnblock}) {

@@ -2,8 +2,7 @@ import {Ellipsis} from 'lucide-react-native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {IconButton, Tag, Text} from 'app/components';
-import {Avatar} from 'app/components/Avatar';
+import {Avatar, IconButton, Tag, Text} from 'app/components';
 import {formatRelativeDate} from 'app/i18n/format';
 
 /** @typedef {import('infra/gallery/createGalleryApi').Comment} Comment */
