@@ -1,6 +1,4 @@
 import {useCallback} from 'react';
-import {MAX_NAME_LENGTH} from 'core/program/limits';
-import {truncateText} from 'core/program/text';
 import {useServices} from 'app/providers/ServicesProvider';
 import {useProgramLoader} from './useProgramLoader';
 
@@ -14,18 +12,7 @@ export function useProgramCopier() {
 
     return useCallback(
         async (programRef) => {
-            const {
-                name,
-                kind,
-                sourceCode,
-                dataDisk,
-                thumbnail = null,
-                originId = null,
-                originTitle = null,
-                originHandle = null,
-            } = await loadProgram(programRef);
-            const shortName = truncateText(name, MAX_NAME_LENGTH);
-            const copy = await programStore.createProgram({name: shortName, kind, sourceCode, dataDisk, thumbnail, originId, originTitle, originHandle});
+            const copy = await programStore.createProgram(await loadProgram(programRef));
             await saveDataStore.copySaveData(programRef, {source: 'library', id: copy.id});
             return copy;
         },

@@ -1,18 +1,18 @@
 import {ChevronRight} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {ButtonRow, Card, Text, Thumbnail, Touchable} from 'app/components';
 import {listBuiltInPrograms} from 'app/content/builtInPrograms';
 import {useToolRunner} from 'app/screens/tools/useToolRunner';
 import {useTheme} from 'app/theme';
+import {useIsLandscape} from 'app/hooks/useIsLandscape';
 
 const LABEL_KEYS = {'graphics-designer': 'data.draw', 'sound-composer': 'data.compose'};
 
 function ToolCard({tool, onPress}) {
     const {t} = useTranslation('tools');
     const {colors} = useTheme();
-    const {width, height} = useWindowDimensions();
-    const isCompact = width > height;
+    const isCompact = useIsLandscape();
 
     return (
         <Touchable onPress={onPress}>

@@ -5,7 +5,7 @@ import {RefreshControl, StyleSheet, useWindowDimensions, View} from 'react-nativ
 import {Button, CartridgeShell, ScrollContent, StateView, Thumbnail} from 'app/components';
 import {useSyncRefresh} from 'app/screens/sync/useSyncRefresh';
 import {ExampleList} from './ExampleList';
-import {useProgramActions} from './useProgramActions';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 
 // In a shorter window the illustration would push the buttons out of view.
 const MIN_HEIGHT_FOR_ILLUSTRATION = 500;

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button, ButtonRow, Sheet, Tag, Text, Thumbnail} from 'app/components';
 import {useProgramCopier} from 'app/hooks/useProgramCopier';
 import {useStorageAction} from 'app/hooks/useStorageAction';
-import {useProgramActions} from './useProgramActions';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 
 /**
  * Introduces a built-in example. Only "Try it" adds it to the Library.

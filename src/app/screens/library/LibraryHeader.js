@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {ActionSheet, IconButton, Wordmark} from 'app/components';
 import {useSheetState} from 'app/hooks/useSheetState';
 import {SCREEN_PADDING} from 'app/theme';
-import {useProgramActions} from './useProgramActions';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 
 /** The wordmark, with the ways to Docs, Settings and the Library's rarer actions. */
 export function LibraryHeader() {

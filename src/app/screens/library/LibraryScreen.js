@@ -11,7 +11,7 @@ import {EmptyLibrary} from './EmptyLibrary';
 import {LibraryHeader} from './LibraryHeader';
 import {ProgramGrid} from './ProgramGrid';
 import {ProgramMenu} from './ProgramMenu';
-import {useProgramActions} from './useProgramActions';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 
 /** The home screen: the user's programs as cartridges. */
 export function LibraryScreen({navigation}) {

@@ -6,7 +6,7 @@ import {formatRelativeDate} from 'app/i18n/format';
 import {useSyncPrompts} from 'app/screens/sync/SyncPrompts';
 import {createStyleHook, RADIUS, TOUCH_TARGET, useTheme} from 'app/theme';
 import {StatusBadge} from './StatusBadge';
-import {useProgramActions} from './useProgramActions';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 
 /**
  * One program of the Library. A tap opens it; it also has a play button and a menu button.

@@ -7,7 +7,7 @@ import {PROGRAM_KINDS} from 'core/program/program';
 import {Button, CartridgeGrid, Chip, SearchField, StateView} from 'app/components';
 import {useSyncRefresh} from 'app/screens/sync/useSyncRefresh';
 import {ProgramCartridge} from './ProgramCartridge';
-import {useProgramActions} from './useProgramActions';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 
 const NO_FILTER = {query: '', kind: null};
 

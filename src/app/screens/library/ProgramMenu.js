@@ -9,7 +9,7 @@ import {useServices} from 'app/providers/ServicesProvider';
 import {SendSheet} from 'app/screens/send/SendSheet';
 import {DeleteSheet} from './DeleteSheet';
 import {RenameSheet} from './RenameSheet';
-import {useProgramActions} from './useProgramActions';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 
 const KIND_ICONS = {game: Gamepad2, tool: Wrench, asset: Palette};
 

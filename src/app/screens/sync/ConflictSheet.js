@@ -1,7 +1,7 @@
 import {RefreshCw} from 'lucide-react-native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Banner, Button, ButtonRow, Sheet, Text} from 'app/components';
 import {useStorageAction} from 'app/hooks/useStorageAction';
 import {useServices} from 'app/providers/ServicesProvider';
@@ -10,15 +10,15 @@ import {RADIUS} from 'app/theme';
 import {ConflictChoice} from 'core/sync/conflictChoice';
 import {ConflictVersions} from './ConflictVersions';
 import {useConflict} from './useConflict';
+import {useIsLandscape} from 'app/hooks/useIsLandscape';
 
 function ChoiceButtons({conflict}) {
     const {t} = useTranslation('sync');
     const {syncEngine} = useServices();
     const {showToast} = useToast();
     const runStorageAction = useStorageAction();
-    const {width, height} = useWindowDimensions();
     const [pendingChoice, setPendingChoice] = useState(null);
-    const isLandscape = width > height;
+    const isLandscape = useIsLandscape();
 
     async function submitChoice(choice) {
         setPendingChoice(choice);

@@ -1,19 +1,19 @@
 import {Smartphone, Tablet} from 'lucide-react-native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Card, DiffCard, Text, Thumbnail} from 'app/components';
 import {joinParts, listDiffParts} from 'app/i18n/describeProgramDiff';
 import {formatDateTime} from 'app/i18n/format';
 import {useTheme} from 'app/theme';
 import {convertPngToUri} from 'core/image/dataUri';
 import {comparePrograms} from 'core/program/programDiff';
+import {useIsLandscape} from 'app/hooks/useIsLandscape';
 
 function VersionCard({icon: Icon, label, program, diff}) {
     const {t} = useTranslation();
     const {colors} = useTheme();
-    const {width, height} = useWindowDimensions();
-    const isLandscape = width > height;
+    const isLandscape = useIsLandscape();
     const thumbnailUri = useMemo(() => convertPngToUri(program.thumbnail), [program.thumbnail]);
 
     return (

@@ -1,9 +1,9 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from 'app/providers/ServicesProvider';
 import {useToast} from 'app/providers/ToastProvider';
 import {describeSyncError} from './describeSyncStatus';
 import {useSyncStatus} from './useSyncStatus';
+import {usePullToRefresh} from 'app/hooks/usePullToRefresh';
 
 const REFRESHABLE_STATES = ['idle', 'syncing', 'offline', 'failed'];
 
@@ -13,12 +13,10 @@ export function useSyncRefresh() {
     const {syncEngine} = useServices();
     const {showToast} = useToast();
     const {state} = useSyncStatus();
-    const [isRefreshing, setIsRefreshing] = useState(false);
+    const refreshProps = usePullToRefresh(refreshLibrary);
 
     async function refreshLibrary() {
-        setIsRefreshing(true);
         await syncEngine.syncNow();
-        setIsRefreshing(false);
         const status = syncEngine.getStatus();
         const errorKind = status.state === 'offline' ? 'unreachable' : status.errorKind;
         if (errorKind) {
@@ -26,5 +24,5 @@ export function useSyncRefresh() {
         }
     }
 
-    return REFRESHABLE_STATES.includes(state) ? {refreshing: isRefreshing, onRefresh: refreshLibrary} : {};
+    return REFRESHABLE_STATES.includes(state) ? refreshProps : {};
 }

@@ -5,7 +5,7 @@ import {ActionSheet} from 'app/components';
 import {loadBuiltInProgram} from 'app/content/builtInPrograms';
 import {useStorageAction} from 'app/hooks/useStorageAction';
 import {useServices} from 'app/providers/ServicesProvider';
-import {useProgramActions} from 'app/screens/library/useProgramActions';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 
 /**
  * The ways to a tool's source. Other props go to `ActionSheet`.

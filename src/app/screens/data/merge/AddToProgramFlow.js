@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ListCard, ListRow, Sheet} from 'app/components';
 import {useSheetState} from 'app/hooks/useSheetState';
 import {useToast} from 'app/providers/ToastProvider';
-import {useProgramActions} from 'app/screens/library/useProgramActions';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 import {IconTile} from '../entries/EntryTile';
 import {LibraryProgramList} from '../LibraryProgramList';
 import {MergeSheet} from './MergeSheet';

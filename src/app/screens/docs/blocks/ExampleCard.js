@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {selectExampleEntries} from 'core/docs/docsModel';
 import {Button, CodeBlock, ListCard, Tag, Text} from 'app/components';
 import {loadBuiltInProgram} from 'app/content/builtInPrograms';
-import {useProgramActions} from 'app/screens/library/useProgramActions';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 import {Figure} from './Figure';
 
 /**

@@ -8,7 +8,7 @@ import {Button, ButtonRow} from 'app/components';
 import {useProgramCopier} from 'app/hooks/useProgramCopier';
 import {describeApiError} from 'app/i18n/describeApiError';
 import {useToast} from 'app/providers/ToastProvider';
-import {useProgramActions} from 'app/screens/library/useProgramActions';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 
 /**
  * Play, View Source and Save Copy.

@@ -6,6 +6,7 @@ import {CartridgeGrid, LoadingView} from 'app/components';
 import {formatDateTime, formatTime} from 'app/i18n/format';
 import {LoadFailureRow, LoadFailureView, StaleContentBanner} from '../LoadFailure';
 import {ItemCartridge} from './ItemCartridge';
+import {usePullToRefresh} from 'app/hooks/usePullToRefresh';
 
 const renderCartridge = (item) => <ItemCartridge item={item} />;
 
@@ -26,18 +27,6 @@ function useEndlessScroll({query, items}) {
     }, [data, fetchNextPage, isPageDue]);
 
     return {onEndReached: () => setCountAtEnd(items.length), onEndReachedThreshold: 1.5};
-}
-
-function usePullToRefresh({refresh}) {
-    const [refreshing, setRefreshing] = useState(false);
-
-    async function onRefresh() {
-        setRefreshing(true);
-        await refresh();
-        setRefreshing(false);
-    }
-
-    return {refreshing, onRefresh};
 }
 
 function ListBanner({list: {query, refresh}}) {
@@ -73,7 +62,7 @@ function ListPlaceholder({query, emptyState}) {
 export function ItemGrid({list, emptyState, header}) {
     const insets = useSafeAreaInsets();
     const endlessScrollProps = useEndlessScroll(list);
-    const refreshProps = usePullToRefresh(list);
+    const refreshProps = usePullToRefresh(list.refresh);
     const {query, items} = list;
 
     return (

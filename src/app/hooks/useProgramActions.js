@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {findUnusedName} from 'core/library/findUnusedName';
-import {useStorageAction} from 'app/hooks/useStorageAction';
+import {useStorageAction} from './useStorageAction';
 import {useServices} from 'app/providers/ServicesProvider';
 
 /**
