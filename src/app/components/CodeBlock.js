@@ -3,8 +3,8 @@ import {highlightLine} from 'core/basic/highlight';
 import {useTheme} from 'app/theme';
 import {Text} from './Text';
 
-// Longer lines are cut, because a native text view lays out all of its text at once.
-const MAX_LINE_LENGTH = 400;
+/** `CodeText` cuts a longer line, because a native text view lays out all of its text at once. */
+export const MAX_CODE_LINE_LENGTH = 400;
 const DIGIT_WIDTH = 8;
 
 function splitIntoSpans(lineText) {
@@ -23,7 +23,7 @@ function splitIntoSpans(lineText) {
  */
 export function CodeText({children, ...textProps}) {
     const {syntax} = useTheme();
-    const lineText = children.length > MAX_LINE_LENGTH ? `${children.slice(0, MAX_LINE_LENGTH)}…` : children;
+    const lineText = children.length > MAX_CODE_LINE_LENGTH ? `${children.slice(0, MAX_CODE_LINE_LENGTH)}…` : children;
 
     return (
         <Text variant="code" {...textProps}>

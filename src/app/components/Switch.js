@@ -1,6 +1,6 @@
 import {Animated, View} from 'react-native';
 import {useTransitionValue} from 'app/hooks/useTransitionValue';
-import {createStyleHook, RADIUS, TOUCH_TARGET} from 'app/theme';
+import {createStyleHook, RADIUS, SHADOWS, TOUCH_TARGET} from 'app/theme';
 import {Touchable} from './Touchable';
 
 const KNOB_TRAVEL = 20;
@@ -26,5 +26,5 @@ const useStyles = createStyleHook(({colors}) => ({
     target: {height: TOUCH_TARGET, justifyContent: 'center'},
     track: {width: 50, padding: 2, borderRadius: RADIUS.pill, backgroundColor: colors.outline},
     activeTrack: {backgroundColor: colors.success},
-    knob: {width: 26, height: 26, borderRadius: RADIUS.pill, backgroundColor: colors.knob, boxShadow: '0 1px 3px #00000040'},
+    knob: {width: 26, height: 26, borderRadius: RADIUS.pill, backgroundColor: colors.knob, boxShadow: SHADOWS.knob},
 }));

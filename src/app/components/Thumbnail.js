@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {createStyleHook} from 'app/theme';
+import {createStyleHook, THUMBNAIL_ASPECT_RATIO} from 'app/theme';
 import {PixelImage} from './PixelImage';
 import {PlaceholderThumbnail} from './PlaceholderThumbnail';
 
@@ -23,5 +23,5 @@ export function Thumbnail({uri, isLoading = false, kind = 'game', label, style})
 }
 
 const useStyles = createStyleHook(({colors}) => ({
-    frame: {aspectRatio: 160 / 128, borderRadius: 6, overflow: 'hidden', backgroundColor: colors.control},
+    frame: {aspectRatio: THUMBNAIL_ASPECT_RATIO, borderRadius: 6, overflow: 'hidden', backgroundColor: colors.control},
 }));

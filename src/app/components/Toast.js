@@ -2,7 +2,7 @@ import {CircleAlert, CircleCheck} from 'lucide-react-native';
 import {Animated} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTransitionValue} from 'app/hooks/useTransitionValue';
-import {createStyleHook, RADIUS, TOUCH_TARGET, useTheme} from 'app/theme';
+import {createStyleHook, RADIUS, SHADOWS, TOUCH_TARGET, useTheme} from 'app/theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -49,7 +49,7 @@ const useStyles = createStyleHook(({colors}) => ({
         borderWidth: 1,
         borderColor: colors.outline,
         backgroundColor: colors.panel,
-        boxShadow: '0 8px 24px #00000047',
+        boxShadow: SHADOWS.toast,
     },
     passive: {pointerEvents: 'none'},
     icon: {flexShrink: 0},

@@ -8,7 +8,7 @@ const NO_LINES = [];
 export function BreakpointsProvider({children}) {
     const [linesByProgram, setLinesByProgram] = useState({});
     const value = useMemo(() => ({linesByProgram, setLinesByProgram}), [linesByProgram]);
-    return <BreakpointsContext.Provider value={value}>{children}</BreakpointsContext.Provider>;
+    return <BreakpointsContext value={value}>{children}</BreakpointsContext>;
 }
 
 /**

@@ -1,2 +1,3 @@
+export * from './deviceColors';
 export * from './ThemeProvider';
 export * from './tokens';

@@ -1,5 +1,13 @@
+import {SCREEN_HEIGHT, SCREEN_WIDTH} from 'core/machine/frame';
+
 /** Corner radii in points. */
 export const RADIUS = {control: 12, card: 16, sheet: 24, pill: 999};
+
+/** Values of `boxShadow`, which are the same in both themes. */
+export const SHADOWS = {knob: '0 1px 3px #00000040', notice: '0 1px 3px #00000033', toast: '0 8px 24px #00000047'};
+
+/** The `aspectRatio` of a program's picture, which is that of the console's screen. */
+export const THUMBNAIL_ASPECT_RATIO = SCREEN_WIDTH / SCREEN_HEIGHT;
 
 /** Distance in points between the content and the edge of the screen. */
 export const SCREEN_PADDING = 16;

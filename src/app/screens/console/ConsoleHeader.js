@@ -2,7 +2,7 @@ import {Bug, Camera, CirclePlay, Keyboard, Pause, RotateCcw, X} from 'lucide-rea
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconButton, Text} from 'app/components';
-import {SHELL_TEXT_OPACITY} from './device/deviceColors';
+import {SHELL_TEXT_OPACITY} from 'app/theme';
 
 /**
  * The handheld's top row. It has a button for each action that is passed.

@@ -3,7 +3,7 @@ import {Animated, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Banner} from 'app/components';
 import {useTransitionValue} from 'app/hooks/useTransitionValue';
-import {createStyleHook, RADIUS, TOUCH_TARGET} from 'app/theme';
+import {createStyleHook, RADIUS, SHADOWS, TOUCH_TARGET} from 'app/theme';
 import {ConsoleHeader} from './ConsoleHeader';
 import {DeviceScreen} from './device/DeviceScreen';
 import {Gamepad} from './device/Gamepad';
@@ -75,5 +75,5 @@ const useStyles = createStyleHook(({device}) => ({
     part: {position: 'absolute'},
     // Large text makes a notice taller, and the layout then follows its measured height.
     noticeArea: {height: 'auto', paddingTop: 10},
-    notice: {minHeight: TOUCH_TARGET, borderRadius: RADIUS.control, boxShadow: '0 1px 3px #00000033'},
+    notice: {minHeight: TOUCH_TARGET, borderRadius: RADIUS.control, boxShadow: SHADOWS.notice},
 }));

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {Cartridge, IconButton, Touchable} from 'app/components';
 import {formatRelativeDate} from 'app/i18n/format';
 import {useSyncPrompts} from 'app/screens/sync/SyncPrompts';
-import {createStyleHook, RADIUS, TOUCH_TARGET, useTheme} from 'app/theme';
+import {createStyleHook, RADIUS, THUMBNAIL_ASPECT_RATIO, TOUCH_TARGET, useTheme} from 'app/theme';
 import {StatusBadge} from './StatusBadge';
 import {useProgramActions} from 'app/hooks/useProgramActions';
 
@@ -52,7 +52,7 @@ const useStyles = createStyleHook(({colors, device}) => ({
         top: 20,
         left: 6,
         right: 6,
-        aspectRatio: 160 / 128,
+        aspectRatio: THUMBNAIL_ASPECT_RATIO,
         alignItems: 'flex-end',
         justifyContent: 'flex-end',
         pointerEvents: 'box-none',

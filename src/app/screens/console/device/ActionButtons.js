@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {BUTTON_BITS} from 'core/input/gamepad';
-import {RADIUS} from 'app/theme';
-import {DEVICE_COLORS} from './deviceColors';
+import {DEVICE_COLORS, RADIUS} from 'app/theme';
 import {DeviceText} from './DeviceText';
 import {SurfaceButton} from './SurfaceButton';
 import {TouchSurface} from './TouchSurface';

@@ -2,9 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SCREEN_HEIGHT, SCREEN_WIDTH} from 'core/machine/frame';
 import {useServices} from 'app/providers/ServicesProvider';
-import {createStyleHook} from 'app/theme';
+import {createStyleHook, DEVICE_COLORS} from 'app/theme';
 import {BEZEL_FOOTER_HEIGHT} from '../layout/geometry';
-import {DEVICE_COLORS} from './deviceColors';
 import {DeviceText} from './DeviceText';
 import {TouchSurface} from './TouchSurface';
 

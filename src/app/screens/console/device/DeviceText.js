@@ -1,5 +1,5 @@
 import {Text} from 'app/components';
-import {SHELL_TEXT_OPACITY} from './deviceColors';
+import {SHELL_TEXT_OPACITY} from 'app/theme';
 
 /**
  * Pixel type printed on the handheld. It is part of a drawing, so it ignores the system's text size.

@@ -1,5 +1,5 @@
 import Svg, {Circle} from 'react-native-svg';
-import {DEVICE_COLORS} from './deviceColors';
+import {DEVICE_COLORS} from 'app/theme';
 
 const COLUMN_COUNT = 6;
 const ROW_COUNT = 4;

@@ -1,6 +1,5 @@
 import {Pressable, View} from 'react-native';
-import {createStyleHook, RADIUS} from 'app/theme';
-import {DEVICE_COLORS} from './deviceColors';
+import {createStyleHook, DEVICE_COLORS, RADIUS} from 'app/theme';
 import {DeviceText} from './DeviceText';
 import {useHapticEffect} from './useHapticEffect';
 

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {KeyCode} from 'core/machine/registers';
-import {createStyleHook} from 'app/theme';
-import {DEVICE_COLORS} from '../device/deviceColors';
+import {createStyleHook, DEVICE_COLORS} from 'app/theme';
 import {DeviceText} from '../device/DeviceText';
 import {SurfaceButton} from '../device/SurfaceButton';
 

@@ -3,8 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Touchable} from 'app/components';
-import {MAX_CONTENT_WIDTH, RADIUS, TOUCH_TARGET, useTheme} from 'app/theme';
-import {DEVICE_COLORS} from '../device/deviceColors';
+import {DEVICE_COLORS, MAX_CONTENT_WIDTH, RADIUS, TOUCH_TARGET, useTheme} from 'app/theme';
 import {SlidingView} from '../device/SlidingView';
 import {KeyGrid} from './KeyGrid';
 

@@ -1,7 +1,7 @@
 import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
-import {CodeText, Text, Touchable} from 'app/components';
+import {CodeText, MAX_CODE_LINE_LENGTH, Text, Touchable} from 'app/components';
 import {createStyleHook, RADIUS} from 'app/theme';
 import {RowList} from '../RowList';
 
@@ -9,8 +9,8 @@ const ROW_HEIGHT = 26;
 const CHARACTER_WIDTH = 8;
 const GUTTER_PADDING = 14;
 const LINE_PADDING = 36;
-// CodeText cuts longer lines.
-const MAX_COLUMN_COUNT = 401;
+// A line that is cut ends with an ellipsis.
+const MAX_COLUMN_COUNT = MAX_CODE_LINE_LENGTH + 1;
 
 function SourceLineRow({line, text, tone, hasBreakpoint, gutterWidth, onToggle}) {
     const {t} = useTranslation('debugger');
