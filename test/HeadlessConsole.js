@@ -1,14 +1,14 @@
-import {Emulator} from 'core/emulator/Emulator';
+import {Emulator, NO_INPUT} from 'core/emulator/Emulator';
 import {convertFrameToColors, SCREEN_WIDTH} from 'core/machine/frame';
 import {readScreenText} from 'core/machine/screenText';
 import {parseNxText} from 'core/program/nxFormat';
+import {Button} from 'core/machine/registers';
 
 /** @typedef {{x: number, y: number}} Point A position in console pixels. */
 
 /** The bits of a gamepad register. Combine them with `|`. */
-export const GamepadButton = Object.freeze({UP: 1, DOWN: 2, LEFT: 4, RIGHT: 8, A: 16, B: 32});
+export const GamepadButton = Button;
 
-const NO_INPUT = {gamepads: [0, 0], touch: null, key: 0, pause: false};
 const DEFAULT_TIMEOUT_FRAMES = 600;
 
 /** Drives an Emulator without a screen, for tests of programs. A run-time error in the program is thrown. */

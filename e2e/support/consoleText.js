@@ -1,12 +1,12 @@
 import {DEFAULT_FONT, FIRST_FONT_CODE} from 'core/machine/defaultFont';
 import {SCREEN_COLUMNS, SCREEN_ROWS} from 'core/machine/frame';
+import {listIndices} from 'core/arrays';
 
 const CELL_SIZE = 8;
 const GLYPH_BYTES = 16;
 const TRANSPARENT_VALUE = 0;
 const SHADOW_VALUE = 3;
 
-const listIndices = (length) => Array.from({length}, (_, index) => index);
 const mapCell = (readPixel) => listIndices(CELL_SIZE).flatMap((y) => listIndices(CELL_SIZE).map((x) => readPixel(x, y)));
 
 function readGlyph(glyphIndex) {

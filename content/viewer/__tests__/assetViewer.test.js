@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import {listIndices} from 'core/assets/arrays';
+import {listIndices} from 'core/arrays';
 import {buildViewerProgram} from 'core/assets/assetViewer';
 import {parseNxText} from 'core/program/nxFormat';
 import {buildMapEntry, buildPalettesEntry, buildSheetEntry, buildSoundEntry, Color, SONG_ENTRY} from 'test/assets/assetBuilders';

@@ -1,6 +1,7 @@
 import {toByteArray} from 'base64-js';
 import {parseNxText} from 'core/program/nxFormat';
 import builtInPrograms from 'generated/builtInPrograms.json';
+import {formatPngUri} from 'core/image/dataUri';
 
 /**
  * @typedef {object} BuiltInProgramSummary
@@ -14,7 +15,7 @@ import builtInPrograms from 'generated/builtInPrograms.json';
  */
 
 function summarizeProgram({id, category, name, kind, summary, description, thumbnailBase64}) {
-    return {id, category, name, kind, summary, description, thumbnailUri: `data:image/png;base64,${thumbnailBase64}`};
+    return {id, category, name, kind, summary, description, thumbnailUri: formatPngUri(thumbnailBase64)};
 }
 
 /**

@@ -3,7 +3,7 @@ import {useServices} from 'app/providers/ServicesProvider';
 import {useProgramLoader} from './useProgramLoader';
 
 /**
- * @returns {(programRef: import('./useProgramLoader').ProgramRef) => Promise<object>} Adds a gallery item or a built-in program to the
+ * @returns {(programRef: import('core/program/programRef').ProgramRef) => Promise<object>} Adds a gallery item or a built-in program to the
  *     Library, with its origin and the player's saved game, and resolves to the new program.
  */
 export function useProgramCopier() {

@@ -2,12 +2,7 @@ import {useCallback} from 'react';
 import {loadBuiltInProgram} from 'app/content/builtInPrograms';
 import {useServices} from 'app/providers/ServicesProvider';
 
-/**
- * Identifies a program wherever it is kept. Routes carry this in place of the program, so that their parameters stay serialisable.
- * @typedef {object} ProgramRef
- * @property {'library' | 'builtIn' | 'gallery'} source
- * @property {string} id
- */
+/** @typedef {import('core/program/programRef').ProgramRef} ProgramRef */
 
 /** @returns {(programRef: ProgramRef) => Promise<{name: string, kind: string, sourceCode: string, dataDisk: object[]}>} */
 export function useProgramLoader() {

@@ -1,5 +1,6 @@
 import {createContext, useCallback, useContext, useMemo, useState} from 'react';
 import {toggleBreakpointLine} from 'core/editing/breakpointLines';
+import {getProgramKey} from 'core/program/programRef';
 
 const BreakpointsContext = createContext(null);
 const NO_LINES = [];
@@ -12,13 +13,13 @@ export function BreakpointsProvider({children}) {
 }
 
 /**
- * @param {{source: string, id: string}} programRef
+ * @param {import('core/program/programRef').ProgramRef} programRef
  * @returns {{lines: number[], setLines: (lines: number[]) => void, toggleLine: (line: number) => void}} `lines` is 1-based and ascending,
  *     and is the very array that was last passed to `setLines`.
  */
-export function useBreakpoints({source, id}) {
+export function useBreakpoints(programRef) {
     const {linesByProgram, setLinesByProgram} = useContext(BreakpointsContext);
-    const key = `${source}/${id}`;
+    const key = getProgramKey(programRef);
 
     const setLines = useCallback((lines) => setLinesByProgram((current) => ({...current, [key]: lines})), [key, setLinesByProgram]);
     const toggleLine = useCallback(

@@ -1,6 +1,6 @@
 import {EntryIndex} from 'core/machine/Rom';
 import {getEntry, getEntryType} from 'core/program/dataDisk';
-import {findMinimum} from './arrays';
+import {findMinimum} from 'core/arrays';
 import {decodeMap, listCharacterUses} from './maps';
 import {decodePalettes} from './palettes';
 
@@ -11,6 +11,9 @@ import {decodePalettes} from './palettes';
 const ASSET_TYPES = {palette: 'palettes', sound: 'sound', music: 'sound'};
 const MAIN_INDICES = {characters: EntryIndex.CHARACTERS, palettes: EntryIndex.PALETTES};
 const GENERIC_WORDS = /\b(MAIN|CHARACTERS?|CHARS?|FONT|PALETTES?|BACKGROUNDS?|BG|MAP|MUSIC|SOUNDS?)\b/g;
+
+/** The comment of a new main entry, by its type. */
+export const MAIN_COMMENTS = Object.freeze({palettes: 'MAIN PALETTES', characters: 'MAIN CHARACTERS', map: 'MAIN BG'});
 
 /**
  * Refines `getEntryType` by the entry's content: a map needs a valid header, and an untyped entry that is exactly a map is one.

@@ -1,6 +1,6 @@
 import {DEFAULT_FONT_BASE} from 'core/machine/defaultFont';
 import {CHARACTER_BYTES} from 'core/machine/registers';
-import {listIndices} from './arrays';
+import {listIndices} from 'core/arrays';
 import {createPaletteLookup, findRelatedEntry, getAssetName, getAssetType} from './assetEntries';
 import {SHEET_COLUMNS, listDrawnCharacters} from './characters';
 import {decodeMap, listCharacterUses} from './maps';

@@ -1,6 +1,7 @@
 import {Profiler} from './Profiler';
 import {RewindHistory} from './RewindHistory';
 import {Stepper} from './Stepper';
+import {clamp} from 'core/clamp';
 
 /** @typedef {'continue' | 'entry' | 'line' | 'over' | 'frame'} DebugCommand How far to run. 'entry' stops before the main program's next statement. */
 /** @typedef {'pause' | 'step' | 'breakpoint' | 'rewind' | 'ended' | 'failed'} StopReason */
@@ -105,7 +106,7 @@ export class Debugger {
         }
         this.emulator.setObserver(null);
         this.log.isMuted = true;
-        this.history.seekFrame(Math.min(Math.max(frame, range.firstFrame), range.lastFrame));
+        this.history.seekFrame(clamp(frame, range.firstFrame, range.lastFrame));
         this.log.isMuted = false;
         this.emulator.setObserver(this.stepper);
         this.isRewound = this.emulator.frameCount < range.lastFrame;

@@ -1,4 +1,5 @@
 import {FRAMES_PER_SECOND} from 'core/playback/timing';
+import {clamp} from 'core/clamp';
 
 /** How far back a run can be rewound: 10 seconds. */
 export const HISTORY_FRAME_COUNT = 10 * FRAMES_PER_SECOND;
@@ -13,7 +14,7 @@ const MAX_SNAPSHOT_INTERVAL = 120;
 const SNAPSHOT_BYTES_PER_FRAME = 8 * 1024;
 
 function getSnapshotInterval(byteLength) {
-    return Math.min(Math.max(Math.ceil(byteLength / SNAPSHOT_BYTES_PER_FRAME), MIN_SNAPSHOT_INTERVAL), MAX_SNAPSHOT_INTERVAL);
+    return clamp(Math.ceil(byteLength / SNAPSHOT_BYTES_PER_FRAME), MIN_SNAPSHOT_INTERVAL, MAX_SNAPSHOT_INTERVAL);
 }
 
 /** The recent past of an emulator, as periodic snapshots and the input of each frame since the oldest one. */

@@ -1,4 +1,4 @@
-import {groupIntoRanges, listIndices} from 'core/assets/arrays';
+import {groupIntoRanges, listIndices} from 'core/arrays';
 import {CYCLES_PER_FRAME} from 'core/basic/limits';
 import {RASTER_CYCLE_ALLOWANCE, VBL_CYCLE_ALLOWANCE} from 'core/emulator/FrameLoop';
 import {SCREEN_HEIGHT} from 'core/machine/frame';

@@ -1,5 +1,6 @@
 import {Mutex} from 'async-mutex';
 import {applyTextChanges} from './textChanges';
+import {Observable} from 'core/Observable';
 
 /** Time from the last edit to its save. */
 export const AUTOSAVE_DELAY_MS = 1000;
@@ -9,14 +10,16 @@ export const RETRY_DELAY_MS = 5000;
 
 /** @typedef {'saved' | 'pending' | 'failed'} SaveStatus Stays 'failed' until a save succeeds. */
 
-/** The app's copy of the text in the editor. It saves edits, retries a failed save, and adopts changes that were stored from elsewhere. */
-export class SourceBuffer {
+/**
+ * The app's copy of the text in the editor. It saves edits, retries a failed save, and adopts changes that were stored from elsewhere.
+ * Subscribers are notified when the save status or the text version may have changed.
+ */
+export class SourceBuffer extends Observable {
     #text;
     #storedText;
     #storage;
     #saveStatus = 'saved';
     #textVersion = 0;
-    #listeners = new Set();
     #storageMutex = new Mutex();
     #saveTimeout = null;
 
@@ -25,6 +28,7 @@ export class SourceBuffer {
      * @param {{readText: () => Promise<string>, writeText: (text: string) => Promise<unknown>}} storage
      */
     constructor(text, storage) {
+        super();
         this.#text = text;
         this.#storedText = text;
         this.#storage = storage;
@@ -38,15 +42,6 @@ export class SourceBuffer {
 
     /** @returns {SaveStatus} */
     getSaveStatus = () => this.#saveStatus;
-
-    /**
-     * @param {() => void} listener Called when the save status or the text version may have changed.
-     * @returns {() => void} Unsubscribes.
-     */
-    subscribe = (listener) => {
-        this.#listeners.add(listener);
-        return () => this.#listeners.delete(listener);
-    };
 
     /**
      * @param {import('./textChanges').TextChange[]} changes
@@ -117,6 +112,6 @@ export class SourceBuffer {
 
     #setSaveStatus(saveStatus) {
         this.#saveStatus = saveStatus;
-        this.#listeners.forEach((listener) => listener());
+        this.notifyListeners();
     }
 }

@@ -1,7 +1,5 @@
-import {getDiskSize, getEntry, setEntry} from 'core/program/dataDisk';
-import {MAX_DISK_BYTES} from 'core/program/limits';
+import {checkDiskSize, getEntry, setEntry} from 'core/program/dataDisk';
 import {parseNxText} from 'core/program/nxFormat';
-import {ProgramFileError, ProgramFileErrorCode} from 'core/program/ProgramFileError';
 
 /** @typedef {import('core/program/dataDisk').DataDisk} DataDisk */
 
@@ -22,9 +20,7 @@ export function hasEntryHeader(text) {
 export function moveEntriesToDisk(program) {
     const {sourceCode, dataDisk: entries} = parseNxText(program.sourceCode);
     const dataDisk = entries.reduce(setEntry, program.dataDisk);
-    if (getDiskSize(dataDisk) > MAX_DISK_BYTES) {
-        throw new ProgramFileError(ProgramFileErrorCode.DISK_TOO_LARGE, {maxBytes: MAX_DISK_BYTES});
-    }
+    checkDiskSize(dataDisk);
     const replacedIndices = entries.map(({index}) => index).filter((index) => getEntry(program.dataDisk, index));
     return {patch: {sourceCode, dataDisk}, entryCount: entries.length, replacedIndices};
 }

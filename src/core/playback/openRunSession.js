@@ -6,7 +6,7 @@ import {RunSession} from './RunSession';
 import {RunStorage} from './RunStorage';
 import {ThumbnailCapture} from './ThumbnailCapture';
 
-/** @typedef {{source: 'library' | 'builtIn' | 'gallery', id: string}} ProgramRef */
+/** @typedef {import('core/program/programRef').ProgramRef} ProgramRef */
 
 async function attachProgramDisk(diskRef, loadProgram, programStore) {
     if (diskRef.source !== 'library') {

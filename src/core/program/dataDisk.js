@@ -67,6 +67,16 @@ export function getDiskSize(disk) {
 }
 
 /**
+ * @param {DataDisk} disk
+ * @throws {ProgramFileError} DISK_TOO_LARGE if the size of `disk` exceeds `MAX_DISK_BYTES`.
+ */
+export function checkDiskSize(disk) {
+    if (getDiskSize(disk) > MAX_DISK_BYTES) {
+        throw new ProgramFileError(ProgramFileErrorCode.DISK_TOO_LARGE, {maxBytes: MAX_DISK_BYTES});
+    }
+}
+
+/**
  * @param {RomEntry} first
  * @param {RomEntry} second
  * @returns {boolean}
@@ -158,8 +168,6 @@ export function decodeDataDisk(bytes) {
         disk.push(entry);
         previousIndex = entry.index;
     }
-    if (getDiskSize(disk) > MAX_DISK_BYTES) {
-        throw new ProgramFileError(ProgramFileErrorCode.DISK_TOO_LARGE, {maxBytes: MAX_DISK_BYTES});
-    }
+    checkDiskSize(disk);
     return disk;
 }

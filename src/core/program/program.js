@@ -1,6 +1,6 @@
 import {areBytesEqual} from './bytes';
-import {areDisksEqual, getDiskSize} from './dataDisk';
-import {MAX_DISK_BYTES, MAX_SOURCE_BYTES} from './limits';
+import {areDisksEqual, checkDiskSize} from './dataDisk';
+import {MAX_SOURCE_BYTES} from './limits';
 import {ProgramFileError, ProgramFileErrorCode} from './ProgramFileError';
 import {normalizeProgramName} from './programName';
 import {encodeUtf8} from './text';
@@ -71,9 +71,7 @@ export function checkProgramSize({sourceCode, dataDisk}) {
     if (sourceCode.length > MAX_SOURCE_BYTES || encodeUtf8(sourceCode).length > MAX_SOURCE_BYTES) {
         throw new ProgramFileError(ProgramFileErrorCode.SOURCE_TOO_LARGE, {maxBytes: MAX_SOURCE_BYTES});
     }
-    if (getDiskSize(dataDisk) > MAX_DISK_BYTES) {
-        throw new ProgramFileError(ProgramFileErrorCode.DISK_TOO_LARGE, {maxBytes: MAX_DISK_BYTES});
-    }
+    checkDiskSize(dataDisk);
 }
 
 /**

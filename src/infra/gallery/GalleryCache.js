@@ -1,6 +1,6 @@
-import {toByteArray} from 'base64-js';
 import {decodeDiskBase64} from 'infra/storage/base64';
 import {keepFirstPage, QUERY_KEYS} from './galleryQueries';
+import {decodeDataUri} from 'core/image/dataUri';
 
 /** Reads the cached gallery data, and keeps every list and detail in step after a change. */
 export class GalleryCache {
@@ -40,7 +40,7 @@ export class GalleryCache {
             kind: item.kind,
             sourceCode: item.sourceCode,
             dataDisk: decodeDiskBase64(item.dataDisk),
-            thumbnail: screenshotUri && toByteArray(screenshotUri.split(',')[1]),
+            thumbnail: screenshotUri && decodeDataUri(screenshotUri),
             originId: item.id,
             originTitle: item.title,
             originHandle: item.ownerHandle,

@@ -2,7 +2,7 @@ import {Mutex} from 'async-mutex';
 import {decodeDiskBase64, decodeOptionalBase64, encodeDiskBase64, encodeOptionalBase64} from './base64';
 import {readDoubleBufferedFile, writeDoubleBufferedFile} from './doubleBufferedFile';
 
-/** @typedef {{source: 'library' | 'builtIn' | 'gallery', id: string}} ProgramRef */
+/** @typedef {import('core/program/programRef').ProgramRef} ProgramRef */
 /** @typedef {{persistentRam: Uint8Array | null, scratchDisk: import('core/program/dataDisk').DataDisk}} SaveData */
 
 /** What a running program keeps between runs, such as high scores. It stays on this device. */

@@ -1,7 +1,7 @@
 /**
  * Leaves the Console for the Editor of `programRef`, which is not the Editor below when a tool is running.
  * @param {object} navigation The Console's navigation object.
- * @param {import('app/hooks/useProgramLoader').ProgramRef} programRef
+ * @param {import('core/program/programRef').ProgramRef} programRef
  * @param {number} line
  */
 export function openSourceLine(navigation, programRef, line) {

@@ -14,7 +14,7 @@ const MIN_COUNT_FOR_SEARCH = 7;
  * @param {object} props
  * @param {string} props.label
  * @param {(summary: object) => boolean} props.isEligible
- * @param {(programRef: import('app/hooks/useProgramLoader').ProgramRef) => void} props.onSelect
+ * @param {(programRef: import('core/program/programRef').ProgramRef) => void} props.onSelect
  */
 export function LibraryProgramList({label, isEligible, onSelect}) {
     const {t} = useTranslation('tools');

@@ -18,7 +18,7 @@ import {describeStatus} from './describeStatus';
  * @param {import('core/playback/RunSession').RunSession} props.session
  * @param {import('core/debugger/DebugSession').DebugSession} props.debugSession
  * @param {import('core/playback/runState').RunState} props.runState
- * @param {import('app/hooks/useProgramLoader').ProgramRef} props.programRef
+ * @param {import('core/program/programRef').ProgramRef} props.programRef
  * @param {boolean} props.isPlaying
  * @param {object | null} props.notice Props of a `Banner`.
  * @param {() => void} props.onExit

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Header, LoadStateView, Screen} from 'app/components';
 import {EditorWorkspace} from './EditorWorkspace';
 import {useOpenProgram} from './hooks/useOpenProgram';
+import {getProgramKey} from 'core/program/programRef';
 
 function ProgramEditor({programRef}) {
     const {t} = useTranslation('editor');
@@ -29,5 +30,5 @@ function ProgramEditor({programRef}) {
 export function EditorScreen({route}) {
     const {programRef} = route.params;
 
-    return <ProgramEditor key={`${programRef.source}/${programRef.id}`} programRef={programRef} />;
+    return <ProgramEditor key={getProgramKey(programRef)} programRef={programRef} />;
 }

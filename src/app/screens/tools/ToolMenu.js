@@ -9,7 +9,7 @@ import {useProgramActions} from 'app/hooks/useProgramActions';
 
 /**
  * The ways to a tool's source. Other props go to `ActionSheet`.
- * @param {{name: string, toolRef: import('app/hooks/useProgramLoader').ProgramRef}} props
+ * @param {{name: string, toolRef: import('core/program/programRef').ProgramRef}} props
  */
 export function ToolMenu({name, toolRef, ...sheetProps}) {
     const {t} = useTranslation('tools');

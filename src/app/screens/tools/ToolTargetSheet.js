@@ -7,7 +7,7 @@ import {LibraryProgramList} from 'app/screens/data/LibraryProgramList';
  * Asks which disk to attach when a tool is run from its own source.
  * @param {object} props
  * @param {string} props.toolId
- * @param {(diskRef?: import('app/hooks/useProgramLoader').ProgramRef) => void} props.onSelect Gets no `diskRef` for the scratch disk.
+ * @param {(diskRef?: import('core/program/programRef').ProgramRef) => void} props.onSelect Gets no `diskRef` for the scratch disk.
  * @param {boolean} props.visible
  * @param {() => void} props.onClose
  */

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 
 /**
  * @param {string} programId
- * @returns {(toolRef: import('app/hooks/useProgramLoader').ProgramRef) => void} Runs a tool with that program's disk attached.
+ * @returns {(toolRef: import('core/program/programRef').ProgramRef) => void} Runs a tool with that program's disk attached.
  */
 export function useToolRunner(programId) {
     const navigation = useNavigation();

@@ -4,7 +4,7 @@ import {buildMapEntry, buildPalettesEntry, buildSheetEntry, SONG_ENTRY} from 'te
 import {createPropertyOptions} from 'test/propertyOptions';
 import {createDiskArbitrary} from 'test/storage/programArbitraries';
 import {buildEntry} from 'test/storage/programBuilders';
-import {listIndices} from '../arrays';
+import {listIndices} from 'core/arrays';
 import {getAssetType} from '../assetEntries';
 import {planMerge} from '../merge/planMerge';
 import {renderEntry} from '../preview/renderEntry';

@@ -6,7 +6,7 @@ import {HeadlessConsole} from 'test/HeadlessConsole';
 import {createPropertyOptions} from 'test/propertyOptions';
 import {createDiskArbitrary} from 'test/storage/programArbitraries';
 import {buildEntry} from 'test/storage/programBuilders';
-import {listIndices} from '../arrays';
+import {listIndices} from 'core/arrays';
 import {buildDiskPatch, renderPackThumbnail} from '../packThumbnail';
 import {renderEntry} from '../preview/renderEntry';
 

@@ -1,6 +1,6 @@
 import {EntryIndex} from 'core/machine/Rom';
 import {getEntry} from 'core/program/dataDisk';
-import {findMinimum, listIndices} from '../arrays';
+import {findMinimum, listIndices} from 'core/arrays';
 import {listMapUses} from '../assetEntries';
 import {PALETTE_COUNT, PALETTE_SIZE, decodePalettes, getColorDistances} from '../palettes';
 

@@ -1,6 +1,6 @@
 import {EntryIndex} from 'core/machine/Rom';
 import {getEntry, setEntry} from 'core/program/dataDisk';
-import {findRelatedEntry, getAssetType} from '../assetEntries';
+import {findRelatedEntry, getAssetType, MAIN_COMMENTS} from '../assetEntries';
 import {measureDiskSpace} from '../diskSpace';
 import {renumberMap} from '../maps';
 import {mergeCharacters} from './mergeCharacters';
@@ -8,8 +8,8 @@ import {mergePalettes} from './mergePalettes';
 import {relocateEntry} from './relocateEntry';
 
 const MAIN_ENTRIES = {
-    [EntryIndex.PALETTES]: {comment: 'MAIN PALETTES', merge: mergePalettes},
-    [EntryIndex.CHARACTERS]: {comment: 'MAIN CHARACTERS', merge: mergeCharacters},
+    [EntryIndex.PALETTES]: {comment: MAIN_COMMENTS.palettes, merge: mergePalettes},
+    [EntryIndex.CHARACTERS]: {comment: MAIN_COMMENTS.characters, merge: mergeCharacters},
 };
 
 /**

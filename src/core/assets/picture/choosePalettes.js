@@ -1,4 +1,4 @@
-import {findMinimum} from '../arrays';
+import {findMinimum} from 'core/arrays';
 import {getColorDistances} from '../palettes';
 import {measurePaletteError} from './cellColors';
 

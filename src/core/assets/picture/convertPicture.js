@@ -1,12 +1,13 @@
 import {EntryIndex} from 'core/machine/Rom';
 import {DEFAULT_COLORS} from 'core/machine/startUp';
-import {findMinimum, listIndices} from '../arrays';
+import {findMinimum, listIndices} from 'core/arrays';
 import {CHARACTER_COUNT, CHARACTER_SIDE, SHEET_COLUMNS, SHEET_SIDE, encodeSheet} from '../characters';
 import {convertCellToValues, countCellColors, measurePaletteError} from './cellColors';
 import {choosePalettes} from './choosePalettes';
 import {TRANSPARENT} from './decodePicture';
 import {PictureError, PictureErrorCode} from './PictureError';
 import {readPictureCells} from './readPictureCells';
+import {MAIN_COMMENTS} from '../assetEntries';
 
 const BLANK_CHARACTER = new Uint8Array(CHARACTER_SIDE * CHARACTER_SIDE);
 // Cells that differ only in color share a character, but seldom more than two on average. This refuses a photo before the slow steps.
@@ -91,12 +92,12 @@ export function convertPicture(bytes, {maxPaletteCount}) {
     checkCharacterCount(characters.length, CHARACTER_COUNT, picture);
 
     const dataDisk = [
-        {index: EntryIndex.PALETTES, comment: 'MAIN PALETTES', bytes: Uint8Array.from(palettes.flat())},
-        {index: EntryIndex.CHARACTERS, comment: 'MAIN CHARACTERS', bytes: encodeSheet(characters)},
+        {index: EntryIndex.PALETTES, comment: MAIN_COMMENTS.palettes, bytes: Uint8Array.from(palettes.flat())},
+        {index: EntryIndex.CHARACTERS, comment: MAIN_COMMENTS.characters, bytes: encodeSheet(characters)},
     ];
     if (!fitsSheet || palettes.length > 1) {
         const mapCells = cells.flatMap((cell, index) => [indices[index], cell.paletteIndex]);
-        dataDisk.push({index: EntryIndex.BACKGROUND, comment: 'MAIN BG', bytes: Uint8Array.from([0, 0, columnCount, rowCount].concat(mapCells))});
+        dataDisk.push({index: EntryIndex.BACKGROUND, comment: MAIN_COMMENTS.map, bytes: Uint8Array.from([0, 0, columnCount, rowCount].concat(mapCells))});
     }
     return {dataDisk, width, height, scale, isColorReduced: convertedCells.some((cell) => !cell.isExact), isBackgroundRemoved: background !== TRANSPARENT};
 }

@@ -1,5 +1,5 @@
 import {hasPngSignature} from 'fast-png';
-import {listIndices} from '../arrays';
+import {listIndices} from 'core/arrays';
 import {PictureError, PictureErrorCode} from './PictureError';
 import {decodePngPasses} from './pngPasses';
 

@@ -1,4 +1,4 @@
-import {findMinimum, listIndices} from '../arrays';
+import {findMinimum, listIndices} from 'core/arrays';
 import {CHARACTER_SIDE} from '../characters';
 import {TRANSPARENT, decodePicture} from './decodePicture';
 import {PictureError, PictureErrorCode} from './PictureError';

@@ -1,6 +1,6 @@
 import {CHARACTER_BYTES} from 'core/machine/registers';
 import {EntryIndex} from 'core/machine/Rom';
-import {findMinimum} from '../arrays';
+import {findMinimum} from 'core/arrays';
 import {createPaletteLookup, getRelatedPalettes} from '../assetEntries';
 import {CHARACTER_COUNT, CHARACTER_SIDE, SHEET_COLUMNS, SHEET_SIDE, decodeCharacter, encodeSheet} from '../characters';
 import {convertCellToValues, countCellColors, measurePaletteError} from './cellColors';

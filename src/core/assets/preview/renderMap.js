@@ -1,7 +1,7 @@
 import {DEFAULT_FONT_BASE} from 'core/machine/defaultFont';
 import {Attribute, CHARACTER_BYTES} from 'core/machine/registers';
 import {Rom} from 'core/machine/Rom';
-import {findMinimum, listIndices} from '../arrays';
+import {findMinimum, listIndices} from 'core/arrays';
 import {findRelatedEntry, getRelatedPalettes} from '../assetEntries';
 import {CHARACTER_SIDE, SHEET_COLUMNS, decodeCharacter} from '../characters';
 import {decodeMap, getCell} from '../maps';

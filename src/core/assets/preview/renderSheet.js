@@ -1,5 +1,5 @@
 import {SYSTEM_PALETTE} from 'core/machine/frame';
-import {listIndices} from '../arrays';
+import {listIndices} from 'core/arrays';
 import {createPaletteLookup, getRelatedPalettes} from '../assetEntries';
 import {CHARACTER_SIDE, SHEET_COLUMNS, decodeCharacter, listDrawnCharacters} from '../characters';
 import {PALETTE_SIZE} from '../palettes';

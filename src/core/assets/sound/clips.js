@@ -13,7 +13,7 @@ import {
     TRACK_MASK,
 } from 'core/machine/audio/soundLayout';
 import {VOICE_COUNT} from 'core/machine/registers';
-import {listIndices} from '../arrays';
+import {listIndices} from 'core/arrays';
 
 /** The note that a preset is played at: C4. */
 export const PRESET_PITCH = 49;

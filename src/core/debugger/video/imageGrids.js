@@ -1,4 +1,4 @@
-import {listIndices} from 'core/assets/arrays';
+import {listIndices} from 'core/arrays';
 import {CHARACTER_COUNT, CHARACTER_SIDE, SHEET_COLUMNS} from 'core/assets/characters';
 import {readScrollOffset} from 'core/machine/Display';
 import {SCREEN_HEIGHT, SCREEN_WIDTH} from 'core/machine/frame';

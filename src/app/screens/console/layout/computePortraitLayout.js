@@ -1,4 +1,5 @@
-import {BEZEL_BORDER, BEZEL_FOOTER_HEIGHT, clamp, fitScreen, HEADER_HEIGHT, NOTICE_HEIGHT, roundToPixel, SYSTEM_BUTTONS_HEIGHT} from './geometry';
+import {BEZEL_BORDER, BEZEL_FOOTER_HEIGHT, fitScreen, HEADER_HEIGHT, NOTICE_HEIGHT, roundToPixel, SYSTEM_BUTTONS_HEIGHT} from './geometry';
+import {clamp} from 'core/clamp';
 
 const MAX_BEZEL_SIDE = 20;
 const MIN_CONTROLS_HEIGHT = 196;

@@ -7,8 +7,8 @@ import {useToast} from 'app/providers/ToastProvider';
 
 /**
  * Opens a run session, and closes it when the component unmounts.
- * @param {import('app/hooks/useProgramLoader').ProgramRef} programRef
- * @param {import('app/hooks/useProgramLoader').ProgramRef} [diskRef]
+ * @param {import('core/program/programRef').ProgramRef} programRef
+ * @param {import('core/program/programRef').ProgramRef} [diskRef]
  * @param {'start'} [debug] See `openRunSession`.
  * @returns {{session?: import('core/playback/RunSession').RunSession, error?: Error, reload: () => void}}
  */

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {renderEntry} from 'core/assets/preview/renderEntry';
 import {convertPngToUri} from 'core/image/dataUri';
-import {SYSTEM_PALETTE} from 'core/machine/frame';
+import {formatSystemColor} from 'core/image/formatSystemColor';
 
 /**
  * @param {import('core/program/dataDisk').DataDisk} dataDisk
@@ -14,7 +14,7 @@ export function useEntryImage(dataDisk, entry, screenCount) {
         const raster = renderEntry(dataDisk, entry, {screenCount});
         return {
             uri: convertPngToUri(raster.encodePng({isCompressed: false})),
-            backgroundColor: `rgb(${SYSTEM_PALETTE[raster.backdrop].join()})`,
+            backgroundColor: formatSystemColor(raster.backdrop),
             width: raster.width,
             height: raster.height,
         };

@@ -1,4 +1,4 @@
-import {groupIntoRanges} from 'core/assets/arrays';
+import {groupIntoRanges} from 'core/arrays';
 import {isMainEntry} from 'core/assets/assetEntries';
 import {listUsageStatements} from 'core/assets/merge/creditComment';
 import {EntryIndex} from 'core/machine/Rom';

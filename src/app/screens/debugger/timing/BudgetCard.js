@@ -5,10 +5,11 @@ import {SCREEN_HEIGHT} from 'core/machine/frame';
 import {Card, Text} from 'app/components';
 import {createStyleHook, useTheme} from 'app/theme';
 import {usePartColors} from './usePartColors';
+import {clamp} from 'core/clamp';
 
 const MAX_NAMED_RANGE_COUNT = 4;
 
-const formatShare = (amount, total) => `${Math.min(Math.max(amount / total, 0), 1) * 100}%`;
+const formatShare = (amount, total) => `${clamp(amount / total, 0, 1) * 100}%`;
 
 function formatRanges(ranges) {
     const names = ranges.slice(0, MAX_NAMED_RANGE_COUNT).map(({first, last}) => (first === last ? first : `${first}–${last}`));

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {decodePalettes} from 'core/assets/palettes';
-import {SYSTEM_PALETTE} from 'core/machine/frame';
 import {COLORS_START} from 'core/machine/registers';
 import {Card, Text} from 'app/components';
 import {createStyleHook, RADIUS} from 'app/theme';
+import {formatSystemColor} from 'core/image/formatSystemColor';
 
 /**
  * The eight palettes, with the number of each colour.
@@ -22,7 +22,7 @@ export function PaletteGrid({memory}) {
                     <View style={styles.colors}>
                         {palette.map((color, colorIndex) => (
                             <View key={colorIndex} style={styles.color}>
-                                <View style={[styles.swatch, {backgroundColor: `rgb(${SYSTEM_PALETTE[color].join()})`}]} />
+                                <View style={[styles.swatch, {backgroundColor: formatSystemColor(color)}]} />
                                 <Text variant="code" color="textSecondary" align="center">
                                     {color}
                                 </Text>

@@ -7,7 +7,7 @@ import {useServices} from 'app/providers/ServicesProvider';
 
 /**
  * @typedef {object} OpenProgram
- * @property {import('app/hooks/useProgramLoader').ProgramRef} programRef
+ * @property {import('core/program/programRef').ProgramRef} programRef
  * @property {string} name The name when the program was opened.
  * @property {'game' | 'tool' | 'asset'} kind
  * @property {boolean} isReadOnly
@@ -16,7 +16,7 @@ import {useServices} from 'app/providers/ServicesProvider';
 
 /**
  * Loads a program for the editor. A Library program stays locked against downloads until the caller unmounts.
- * @param {import('app/hooks/useProgramLoader').ProgramRef} programRef
+ * @param {import('core/program/programRef').ProgramRef} programRef
  * @returns {{value?: OpenProgram, error?: Error, reload: () => void}}
  */
 export function useOpenProgram({source, id}) {
