@@ -13,7 +13,7 @@ test('key mapping', async ({page, captureScreen}) => {
     await captureScreen('settings-keys');
     await page.keyboard.press('KeyX');
     await page.getByRole('dialog').waitFor();
-    await captureScreen('settings-keys-clash');
+    await captureScreen('settings-keys-conflict');
 });
 
 test('about', async ({page, captureScreen}) => {

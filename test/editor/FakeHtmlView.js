@@ -46,7 +46,7 @@ export class FakeEditorPage {
 
 /**
  * @param {FakeEditorPage} page
- * @returns {import('react').ComponentType<import('core/ports/HtmlView').HtmlViewProps>} An HtmlView that is connected to `page`.
+ * @returns {import('react').ComponentType<import('core/ports/htmlView').HtmlViewProps>} An HtmlView that is connected to `page`.
  */
 export function createFakeHtmlView(page) {
     return function FakeHtmlView({title, onMessage, ref}) {

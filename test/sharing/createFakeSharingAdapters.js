@@ -1,4 +1,4 @@
-/** @returns {object} The adapters of core/ports/Sharing by port name, as Jest mocks. */
+/** @returns {object} The adapters of core/ports/sharing by port name, as Jest mocks. */
 export function createFakeSharingAdapters() {
     return {
         filePicker: {pickFile: jest.fn(async () => null)},

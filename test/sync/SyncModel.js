@@ -32,7 +32,7 @@ function listMarkers({name, sourceCode, dataDisk}) {
 }
 
 /**
- * Runs a history on three devices of one account. Each edit writes a unique marker, and a marker is excused only when a user
+ * Runs a history on three devices of one account. Each edit writes a unique marker, and a marker is exempt only when a user
  * overwrites, deletes or discards a version that shows it. In the end, every other marker must be in the library.
  */
 export class SyncModel {
@@ -86,7 +86,7 @@ export class SyncModel {
             ),
         delete: (device, operand) =>
             this.#withProgram(this.#listClosedPrograms(device), operand, async (id) => {
-                this.#excuseMarkers(listMarkers(await device.programStore.loadProgram(id)));
+                this.#exemptMarkers(listMarkers(await device.programStore.loadProgram(id)));
                 await device.programStore.deleteProgram(id);
             }),
         restore: (device, operand) =>
@@ -117,12 +117,12 @@ export class SyncModel {
         return marker;
     }
 
-    #excuseMarkers(markers) {
+    #exemptMarkers(markers) {
         markers.forEach((marker) => this.#requiredMarkers.delete(marker));
     }
 
     #replaceMarker(text) {
-        this.#excuseMarkers(text?.match(/EDIT\d+/g) ?? []);
+        this.#exemptMarkers(text?.match(/EDIT\d+/g) ?? []);
         return this.#createMarker();
     }
 
@@ -206,15 +206,15 @@ export class SyncModel {
             const [keptMarkers, discardedMarkers] = choice === ConflictChoice.KEEP_THIS ? versions : versions.reverse();
             if (await device.syncEngine.resolveConflict(conflict, choice)) {
                 this.resolvedConflictCount += 1;
-                this.#excuseMarkers(choice === ConflictChoice.KEEP_BOTH ? [] : discardedMarkers.filter((marker) => !keptMarkers.includes(marker)));
+                this.#exemptMarkers(choice === ConflictChoice.KEEP_BOTH ? [] : discardedMarkers.filter((marker) => !keptMarkers.includes(marker)));
             }
         });
     }
 
     async #settleDevices() {
         const keepBothOperand = CHOICES.indexOf(ConflictChoice.KEEP_BOTH);
-        let quietRoundCount = 0;
-        for (let round = 0; round < MAX_SETTLING_ROUNDS && quietRoundCount < 2; round++) {
+        let idleRoundCount = 0;
+        for (let round = 0; round < MAX_SETTLING_ROUNDS && idleRoundCount < 2; round++) {
             for (const device of this.#devices) {
                 await this.#closeEditor(device);
                 await this.#setOnline(device, true);
@@ -223,7 +223,7 @@ export class SyncModel {
                     await this.#resolveConflict(device, keepBothOperand);
                 }
             }
-            quietRoundCount = this.#countUnsynced() === 0 ? quietRoundCount + 1 : 0;
+            idleRoundCount = this.#countUnsynced() === 0 ? idleRoundCount + 1 : 0;
         }
     }
 }

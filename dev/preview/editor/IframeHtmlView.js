@@ -5,7 +5,7 @@ const FRAME_STYLE = {flex: 1, width: '100%', minHeight: 0, border: 0};
 
 /**
  * Implements the HtmlView port with a sandboxed iframe.
- * @param {import('core/ports/HtmlView').HtmlViewProps} props
+ * @param {import('core/ports/htmlView').HtmlViewProps} props
  */
 export function IframeHtmlView({html, title, onMessage, ref}) {
     const frameRef = useRef(null);

@@ -29,7 +29,7 @@ const incomingLinks = {
     },
 };
 
-/** @returns {object} The adapters of core/ports/Sharing by port name. A shared file is downloaded and a shared link is copied. */
+/** @returns {object} The adapters of core/ports/sharing by port name. A shared file is downloaded and a shared link is copied. */
 export function createBrowserSharingAdapters() {
     const clipboard = {readText: () => navigator.clipboard.readText(), writeText: (text) => navigator.clipboard.writeText(text)};
     return {filePicker: {pickFile}, fileSharer: {shareFile: downloadFile, shareLink: clipboard.writeText}, incomingLinks, clipboard};

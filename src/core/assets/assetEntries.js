@@ -55,7 +55,7 @@ export function getAssetName(comment) {
 
 /**
  * Finds the characters or the palettes that `entry` is drawn with. Nothing on a disk records that, so names decide: "CAVE 2 BG" goes
- * with "CAVE CHARACTERS", and an entry without such a namesake goes with the main entry of the type.
+ * with "CAVE CHARACTERS", and an entry without such a match goes with the main entry of the type.
  * @param {DataDisk} disk
  * @param {RomEntry} entry
  * @param {'characters' | 'palettes'} type
@@ -63,11 +63,11 @@ export function getAssetName(comment) {
  */
 export function findRelatedEntry(disk, entry, type) {
     const name = `${getAssetName(entry.comment)} `;
-    const namesakes = disk.filter((other) => {
+    const matchingEntries = disk.filter((other) => {
         const otherName = getAssetName(other.comment);
         return otherName !== '' && name.startsWith(`${otherName} `) && getAssetType(other) === type;
     });
-    return findMinimum(namesakes, (other) => -getAssetName(other.comment).length) ?? getEntry(disk, MAIN_INDICES[type]);
+    return findMinimum(matchingEntries, (other) => -getAssetName(other.comment).length) ?? getEntry(disk, MAIN_INDICES[type]);
 }
 
 /**

@@ -5,7 +5,7 @@ import {LatchingGamepad} from './LatchingGamepad';
 import {ScreenPreview} from './video/ScreenPreview';
 
 /** While the program runs, subscribers hear of every 15th frame: four times a second. */
-export const REFRESH_INTERVAL_FRAMES = 15;
+const REFRESH_INTERVAL_FRAMES = 15;
 
 // Enough to finish the current frame and reach a stop in the next one. A longer command, such as a step over INPUT, continues in real time.
 const IMMEDIATE_FRAME_COUNT = 2;

@@ -57,7 +57,7 @@ export class RunSession extends Observable {
         this.keyboardPanel.updateFromStatus(this.emulator.getStatus());
     }
 
-    /** @type {import('core/ports/ConsoleDisplay').FrameSource['subscribeToFrames']} */
+    /** @type {import('core/ports/consoleDisplay').FrameSource['subscribeToFrames']} */
     subscribeToFrames(listener) {
         this.frameListeners.add(listener);
         listener(this.getFrame());

@@ -3,7 +3,7 @@ const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 
 /** Number of days for which a deleted program can be restored. */
-export const DELETED_RETENTION_DAYS = 30;
+const DELETED_RETENTION_DAYS = 30;
 
 const RECENT_VERSION_COUNT = 5;
 

@@ -11,7 +11,7 @@ function setKey(keyMap, {player, button}, code) {
  * @param {string} code
  * @returns {PlayerButton | undefined} The button other than `target` that `code` is bound to.
  */
-export function findClashingButton(keyMap, target, code) {
+export function findConflictingButton(keyMap, target, code) {
     return Object.entries(keyMap)
         .flatMap(([player, keys]) => Object.keys(keys).map((button) => ({player, button})))
         .find(({player, button}) => keyMap[player][button] === code && (player !== target.player || button !== target.button));
@@ -24,7 +24,7 @@ export function findClashingButton(keyMap, target, code) {
  * @returns {KeyMap} With `code` bound to `target`. A button that had `code` gets the former key of `target`, so no key is bound twice.
  */
 export function bindKey(keyMap, target, code) {
-    const clashingButton = findClashingButton(keyMap, target, code);
+    const conflictingButton = findConflictingButton(keyMap, target, code);
     const boundKeyMap = setKey(keyMap, target, code);
-    return clashingButton ? setKey(boundKeyMap, clashingButton, keyMap[target.player][target.button]) : boundKeyMap;
+    return conflictingButton ? setKey(boundKeyMap, conflictingButton, keyMap[target.player][target.button]) : boundKeyMap;
 }

@@ -46,6 +46,6 @@ function SkiaCanvas({width, height, ...frameProps}) {
 
 /**
  * The `ConsoleDisplay` port. Memoised, because every render of a Skia canvas erases it.
- * @type {import('react').ComponentType<import('core/ports/ConsoleDisplay').ConsoleDisplayProps>}
+ * @type {import('react').ComponentType<import('core/ports/consoleDisplay').ConsoleDisplayProps>}
  */
 export const SkiaConsoleDisplay = memo(SkiaCanvas);

@@ -13,7 +13,7 @@ function isPageRequest({url}) {
 
 /**
  * Implements the HtmlView port with react-native-webview.
- * @param {import('core/ports/HtmlView').HtmlViewProps} props
+ * @param {import('core/ports/htmlView').HtmlViewProps} props
  */
 export function NativeHtmlView({html, title, onMessage, ref}) {
     const webViewRef = useRef(null);

@@ -27,7 +27,7 @@ function drawEnlarged(image, pixelWidth) {
     return `data:image/png;base64,${base64}`;
 }
 
-/** @returns {import('core/ports/ImageScaler').ImageScaler} */
+/** @returns {import('core/ports/imageScaler').ImageScaler} */
 export function createSkiaImageScaler() {
     const cache = new QuickLRU({maxSize: CACHED_IMAGE_COUNT});
 

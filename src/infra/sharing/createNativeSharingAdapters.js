@@ -3,7 +3,7 @@ import {nativeFilePicker} from './nativeFilePicker';
 import {nativeFileSharer} from './nativeFileSharer';
 import {createNativeIncomingLinks} from './nativeIncomingLinks';
 
-/** @returns {object} The adapters of core/ports/Sharing by port name. */
+/** @returns {object} The adapters of core/ports/sharing by port name. */
 export function createNativeSharingAdapters() {
     return {
         filePicker: nativeFilePicker,

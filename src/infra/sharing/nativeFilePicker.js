@@ -2,7 +2,7 @@ import {errorCodes, pick} from '@react-native-documents/picker';
 import {checkFileSize} from './checkFileSize';
 import {readExternalFile} from './readExternalFile';
 
-/** @type {import('core/ports/Sharing').FilePicker} */
+/** @type {import('core/ports/sharing').FilePicker} */
 export const nativeFilePicker = {
     async pickFile({maxBytes}) {
         try {

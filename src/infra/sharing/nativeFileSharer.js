@@ -5,7 +5,7 @@ import Share from 'react-native-share';
 // Path separators, the characters that Windows reserves and those that have a meaning in a URI.
 const UNSAFE_FILE_NAME_CHARACTERS = /[/\\:*?"<>|#%]|^\./g;
 
-/** @type {import('core/ports/Sharing').FileSharer} */
+/** @type {import('core/ports/sharing').FileSharer} */
 export const nativeFileSharer = {
     async shareFile({fileName, mimeType, bytes}) {
         // react-native-share's Android provider exposes the caches directory, but not the documents directory.

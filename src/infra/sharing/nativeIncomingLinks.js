@@ -1,7 +1,7 @@
 import {Linking} from 'react-native';
 import {readExternalFile} from './readExternalFile';
 
-/** @returns {import('core/ports/Sharing').IncomingLinks} */
+/** @returns {import('core/ports/sharing').IncomingLinks} */
 export function createNativeIncomingLinks() {
     // A URL can arrive while nothing listens: during start-up, on the crash screen, or between two Android activities.
     const pendingUrls = [];

@@ -16,7 +16,7 @@ import {
 } from '../support/graphicsDesigner';
 import {createEntry, createVariedBytes} from '../support/ToolConsole';
 
-const listIndices = (disk) => disk.map((entry) => entry.index);
+const listEntryIndices = (disk) => disk.map((entry) => entry.index);
 
 function openEntry(designer, listButton, index) {
     designer.tapEach(Tab.MENU, listButton, getEntryPoint(index), DialogButton.OPEN_ENTRY);
@@ -29,7 +29,7 @@ describe('saving', () => {
 
         designer.saveDisk();
 
-        expect(designer.savedDisks.map(listIndices)).toEqual([[Entry.PALETTES, Entry.CHARACTERS, Entry.MAP]]);
+        expect(designer.savedDisks.map(listEntryIndices)).toEqual([[Entry.PALETTES, Entry.CHARACTERS, Entry.MAP]]);
     });
 
     it('changes only the edited cell of an imported disk', () => {
@@ -47,7 +47,7 @@ describe('saving', () => {
 
         designer.tapEach(getCanvasPoint(0, 0), Tab.PAL, getColorPoint(1, 1));
 
-        expect(listIndices(designer.saveDisk())).toEqual([Entry.PALETTES, Entry.CHARACTERS, 9]);
+        expect(listEntryIndices(designer.saveDisk())).toEqual([Entry.PALETTES, Entry.CHARACTERS, 9]);
     });
 
     it('saves the other edits after a map that does not fit is discarded', () => {
@@ -57,7 +57,7 @@ describe('saving', () => {
 
         designer.tapScreen(DialogButton.DISCARD);
 
-        expect(listIndices(designer.saveDisk())).toEqual([Entry.CHARACTERS, 9]);
+        expect(listEntryIndices(designer.saveDisk())).toEqual([Entry.CHARACTERS, 9]);
     });
 });
 

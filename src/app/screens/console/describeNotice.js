@@ -1,7 +1,7 @@
 import {CircleAlert, CircleCheck, CirclePause, HardDrive, Lightbulb, Lock} from 'lucide-react-native';
 
 /**
- * Selects the most important thing to say under the screen.
+ * Selects the notice of highest priority, to be shown under the screen.
  * @param {import('core/playback/runState').RunState} runState
  * @param {{name: string, isReadOnly: boolean} | null} diskOwner The program that a tool edits.
  * @param {import('i18next').TFunction} t For the `console` namespace.

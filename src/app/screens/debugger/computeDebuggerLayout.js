@@ -14,13 +14,13 @@ const LANDSCAPE_DEVICE_SHARE = 0.42;
 // A touch program has no other controls, and needs a screen that a finger can aim at.
 const SCREEN_HEIGHT_SHARES = {gamepad: 0.28, keyboard: 0.23, none: 0.31};
 
-function placeScreen(area, pixelRatio) {
+function computeScreenRect(area, pixelRatio) {
     const size = fitScreen(area.width - 2 * BEZEL, area.height - 2 * BEZEL, pixelRatio);
     return {...size, left: roundToPixel(area.left + (area.width - size.width) / 2, pixelRatio), top: roundToPixel(area.top + BEZEL, pixelRatio)};
 }
 
 /** Centres the d-pad in `area`, and A and B in its copy at `rightAreaLeft`. */
-function placePads(area, rightAreaLeft) {
+function computePadRects(area, rightAreaLeft) {
     const size = Math.floor(Math.min(area.width - 2 * PAD_MARGIN, area.height, MAX_PAD_SIZE));
     const pad = {top: Math.round(area.top + (area.height - size) / 2), width: size, height: size};
     const inset = (area.width - size) / 2;
@@ -31,7 +31,7 @@ function computePortraitLayout({width, height, insets, pixelRatio, controls}) {
     const top = insets.top + HEADER_HEIGHT;
     const minSideWidth = controls === 'gamepad' ? Math.max(MIN_PAD_SIZE, width * MIN_PAD_SHARE) + 2 * PAD_MARGIN : GAP;
     const screenAreaHeight = height * SCREEN_HEIGHT_SHARES[controls] + 2 * BEZEL;
-    const screen = placeScreen({left: minSideWidth, top, width: width - 2 * minSideWidth, height: screenAreaHeight}, pixelRatio);
+    const screen = computeScreenRect({left: minSideWidth, top, width: width - 2 * minSideWidth, height: screenAreaHeight}, pixelRatio);
     const sideWidth = screen.left - BEZEL;
     const panelTop = screen.top + screen.height + BEZEL + GAP;
     const keyboardHeight = Math.floor(Math.min(height * KEYBOARD_HEIGHT_SHARES.portrait, MAX_KEYBOARD_HEIGHT));
@@ -44,7 +44,7 @@ function computePortraitLayout({width, height, insets, pixelRatio, controls}) {
         keyboard,
         panel: {left: 0, top: panelTop, width, height: (isAboveKeyboard ? keyboard.top - BEZEL : height) - panelTop},
         panelEdge: isAboveKeyboard ? 'none' : 'bottom',
-        ...placePads({left: 0, top, width: sideWidth, height: screen.height + 2 * BEZEL}, width - sideWidth),
+        ...computePadRects({left: 0, top, width: sideWidth, height: screen.height + 2 * BEZEL}, width - sideWidth),
     };
 }
 
@@ -54,7 +54,7 @@ function computeLandscapeLayout({width, height, insets, pixelRatio, controls}) {
     const column = {left: insets.left, width: Math.round((width - insets.left - insets.right) * LANDSCAPE_DEVICE_SHARE)};
     const keyboardHeight = Math.floor(Math.min((bottom - top) * KEYBOARD_HEIGHT_SHARES.landscape, MAX_KEYBOARD_HEIGHT));
     const controlsHeight = {gamepad: (bottom - top) / 3, keyboard: keyboardHeight, none: 0}[controls];
-    const screen = placeScreen({...column, top, height: bottom - top - controlsHeight - GAP}, pixelRatio);
+    const screen = computeScreenRect({...column, top, height: bottom - top - controlsHeight - GAP}, pixelRatio);
     const padsTop = screen.top + screen.height + BEZEL + GAP;
     const panelLeft = column.left + column.width;
 
@@ -64,7 +64,7 @@ function computeLandscapeLayout({width, height, insets, pixelRatio, controls}) {
         keyboard: {...column, top: bottom - keyboardHeight, height: keyboardHeight},
         panel: {left: panelLeft, top: 0, width: width - panelLeft, height},
         panelEdge: 'right',
-        ...placePads({left: column.left, top: padsTop, width: column.width / 2, height: bottom - padsTop - GAP}, column.left + column.width / 2),
+        ...computePadRects({left: column.left, top: padsTop, width: column.width / 2, height: bottom - padsTop - GAP}, column.left + column.width / 2),
     };
 }
 

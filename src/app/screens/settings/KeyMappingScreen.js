@@ -2,7 +2,7 @@ import {ArrowDown, ArrowLeft, ArrowRight, ArrowUp, Circle, CircleDot, RotateCcw,
 import {Fragment, useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DEFAULT_KEY_MAP} from 'core/input/keyMap';
-import {bindKey, findClashingButton} from 'core/settings/keyBindings';
+import {bindKey, findConflictingButton} from 'core/settings/keyBindings';
 import {Button, ConfirmSheet, Header, ListCard, ListRow, Screen, ScrollContent, SectionLabel, Text} from 'app/components';
 import {useSheetState} from 'app/hooks/useSheetState';
 import {useStorageAction} from 'app/hooks/useStorageAction';
@@ -45,25 +45,25 @@ export function KeyMappingScreen() {
     const {settings, updateSettings} = useSettings();
     const runStorageAction = useStorageAction();
     const [target, setTarget] = useState(null);
-    const clashSheet = useSheetState();
+    const conflictSheet = useSheetState();
     const {keyMap} = settings;
 
     function saveKeyMap(nextKeyMap) {
-        clashSheet.close();
+        conflictSheet.close();
         runStorageAction(() => updateSettings({keyMap: nextKeyMap}));
     }
 
     const handleKeyDown = useEffectEvent((code) => {
-        const clashingButton = findClashingButton(keyMap, target, code);
+        const conflictingButton = findConflictingButton(keyMap, target, code);
         const nextKeyMap = bindKey(keyMap, target, code);
         setTarget(null);
-        if (clashingButton) {
+        if (conflictingButton) {
             const texts = {
                 key: describeKey(code, t),
-                button: describeButton(clashingButton, t),
+                button: describeButton(conflictingButton, t),
                 otherKey: describeKey(keyMap[target.player][target.button], t),
             };
-            clashSheet.open({nextKeyMap, texts});
+            conflictSheet.open({nextKeyMap, texts});
         } else {
             saveKeyMap(nextKeyMap);
         }
@@ -94,15 +94,15 @@ export function KeyMappingScreen() {
                 ))}
                 <Button variant="secondary" icon={RotateCcw} label={t('keys.reset')} onPress={() => saveKeyMap(DEFAULT_KEY_MAP)} />
             </ScrollContent>
-            {clashSheet.value && (
+            {conflictSheet.value && (
                 <ConfirmSheet
-                    visible={clashSheet.visible}
+                    visible={conflictSheet.visible}
                     icon={<TriangleAlert color={colors.warning} size={24} />}
-                    title={t('keys.clashTitle', clashSheet.value.texts)}
-                    message={t('keys.clashMessage', clashSheet.value.texts)}
+                    title={t('keys.conflictTitle', conflictSheet.value.texts)}
+                    message={t('keys.conflictMessage', conflictSheet.value.texts)}
                     confirmLabel={t('keys.swap')}
-                    onConfirm={() => saveKeyMap(clashSheet.value.nextKeyMap)}
-                    onClose={clashSheet.close}
+                    onConfirm={() => saveKeyMap(conflictSheet.value.nextKeyMap)}
+                    onClose={conflictSheet.close}
                 />
             )}
         </Screen>

@@ -25,7 +25,7 @@ export function listDrawnBands(disk) {
 /** Resets the palettes that the maps of `oldDisk` show and those of `disk` no longer do, so that they take no slot in a merge. */
 function resetOrphanedPalettes(disk, oldDisk) {
     const entry = getEntry(disk, EntryIndex.PALETTES);
-    const [usedPalettes, oldPalettes] = [disk, oldDisk].map((someDisk) => new Set(listMapUses(someDisk, 'palettes').map((use) => use.palette)));
+    const [usedPalettes, oldPalettes] = [disk, oldDisk].map((dataDisk) => new Set(listMapUses(dataDisk, 'palettes').map((use) => use.palette)));
     const isOrphaned = (palette) => oldPalettes.has(palette) && !usedPalettes.has(palette);
     const resetColor = (color, offset) => (isOrphaned(Math.floor(offset / PALETTE_SIZE)) ? DEFAULT_COLORS[offset] : color);
     return entry ? setEntry(disk, {...entry, bytes: entry.bytes.map(resetColor)}) : disk;

@@ -7,7 +7,7 @@ import {PictureError, PictureErrorCode} from './PictureError';
 // that are rebuilt from data of a checked size.
 
 /** Maximum width and height of a PNG: a whole sheet, enlarged 8 times. */
-export const MAX_PNG_SIDE = 1024;
+const MAX_PNG_SIDE = 1024;
 
 const SIGNATURE_BYTES = 8;
 const CHUNK_HEADER_BYTES = 8;

@@ -35,7 +35,7 @@ export class GridPicture {
         this.tiles = new Int32Array((side / CHARACTER_SIDE) ** 2).fill(NO_TILE);
     }
 
-    /** @type {import('core/ports/ConsoleDisplay').FrameSource['subscribeToFrames']} */
+    /** @type {import('core/ports/consoleDisplay').FrameSource['subscribeToFrames']} */
     subscribeToFrames(listener) {
         this.listeners.add(listener);
         listener(this.frame);

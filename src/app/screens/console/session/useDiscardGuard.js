@@ -17,20 +17,20 @@ import {useSheetState} from 'app/hooks/useSheetState';
  */
 export function useDiscardGuard(session, hasUnsavedChanges) {
     const navigation = useNavigation();
-    const question = useSheetState();
+    const confirmSheet = useSheetState();
 
     function discardAndRun(action) {
-        question.close();
+        confirmSheet.close();
         session.storage.disk.discardFailedSave();
         action();
     }
 
-    usePreventRemove(hasUnsavedChanges, ({data}) => question.open(() => navigation.dispatch(data.action)));
+    usePreventRemove(hasUnsavedChanges, ({data}) => confirmSheet.open(() => navigation.dispatch(data.action)));
 
     return {
-        isAsking: question.visible,
-        runAfterConfirmation: hasUnsavedChanges ? question.open : discardAndRun,
-        confirm: () => discardAndRun(question.value),
-        cancel: question.close,
+        isAsking: confirmSheet.visible,
+        runAfterConfirmation: hasUnsavedChanges ? confirmSheet.open : discardAndRun,
+        confirm: () => discardAndRun(confirmSheet.value),
+        cancel: confirmSheet.close,
     };
 }

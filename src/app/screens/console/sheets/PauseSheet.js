@@ -19,10 +19,10 @@ import {RestartExitRow} from './RestartExitRow';
  */
 export function PauseSheet({visible, session, sharing, hasSaveData, onResume, onRestart, onReset, onExit}) {
     const {t} = useTranslation('console');
-    const resetQuestion = useSheetState();
+    const resetSheet = useSheetState();
 
     function confirmReset() {
-        resetQuestion.close();
+        resetSheet.close();
         onReset();
     }
 
@@ -31,16 +31,16 @@ export function PauseSheet({visible, session, sharing, hasSaveData, onResume, on
             <Sheet visible={visible} title={t('menu.title')} onClose={onResume}>
                 <Button icon={Play} label={t('menu.resume')} onPress={onResume} />
                 <RestartExitRow onRestart={onRestart} onExit={onExit} />
-                <PauseOptions session={session} sharing={sharing} onReset={hasSaveData ? () => resetQuestion.open() : undefined} />
+                <PauseOptions session={session} sharing={sharing} onReset={hasSaveData ? () => resetSheet.open() : undefined} />
             </Sheet>
             <ConfirmSheet
                 isDestructive
-                visible={resetQuestion.visible}
+                visible={resetSheet.visible}
                 title={t('reset.title')}
                 message={t('reset.message', {name: session.program.name})}
                 confirmLabel={t('reset.confirm')}
                 onConfirm={confirmReset}
-                onClose={resetQuestion.close}
+                onClose={resetSheet.close}
             />
         </>
     );

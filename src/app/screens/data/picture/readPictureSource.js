@@ -5,7 +5,7 @@ import {normalizeProgramName} from 'core/program/programName';
 
 /**
  * Converts a PNG for adding to `target`, in as many palettes as that has free. If it has none, they will be an entry of their own.
- * @param {import('core/ports/Sharing').ExternalFile} file
+ * @param {import('core/ports/sharing').ExternalFile} file
  * @param {import('core/program/program').Program} target
  * @param {import('i18next').TFunction} t For the `tools` namespace.
  * @returns {import('../merge/mergeSource').MergeSource} Its note says what the conversion changed.

@@ -3,7 +3,7 @@ import {useSheetState} from 'app/hooks/useSheetState';
 import {useServices} from 'app/providers/ServicesProvider';
 
 /**
- * @returns {{pickPicture: (onPick: (file: import('core/ports/Sharing').ExternalFile) => void) => Promise<void>, errorSheet: object}}
+ * @returns {{pickPicture: (onPick: (file: import('core/ports/sharing').ExternalFile) => void) => Promise<void>, errorSheet: object}}
  *     An error of the picker or of `onPick` opens `errorSheet`, the state of a `PictureErrorSheet`.
  */
 export function usePicturePicker() {

@@ -7,7 +7,7 @@ export class PageConnection {
     #subscriptions = new Set();
     #latestPayloads = new Map();
 
-    /** @param {import('core/ports/HtmlView').HtmlViewHandle | null} view */
+    /** @param {import('core/ports/htmlView').HtmlViewHandle | null} view */
     attachView = (view) => {
         this.#view = view;
     };
