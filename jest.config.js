@@ -10,6 +10,7 @@ const ES_MODULE_PACKAGES = [
     'uuid',
     'fast-png',
     'iobuffer',
+    'lucide-react-native',
     'marked',
 ];
 
@@ -31,8 +32,6 @@ function defineReactNativeProject(displayName, directory) {
         displayName,
         preset: '@react-native/jest-preset',
         testMatch: [`<rootDir>/${directory}/**/*.test.js`],
-        // The package's CommonJS build, which spares Babel its 1,800 icon modules.
-        moduleNameMapper: {'^lucide-react-native$': require.resolve('lucide-react-native')},
         setupFiles: ['react-native-gesture-handler/jestSetup'],
         setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
     };
