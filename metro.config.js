@@ -11,8 +11,18 @@ function listPaths(directory) {
     return fs.readdirSync(absoluteDirectory, {recursive: true}).map((name) => path.join(absoluteDirectory, name));
 }
 
-// Inlining turns each use of an import into a require() call. That speeds up start-up, but it is too slow for code that runs in every frame.
-async function getTransformOptions() {
+// Both native builds derive the host of the app's web links from this URL, hence no port and no path.
+function checkReleaseApiUrl(apiUrl) {
+    if (!/^https:\/\/[a-z0-9.-]+$/.test(apiUrl)) {
+        throw new Error(`A release bundle requires DOTCADE_API_URL in the form https://host, got ${JSON.stringify(apiUrl)}`);
+    }
+}
+
+async function getTransformOptions(_entryFiles, {dev}) {
+    if (!dev) {
+        checkReleaseApiUrl(process.env.DOTCADE_API_URL);
+    }
+    // Inlining turns each use of an import into a require() call. That speeds up start-up, but it is too slow for code that runs in every frame.
     const blockList = Object.fromEntries(EMULATOR_DIRECTORIES.flatMap(listPaths).map((filePath) => [filePath, true]));
     return {transform: {experimentalImportSupport: false, inlineRequires: {blockList}}};
 }
@@ -21,8 +31,8 @@ const defaultConfig = getDefaultConfig(__dirname);
 const ignoredPatterns = IGNORED_DIRECTORIES.map((directory) => new RegExp(`^${escapeStringRegexp(path.join(__dirname, directory, path.sep))}`));
 
 module.exports = mergeConfig(defaultConfig, {
-    // Babel inlines this variable, so a transform that was cached for another value is stale.
-    cacheVersion: process.env.DOTCADE_API_URL ?? '',
+    // A cached transform depends on the variable that Babel inlines and on Babel's configuration, and Metro tracks neither.
+    cacheVersion: JSON.stringify([process.env.DOTCADE_API_URL, require('./babel.config')]),
     resolver: {blockList: [defaultConfig.resolver.blockList, ignoredPatterns].flat()},
     transformer: {getTransformOptions},
 });
