@@ -1,17 +1,10 @@
-import {DeviceEventEmitter, NativeModules} from 'react-native';
+import {DeviceEventEmitter} from 'react-native';
+import 'test/api/nativeApiModules';
+import {createNativeApiAdapters} from '../createNativeApiAdapters';
 
-// Both libraries' own JavaScript runs. Only the native modules beneath them are replaced.
-const credentialsByService = new Map();
-NativeModules.RNKeychainManager = {
-    setGenericPasswordForOptions: async ({service}, username, password) => credentialsByService.set(service, {username, password}),
-    getGenericPasswordForOptions: async ({service}) => credentialsByService.get(service) ?? false,
-    resetGenericPasswordForOptions: async ({service}) => credentialsByService.delete(service),
-};
-NativeModules.RNCNetInfo = {configure() {}, addListener() {}, removeListeners() {}, getCurrentState: async () => ({type: 'wifi', isConnected: true})};
 global.fetch = jest.fn(() => new Promise(() => {}));
 
-// The libraries read their native modules when they are imported.
-const {tokenStore, network} = require('../createNativeApiAdapters').createNativeApiAdapters();
+const {tokenStore, network} = createNativeApiAdapters();
 
 const STORED_TOKEN = {handle: 'someone', token: 'token'};
 

@@ -1,9 +1,7 @@
 import {render, screen, waitFor} from '@testing-library/react-native';
-import {useImperativeHandle, useRef} from 'react';
 import {FRAME_STRIDE, SCREEN_HEIGHT} from 'core/machine/frame';
-import {loadSkia} from 'test/console/loadSkia';
+import {FakeCanvas, loadSkiaWithCanvas, NATIVE_ID, setJsiProperty} from 'test/console/loadSkiaWithCanvas';
 
-const NATIVE_ID = 1007;
 const FRAME = new Uint8Array(FRAME_STRIDE * SCREEN_HEIGHT);
 
 const listeners = new Set();
@@ -13,22 +11,13 @@ const frameSource = {
         return () => listeners.delete(listener);
     },
 };
-const onCanvasRender = jest.fn();
-const setJsiProperty = jest.fn();
 let SkiaConsoleDisplay;
-
-function FakeCanvas({ref, children}) {
-    onCanvasRender();
-    useImperativeHandle(ref, () => ({getNativeId: () => NATIVE_ID}));
-    return children;
-}
 
 const sendFrame = () => listeners.forEach((listener) => listener(FRAME));
 const createDisplay = () => <SkiaConsoleDisplay frameSource={frameSource} width={320} height={256} />;
 
 beforeAll(async () => {
-    await loadSkia({Canvas: FakeCanvas, useCanvasRef: () => useRef(null)});
-    global.SkiaViewApi = {setJsiProperty};
+    await loadSkiaWithCanvas();
     ({SkiaConsoleDisplay} = require('../SkiaConsoleDisplay'));
 });
 
@@ -48,7 +37,7 @@ it('renders its canvas neither for a frame nor with its parent', async () => {
     sendFrame();
     await screen.rerender(createDisplay());
 
-    expect(onCanvasRender).toHaveBeenCalledTimes(1);
+    expect(FakeCanvas).toHaveBeenCalledTimes(1);
 });
 
 it('disposes a picture once the next one has replaced it', () => {

@@ -1,17 +1,10 @@
+import 'test/editor/nativeEditorModules';
 import {act, render, screen} from '@testing-library/react-native';
 import {createRef} from 'react';
 import {Linking} from 'react-native';
 import WebViewModule from 'react-native-webview/lib/NativeRNCWebViewModule';
 import {Commands} from 'react-native-webview/lib/RNCWebViewNativeComponent';
 import {NativeHtmlView} from '../NativeHtmlView';
-
-// Only the library's native boundary is mocked, so these tests run its real iOS component.
-jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({__esModule: true, default: {shouldStartLoadWithLockIdentifier: jest.fn()}}));
-jest.mock('react-native-webview/lib/RNCWebViewNativeComponent', () => ({
-    __esModule: true,
-    default: 'RNCWebView',
-    Commands: {postMessage: jest.fn(), requestFocus: jest.fn()},
-}));
 
 const HTML = '<p>Page</p>';
 

@@ -1,44 +1,8 @@
 import fs from 'node:fs';
-import os from 'node:os';
 import {fileURLToPath} from 'node:url';
-import {NativeModules} from 'react-native';
 import {createFakeStorageAdapters} from 'test/storage/createFakeStorageAdapters';
-
-// Both libraries' own JavaScript runs. Only the native modules beneath them are replaced.
-jest.mock('../../../../node_modules/@react-native-async-storage/async-storage/lib/module/native-module/NativeAsyncStorage', () => {
-    const items = new Map();
-    const MAX_SQL_VARIABLES = 999;
-    return {
-        getKeys: async () => [...items.keys()],
-        setValues: async (_, entries) => entries.forEach(({key, value}) => items.set(key, value)),
-        removeValues: async (_, keys) => keys.forEach((key) => items.delete(key)),
-        async getValues(_, keys) {
-            if (keys.length > MAX_SQL_VARIABLES) {
-                throw new Error('too many SQL variables');
-            }
-            return keys.map((key) => ({key, value: items.get(key) ?? null}));
-        },
-    };
-});
-
-const temporaryDirectory = fs.mkdtempSync(`${os.tmpdir()}/dotcade files `);
-
-NativeModules.RNFSManager = {
-    RNFSDocumentDirectoryPath: temporaryDirectory,
-    addListener() {},
-    removeListeners() {},
-    exists: async (path) => fs.existsSync(path),
-    mkdir: (path) => fs.promises.mkdir(path, {recursive: true}),
-    readFile: (path) => fs.promises.readFile(path, 'base64'),
-    writeFile: (path, base64) => fs.promises.writeFile(path, base64, 'base64'),
-    readDir: async (path) => fs.readdirSync(path).map((name) => ({name})),
-    unlink: (path) => fs.promises.rm(path, {recursive: true}),
-};
-
-// react-native-fs reads its native module when it is imported.
-const {createNativeStorageAdapters} = require('../createNativeStorageAdapters');
-
-afterAll(() => fs.rmSync(temporaryDirectory, {recursive: true}));
+import {temporaryDirectory} from 'test/storage/nativeStorageModules';
+import {createNativeStorageAdapters} from '../createNativeStorageAdapters';
 
 describe.each([
     ['native', createNativeStorageAdapters()],
