@@ -3,7 +3,7 @@ import {InMemoryFileSystem} from 'test/storage/InMemoryFileSystem';
 
 /**
  * Keeps files in IndexedDB, with a copy in memory because `getFileUri` is synchronous.
- * While `window.shouldFailFileWrites` is true, each write fails as on a full disk.
+ * While `window.shouldFailFileWrites` is true, each write fails as on a full disk; `window.shouldFailFileReads` does the same for reads.
  * @returns {import('core/ports/fileSystem').FileSystem}
  */
 export function createBrowserFileSystem() {
@@ -14,9 +14,16 @@ export function createBrowserFileSystem() {
     return {
         documentsDirectory: cache.documentsDirectory,
         cachesDirectory: cache.cachesDirectory,
-        readFile: (path) => cacheLoaded.then(() => cache.readFile(path)),
         listDirectory: (path) => cacheLoaded.then(() => cache.listDirectory(path)),
         getFileUri: (path) => cache.getFileUri(path),
+
+        async readFile(path) {
+            await cacheLoaded;
+            if (window.shouldFailFileReads) {
+                throw new Error(`EIO: i/o error, read '${path}'`);
+            }
+            return cache.readFile(path);
+        },
 
         async writeFile(path, bytes) {
             await cacheLoaded;
