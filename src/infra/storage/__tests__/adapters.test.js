@@ -1,4 +1,3 @@
-import fs from 'node:fs';
 import {fileURLToPath} from 'node:url';
 import {createFakeStorageAdapters} from 'test/storage/createFakeStorageAdapters';
 import {temporaryDirectory} from 'test/storage/nativeStorageModules';
