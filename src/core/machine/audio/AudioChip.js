@@ -2,10 +2,6 @@ import {VOICES_START, VOICE_BYTES, VOICE_COUNT} from '../registers';
 import {Channel} from './Channel';
 import {Voice} from './Voice';
 
-function isPanned(voice) {
-    return voice.isPanned();
-}
-
 /** The four-voice sound chip. */
 export class AudioChip {
     /** @param {import('../Memory').Memory} memory */
@@ -21,8 +17,12 @@ export class AudioChip {
     /** Fills `left` and `right` with 1/60 s of sound from the voice registers as they are now. */
     renderFrame() {
         const {voices, leftChannel, rightChannel} = this;
-        const isStereo = voices.some(isPanned);
-        for (let index = 0; index < voices.length; index++) {
+        const voiceCount = VOICE_COUNT;
+        let isStereo = false;
+        for (let index = 0; index < voiceCount && !isStereo; index++) {
+            isStereo = voices[index].isPanned();
+        }
+        for (let index = 0; index < voiceCount; index++) {
             voices[index].renderFrame(leftChannel, isStereo ? rightChannel : null);
         }
         leftChannel.renderSamples();

@@ -6,6 +6,8 @@ import {SAMPLES_PER_FRAME} from './sampleRate';
 import {SHIFT_REGISTER_SEED} from './shiftRegister';
 
 const {FREQUENCY, STATUS, PEAK, SHAPE, LENGTH, ATTACK_DECAY, SUSTAIN_RELEASE, LFO_FLAGS, LFO_RATE_FREQUENCY, LFO_VOLUME_WIDTH} = VoiceRegister;
+const {INVERT, ONE_SHOT, RETRIGGER} = LfoFlag;
+const {VOLUME, LEFT, RIGHT, MIX, INIT, GATE} = VoiceStatus;
 // The envelope and the LFO are sampled once for each block. A block lasts 0.7 ms, or longer if neither would change in that time.
 const MIN_BLOCK_SAMPLES = 32;
 const MAX_FREQUENCY = 65535;
@@ -53,8 +55,8 @@ export class Voice {
 
     /** Returns whether the voice is routed to exactly one channel. */
     isPanned() {
-        const mix = this.registers[STATUS] & VoiceStatus.MIX;
-        return mix === VoiceStatus.LEFT || mix === VoiceStatus.RIGHT;
+        const mix = this.registers[STATUS] & MIX;
+        return mix === LEFT || mix === RIGHT;
     }
 
     /**
@@ -66,19 +68,19 @@ export class Voice {
         const {registers} = this;
         const status = registers[STATUS];
         const frequency = registers[FREQUENCY] | (registers[FREQUENCY + 1] << 8);
-        if (status & VoiceStatus.INIT) {
-            registers[STATUS] = status & ~VoiceStatus.INIT;
+        if (status & INIT) {
+            registers[STATUS] = status & ~INIT;
             this.startNote();
         }
         if (frequency === 0) {
             return;
         }
-        if (this.advanceTimeout() || !(status & VoiceStatus.GATE)) {
+        if (this.advanceTimeout() || !(status & GATE)) {
             this.state.stage = EnvelopeStage.RELEASE;
         }
         const waveform = (registers[SHAPE] & VoiceShape.WAVEFORM) >> 4;
-        this.oscillator.beginFrame(waveform, status & VoiceStatus.LEFT ? leftChannel : null, status & VoiceStatus.RIGHT ? rightChannel : null);
-        registers[PEAK] = this.renderBlocks(frequency, (status & VoiceStatus.VOLUME) * 16, (registers[SHAPE] & VoiceShape.PULSE_WIDTH) * 16);
+        this.oscillator.beginFrame(waveform, status & LEFT ? leftChannel : null, status & RIGHT ? rightChannel : null);
+        registers[PEAK] = this.renderBlocks(frequency, (status & VOLUME) * 16, (registers[SHAPE] & VoiceShape.PULSE_WIDTH) * 16);
     }
 
     startNote() {
@@ -86,7 +88,7 @@ export class Voice {
         state.stage = EnvelopeStage.ATTACK;
         state.remainingFrames = registers[LENGTH];
         state.isLfoFinished = false;
-        if (registers[LFO_FLAGS] & (LfoFlag.ONE_SHOT | LfoFlag.RETRIGGER)) {
+        if (registers[LFO_FLAGS] & (ONE_SHOT | RETRIGGER)) {
             state.lfoPhase = 0;
         }
     }
@@ -110,38 +112,54 @@ export class Voice {
         const sustainRelease = registers[SUSTAIN_RELEASE];
         const steadyCount = countSteadySamples(state, attackDecay, sustainRelease);
         const isSilent = gain === 0 || (steadyCount === Infinity && state.level === 0);
-        const isModulated = !isSilent && (registers[LFO_RATE_FREQUENCY] > 0x0f || registers[LFO_VOLUME_WIDTH] > 0);
+        if (!isSilent && (registers[LFO_RATE_FREQUENCY] > 0x0f || registers[LFO_VOLUME_WIDTH] > 0)) {
+            return this.renderLfoBlocks(frequency, gain, pulseThreshold, steadyCount === Infinity);
+        }
         const frameEnd = SAMPLES_PER_FRAME;
-        const blockSamples = isModulated || steadyCount < MIN_BLOCK_SAMPLES ? MIN_BLOCK_SAMPLES : steadyCount;
-
+        const blockSamples = steadyCount < MIN_BLOCK_SAMPLES ? MIN_BLOCK_SAMPLES : steadyCount;
         let amplitude = 0;
         for (let start = 0; start < frameEnd; start += blockSamples) {
             const end = start + blockSamples < frameEnd ? start + blockSamples : frameEnd;
-            const envelope = advanceEnvelope(state, attackDecay, sustainRelease, end - start);
-            if (isModulated) {
-                amplitude = this.renderModulatedBlock(start, end, frequency, gain, pulseThreshold, envelope);
-            } else {
-                amplitude = (gain * envelope) >> 8;
-                oscillator.renderBlock(start, end, frequency, amplitude, pulseThreshold);
-            }
+            amplitude = (gain * advanceEnvelope(state, attackDecay, sustainRelease, end - start)) >> 8;
+            oscillator.renderBlock(start, end, frequency, amplitude, pulseThreshold);
         }
-        if (!isModulated) {
-            advanceLfo(state, registers[LFO_FLAGS], registers[LFO_RATE_FREQUENCY] & 0x0f, frameEnd);
-        }
+        advanceLfo(state, registers[LFO_FLAGS], registers[LFO_RATE_FREQUENCY] & 0x0f, frameEnd);
         return amplitude;
     }
 
-    /** Applies the LFO to one block and returns the block's amplitude. */
-    renderModulatedBlock(start, end, frequency, gain, pulseThreshold, envelope) {
+    /** `renderBlocks` for a voice whose LFO has an effect. Blocks in which neither the LFO nor the envelope changes are drawn as one. */
+    renderLfoBlocks(frequency, gain, pulseThreshold, isEnvelopeSettled) {
         const {state, registers} = this;
+        const attackDecay = registers[ATTACK_DECAY];
+        const sustainRelease = registers[SUSTAIN_RELEASE];
         const flags = registers[LFO_FLAGS];
-        const rateAndFrequencyDepth = registers[LFO_RATE_FREQUENCY];
+        const rate = registers[LFO_RATE_FREQUENCY] & 0x0f;
+        const frameEnd = SAMPLES_PER_FRAME;
+        let runStart = 0;
+        let runEnvelope = advanceEnvelope(state, attackDecay, sustainRelease, MIN_BLOCK_SAMPLES);
+        let runLfo = advanceLfo(state, flags, rate, MIN_BLOCK_SAMPLES);
+        for (let start = MIN_BLOCK_SAMPLES; start < frameEnd; start += MIN_BLOCK_SAMPLES) {
+            const sampleCount = start + MIN_BLOCK_SAMPLES < frameEnd ? MIN_BLOCK_SAMPLES : frameEnd - start;
+            const envelope = isEnvelopeSettled ? runEnvelope : advanceEnvelope(state, attackDecay, sustainRelease, sampleCount);
+            const lfo = advanceLfo(state, flags, rate, sampleCount);
+            if (lfo !== runLfo || envelope !== runEnvelope) {
+                this.renderModulatedRun(runStart, start, frequency, gain, pulseThreshold, runEnvelope, runLfo);
+                runStart = start;
+                runEnvelope = envelope;
+                runLfo = lfo;
+            }
+        }
+        return this.renderModulatedRun(runStart, frameEnd, frequency, gain, pulseThreshold, runEnvelope, runLfo);
+    }
+
+    /** Draws samples for one output of the envelope and of the LFO, and returns their amplitude. */
+    renderModulatedRun(start, end, frequency, gain, pulseThreshold, envelope, lfo) {
+        const {registers} = this;
         const volumeAndWidthDepths = registers[LFO_VOLUME_WIDTH];
-        const lfo = advanceLfo(state, flags, rateAndFrequencyDepth & 0x0f, end - start);
-        const isInverted = (flags & LfoFlag.INVERT) !== 0;
+        const isInverted = (registers[LFO_FLAGS] & INVERT) > 0;
         const sign = isInverted ? -1 : 1;
 
-        const frequencyChange = sign * ((frequency * lfo * FREQUENCY_DEPTHS[rateAndFrequencyDepth >> 4]) >> 16);
+        const frequencyChange = sign * ((frequency * lfo * FREQUENCY_DEPTHS[registers[LFO_RATE_FREQUENCY] >> 4]) >> 16);
         const thresholdChange = sign * ((lfo * (volumeAndWidthDepths >> 4)) >> 4);
         const gainReduction = (gain * (isInverted ? lfo : 255 - lfo) * (volumeAndWidthDepths & 0x0f)) >> 12;
         const amplitude = ((gain - gainReduction) * envelope) >> 8;
