@@ -1,7 +1,9 @@
 import {Attribute, PLANES_START, PLANE_BYTES, PLANE_SIDE} from './registers';
+import {CLEAR_TAG, getFillTag} from './rowTags';
 
 const COORDINATE_MASK = 31;
 const ROW_SHIFT = 6;
+const ROW_BYTES = 64;
 const CHARACTER_MASK = 0x00ff;
 const ATTRIBUTES_MASK = 0xff00;
 const CELL_MASK = 0xffff;
@@ -54,7 +56,7 @@ export class Background {
         const cell = (character ?? previousCell & CHARACTER_MASK) | (this.state.attributes << 8);
         if (cell !== previousCell) {
             cells[address >> 1] = cell;
-            this.memory.dirtyBlocks.add(address);
+            this.memory.dirtyBlocks.addSpan(address, address + 2);
         }
     }
 
@@ -78,13 +80,13 @@ export class Background {
         return this.scrollPlane(this.state.plane, x1, y1, x2, y2, deltaX, deltaY);
     }
 
-    /** Zeroes a plane and returns the extra cycles. Programs do this in every frame, mostly to empty cells, so only the others are marked. */
+    /** Zeroes a plane and returns the extra cycles. */
     clearPlane(plane) {
-        const {words, dirtyBlocks} = this.memory;
-        for (let index = getCellAddress(plane, 0, 0) >> 2, end = index + PLANE_BYTES / 4; index < end; index++) {
-            if (words[index] !== 0) {
-                words[index] = 0;
-                dirtyBlocks.add(index * 4);
+        const {bytes, dirtyBlocks} = this.memory;
+        for (let address = getCellAddress(plane, 0, 0), end = address + PLANE_BYTES; address < end; address += ROW_BYTES) {
+            if (!dirtyBlocks.hasTag(address, CLEAR_TAG)) {
+                bytes.fill(0, address, address + ROW_BYTES);
+                dirtyBlocks.addSpan(address, address + ROW_BYTES, CLEAR_TAG);
             }
         }
         return PLANE_BYTES;
@@ -123,31 +125,34 @@ export class Background {
 
     /** Replaces the bits that `mask` selects in each cell. Coordinates wrap, so no cell is visited twice, whatever the rectangle's size. */
     writeRectangle(plane, x1, y1, x2, y2, mask, bits) {
-        const {cells} = this.memory;
+        const {cells, dirtyBlocks} = this.memory;
         const columnCount = Math.min(x2 - x1 + 1, PLANE_SIDE);
         const rowCount = columnCount > 0 ? Math.min(y2 - y1 + 1, PLANE_SIDE) : 0;
         const left = x1 & COORDINATE_MASK;
         const keptMask = ~mask & CELL_MASK;
         const newBits = bits & mask;
         const canFill = keptMask === 0 && left + columnCount <= PLANE_SIDE;
+        const tag = getFillTag(newBits, left, columnCount);
         for (let row = 0; row < rowCount; row++) {
             const rowIndex = getCellAddress(plane, 0, y1 + row) >> 1;
-            if (canFill) {
-                cells.fill(newBits, rowIndex + left, rowIndex + left + columnCount);
-            } else {
+            const start = rowIndex + left;
+            if (!canFill) {
                 for (let x = left; x < left + columnCount; x++) {
                     const index = rowIndex + (x & COORDINATE_MASK);
                     cells[index] = (cells[index] & keptMask) | newBits;
                 }
+                this.markCellsDirty(rowIndex, left, columnCount);
+            } else if (!dirtyBlocks.hasTag(start * 2, tag)) {
+                cells.fill(newBits, start, start + columnCount);
+                dirtyBlocks.addSpan(start * 2, (start + columnCount) * 2, tag);
             }
-            this.markCellsDirty(rowIndex, left, columnCount);
         }
         return getRectangleCycles(x1, y1, x2, y2);
     }
 
-    /** Marks `count` cells from column `left` of the row at `rowIndex` of `Memory.cells`, or the whole row if they wrap. */
-    markCellsDirty(rowIndex, left, count) {
+    /** Marks `count` cells from column `left` of the row at `rowIndex` of `Memory.cells`, or the whole row if they wrap. `tag` is optional. */
+    markCellsDirty(rowIndex, left, count, tag) {
         const isWrapping = left + count > PLANE_SIDE;
-        this.memory.dirtyBlocks.addRange((rowIndex + (isWrapping ? 0 : left)) * 2, (rowIndex + (isWrapping ? PLANE_SIDE : left + count)) * 2);
+        this.memory.dirtyBlocks.addSpan((rowIndex + (isWrapping ? 0 : left)) * 2, (rowIndex + (isWrapping ? PLANE_SIDE : left + count)) * 2, tag);
     }
 }

@@ -1,43 +1,78 @@
-const BLOCK_SHIFT = 4;
-const BLOCK_COUNT = 0x1000;
+import {CHARACTERS_START, SPRITES_START, VOICES_START, WORKING_RAM_START} from './registers';
 
-/** The blocks of video memory that were written since the video chip last read them. A block is 16 bytes: one character, 8 cells or 4 sprites. */
+const REGISTER_BLOCK_SHIFT = 5;
+const REGISTER_BLOCK_BYTES = 32;
+const NO_TAG = 0;
+
+/** Bytes in a block of characters or cells: four characters, or one row of a plane. A block of registers is half as large. */
+export const GRAPHICS_BLOCK_BYTES = 64;
+
+/**
+ * @typedef {object} Block
+ * @property {number} start The lowest address written.
+ * @property {number} end The address after the highest one written, or 0 if the block is not in the set.
+ * @property {Block | null} next The next block in the set.
+ * @property {number} tag Identifies the block's latest write, if its writer gave it a tag.
+ * @property {number} limit The address after the block.
+ */
+
+/** The parts of video memory that were written since the video chip last read them, as one span for each block. */
 export class DirtyBlockSet {
     constructor() {
-        this.flags = new Uint8Array(BLOCK_COUNT);
-        /** The first `count` elements are the addresses of the blocks in the set. */
-        this.addresses = new Uint16Array(BLOCK_COUNT);
-        this.count = 0;
+        /** @type {Block | null} */
+        this.first = null;
+        this.blocks = new Array(VOICES_START >> REGISTER_BLOCK_SHIFT).fill(null);
+        this.createBlocks(CHARACTERS_START, WORKING_RAM_START, GRAPHICS_BLOCK_BYTES);
+        this.createBlocks(SPRITES_START, VOICES_START, REGISTER_BLOCK_BYTES);
     }
 
-    /** Adds the block that contains `address`. */
-    add(address) {
-        const block = address >> BLOCK_SHIFT;
-        if (this.flags[block] === 0) {
-            this.flags[block] = 1;
-            this.addresses[this.count++] = block << BLOCK_SHIFT;
+    /**
+     * Adds the addresses from `start` up to, but excluding, `end`, which must lie in one block.
+     * @param {number} start
+     * @param {number} end
+     * @param {number} [tag] A non-zero integer that identifies a write whose repetition would change nothing.
+     */
+    addSpan(start, end, tag) {
+        const block = this.blocks[start >> REGISTER_BLOCK_SHIFT];
+        const previousEnd = block.end;
+        block.tag = tag ?? NO_TAG;
+        if (previousEnd === 0) {
+            block.start = start;
+            block.next = this.first;
+            this.first = block;
+        } else if (start < block.start) {
+            block.start = start;
+        }
+        if (end > previousEnd) {
+            block.end = end;
         }
     }
 
-    /** Adds the blocks that overlap the addresses from `start` up to, but excluding, `end`. */
+    /** Like `addSpan`, over any number of blocks. */
     addRange(start, end) {
-        const {flags, addresses} = this;
-        const lastBlock = (end - 1) >> BLOCK_SHIFT;
-        let {count} = this;
-        for (let block = start >> BLOCK_SHIFT; block <= lastBlock; block++) {
-            if (flags[block] === 0) {
-                flags[block] = 1;
-                addresses[count++] = block << BLOCK_SHIFT;
-            }
+        for (let address = start; address < end;) {
+            const {limit} = this.blocks[address >> REGISTER_BLOCK_SHIFT];
+            this.addSpan(address, end < limit ? end : limit);
+            address = limit;
         }
-        this.count = count;
+    }
+
+    /** Returns whether the latest write to the block of `address` had `tag`, so that it need not be repeated. Tags outlast `clear`. */
+    hasTag(address, tag) {
+        return this.blocks[address >> REGISTER_BLOCK_SHIFT].tag === tag;
     }
 
     clear() {
-        const {flags, addresses, count} = this;
-        for (let index = 0; index < count; index++) {
-            flags[addresses[index] >> BLOCK_SHIFT] = 0;
+        for (let block = this.first; block !== null; block = block.next) {
+            block.end = 0;
         }
-        this.count = 0;
+        this.first = null;
+    }
+
+    createBlocks(start, end, blockBytes) {
+        for (let address = start; address < end; address += blockBytes) {
+            const block = {start: 0, end: 0, next: null, tag: NO_TAG, limit: address + blockBytes};
+            this.blocks.fill(block, address >> REGISTER_BLOCK_SHIFT, block.limit >> REGISTER_BLOCK_SHIFT);
+        }
     }
 }

@@ -20,13 +20,24 @@ export class Display {
 
     /** Stores the colors that are not undefined. */
     setPalette(palette, color0, color1, color2, color3) {
-        const {bytes, dirtyBlocks} = this.memory;
+        const {bytes, words} = this.memory;
         const address = COLORS_START + palette * PALETTE_BYTES;
-        bytes[address] = color0 ?? bytes[address];
-        bytes[address + 1] = color1 ?? bytes[address + 1];
-        bytes[address + 2] = color2 ?? bytes[address + 2];
-        bytes[address + 3] = color3 ?? bytes[address + 3];
-        dirtyBlocks.add(address);
+        const previousWord = words[address >> 2];
+        if (color0 !== undefined) {
+            bytes[address] = color0;
+        }
+        if (color1 !== undefined) {
+            bytes[address + 1] = color1;
+        }
+        if (color2 !== undefined) {
+            bytes[address + 2] = color2;
+        }
+        if (color3 !== undefined) {
+            bytes[address + 3] = color3;
+        }
+        if (words[address >> 2] !== previousWord) {
+            this.memory.dirtyBlocks.addSpan(address, address + PALETTE_BYTES);
+        }
     }
 
     getColor(palette, index) {
@@ -41,7 +52,7 @@ export class Display {
         bytes[SCROLL_START + index] = x;
         bytes[SCROLL_START + index + 1] = y;
         bytes[SCROLL_HIGH_REGISTER] = (bytes[SCROLL_HIGH_REGISTER] & ~(3 << index)) | (highBits << index);
-        dirtyBlocks.add(SCROLL_START);
+        dirtyBlocks.addSpan(SCROLL_START, RASTER_REGISTER);
     }
 
     getScrollX(plane) {

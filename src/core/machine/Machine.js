@@ -67,7 +67,7 @@ export class Machine {
         return this.memory.bytes.slice(PERSISTENT_RAM_START, PERSISTENT_RAM_END);
     }
 
-    /** @returns {MachineSnapshot} About 57 KB. It includes the picture, which raster effects make impossible to redraw from memory. */
+    /** @returns {MachineSnapshot} About 68 KB. It includes the picture, which raster effects make impossible to redraw from memory. */
     createSnapshot() {
         return {ram: this.memory.bytes.slice(ROM_SIZE), frame: this.video.frame.slice(), records: this.records.map((record) => ({...record}))};
     }

@@ -59,11 +59,14 @@ export class Memory {
         if (previousValue === undefined) {
             throw createAddressError(address);
         }
-        if (value !== previousValue && isWritableRange(address, address + 1)) {
+        if (value === previousValue || address < CHARACTERS_START) {
+            return;
+        }
+        if (address < WORKING_RAM_START || (address >= SPRITES_START && address < VOICES_START)) {
             this.bytes[address] = value;
-            if (address < WORKING_RAM_START || (address >= SPRITES_START && address < VOICES_START)) {
-                this.dirtyBlocks.add(address);
-            }
+            this.dirtyBlocks.addSpan(address, address + 1);
+        } else if (isWritableRange(address, address + 1)) {
+            this.bytes[address] = value;
         }
     }
 

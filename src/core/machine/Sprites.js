@@ -30,7 +30,7 @@ export class Sprites {
             bytes[address + CHARACTER] = character;
         }
         if (words[address >> 2] !== previousWord) {
-            this.memory.dirtyBlocks.add(address);
+            this.memory.dirtyBlocks.addSpan(address, address + SPRITE_BYTES);
         }
     }
 

@@ -129,24 +129,28 @@ export class TextWindow {
 
     /** Writes the codes of `text` from `start` up to `end` or the first one that is not printable, and returns their count. */
     writeRun(plane, x, y, text, start, end) {
-        const {cells, dirtyBlocks} = this.memory;
+        const {cells} = this.memory;
         const rowIndex = getCellAddress(plane, 0, y) >> 1;
         const characterOffset = this.state.fontBase - FIRST_FONT_CODE;
         const attributeBits = this.background.state.attributes << 8;
-        let count = 0;
-        for (; start + count < end; count++) {
-            const code = text.charCodeAt(start + count);
+        let hasChanged = false;
+        let position = start;
+        for (let column = x; position < end; position++, column++) {
+            const code = text.charCodeAt(position);
             if (code < SPACE || code > LAST_PRINTABLE_CODE) {
                 break;
             }
             const upperCaseCode = code >= LOWER_CASE_A && code <= LOWER_CASE_Z ? code - CASE_OFFSET : code;
             const cell = attributeBits + ((characterOffset + upperCaseCode) & 0xff);
-            const index = rowIndex + ((x + count) & COLUMN_MASK);
+            const index = rowIndex + (column & COLUMN_MASK);
             if (cells[index] !== cell) {
                 cells[index] = cell;
-                dirtyBlocks.add(index * 2);
+                hasChanged = true;
             }
         }
-        return count;
+        if (hasChanged) {
+            this.background.markCellsDirty(rowIndex, x & COLUMN_MASK, position - start);
+        }
+        return position - start;
     }
 }

@@ -1,6 +1,7 @@
 import {CELL_CYCLES, getCellAddress} from './Background';
-import {PLANE_SIDE} from './registers';
+import {PLANE_SIDE, ROM_SIZE} from './registers';
 import {EntryIndex} from './Rom';
+import {getCopyTag} from './rowTags';
 
 const WIDTH_OFFSET = 2;
 const HEIGHT_OFFSET = 3;
@@ -66,27 +67,35 @@ export class TileMap {
     /** Copies cells to the current plane and returns the extra cycles. The source is clipped to the end of memory, but not to the map. */
     copyToPlane(x, y, columnCount, rowCount, planeX, planeY) {
         const {address, width} = this.getSource();
+        const {dirtyBlocks} = this.memory;
         const {plane} = this.background.state;
-        const unwrappedCount = Math.min(columnCount, PLANE_SIDE - (planeX & (PLANE_SIDE - 1)));
-        for (let row = 0; row < rowCount; row++) {
+        const left = planeX & (PLANE_SIDE - 1);
+        const unwrappedCount = Math.min(columnCount, PLANE_SIDE - left);
+        const lastRomSource = ROM_SIZE - columnCount * CELL_BYTES;
+        for (let row = 0; row < rowCount && columnCount > 0; row++) {
             const source = address + ((y + row) * width + x) * CELL_BYTES;
-            this.copyCells(source, unwrappedCount, getCellAddress(plane, planeX, planeY + row));
-            if (unwrappedCount < columnCount) {
-                this.copyCells(source + unwrappedCount * CELL_BYTES, columnCount - unwrappedCount, getCellAddress(plane, 0, planeY + row));
+            const rowAddress = getCellAddress(plane, 0, planeY + row);
+            const tag = source <= lastRomSource ? getCopyTag(source, left, columnCount) : undefined;
+            if (dirtyBlocks.hasTag(rowAddress, tag)) {
+                continue;
             }
+            this.copyCells(source, unwrappedCount, rowAddress + left * CELL_BYTES);
+            if (unwrappedCount < columnCount) {
+                this.copyCells(source + unwrappedCount * CELL_BYTES, columnCount - unwrappedCount, rowAddress);
+            }
+            this.background.markCellsDirty(rowAddress >> 1, left, columnCount, tag);
         }
         return columnCount * rowCount * CELL_CYCLES;
     }
 
     /** Copies in ascending order, so a destination within the source repeats bytes. */
     copyCells(source, count, destination) {
-        const {bytes, dirtyBlocks} = this.memory;
+        const {bytes} = this.memory;
         const length = count * CELL_BYTES;
         const chunkLength = source < destination && destination < source + length ? 1 : length;
         for (let offset = 0; offset < length; offset += chunkLength) {
             bytes.copyWithin(destination + offset, source + offset, source + offset + chunkLength);
         }
-        dirtyBlocks.addRange(destination, destination + length);
     }
 
     readCellByte(x, y, offset) {

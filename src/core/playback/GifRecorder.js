@@ -8,7 +8,7 @@ const FRAMES_PER_SAMPLE = 3;
 const SAMPLE_DURATION_MS = (FRAMES_PER_SAMPLE * 1000) / FRAMES_PER_SECOND;
 const MAX_SAMPLE_COUNT = (RECORDING_SECONDS * FRAMES_PER_SECOND) / FRAMES_PER_SAMPLE;
 
-/** Keeps the last `RECORDING_SECONDS` of a run, in at most 4 MB. */
+/** Keeps the last `RECORDING_SECONDS` of a run, in at most 6 MB. */
 export class GifRecorder {
     samples = [];
     frameCount = 0;

@@ -3,7 +3,7 @@ import {DebugSession} from 'core/debugger/DebugSession';
 import {TraceLog} from 'core/debugger/TraceLog';
 import {Emulator} from 'core/emulator/Emulator';
 import {InputBuffer} from 'core/input/InputBuffer';
-import {FRAME_STRIDE, SCREEN_HEIGHT} from 'core/machine/frame';
+import {SCREEN_LAYOUT} from 'core/machine/frame';
 import {Observable} from 'core/Observable';
 import {buildEmulatorOptions} from './buildEmulatorOptions';
 import {GifRecorder} from './GifRecorder';
@@ -11,7 +11,7 @@ import {KeyboardPanelState} from './KeyboardPanelState';
 import {buildRunState, isSameRunState} from './runState';
 import {startPlayback} from './startPlayback';
 
-const BLACK_FRAME = new Uint8Array(FRAME_STRIDE * SCREEN_HEIGHT);
+const BLACK_FRAME = new Uint8Array(SCREEN_LAYOUT.byteCount);
 
 /**
  * A program in the console, across restarts: its emulator, input, sound and storage, without any layout.

@@ -1,17 +1,17 @@
 import {buildDiskPatch} from 'core/assets/packThumbnail';
 import {encodeFramePng} from 'core/image/png';
-import {FRAME_STRIDE, SCREEN_HEIGHT, SCREEN_WIDTH} from 'core/machine/frame';
+import {COLOR_REGISTER_COUNT, SCREEN_HEIGHT, SCREEN_LAYOUT, SCREEN_WIDTH} from 'core/machine/frame';
 
 // Still crosses every line of text, and keeps the rating short enough to run between two frames.
 const ROW_STEP = 4;
-const PALETTE_INDEX_MASK = FRAME_STRIDE - SCREEN_WIDTH - 1;
+const PALETTE_INDEX_MASK = COLOR_REGISTER_COUNT - 1;
 
 function countColorChanges(frame) {
     let changeCount = 0;
     let previousColor = null;
     for (let y = 1; y < SCREEN_HEIGHT; y += ROW_STEP) {
-        const registersStart = y * FRAME_STRIDE + SCREEN_WIDTH;
-        for (let offset = y * FRAME_STRIDE; offset < registersStart; offset++) {
+        const registersStart = SCREEN_LAYOUT.colorsStart + y * COLOR_REGISTER_COUNT;
+        for (let offset = y * SCREEN_LAYOUT.stride, end = offset + SCREEN_WIDTH; offset < end; offset++) {
             const color = frame[registersStart + (frame[offset] & PALETTE_INDEX_MASK)];
             changeCount += color === (previousColor ?? color) ? 0 : 1;
             previousColor = color;

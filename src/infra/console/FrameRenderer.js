@@ -1,10 +1,8 @@
 import {AlphaType, ColorType, FilterMode, MipmapMode, Skia, TileMode} from '@shopify/react-native-skia';
-import {FRAME_STRIDE, SCREEN_HEIGHT, SCREEN_WIDTH} from 'core/machine/frame';
-
-const COLOR_REGISTER_COUNT = FRAME_STRIDE - SCREEN_WIDTH;
+import {COLOR_REGISTER_COUNT, SCREEN_HEIGHT, SCREEN_WIDTH, getFrameLayout} from 'core/machine/frame';
 
 // The GPU's equivalent of convertFrameToRgba. Runtime SkSL has no bit operators, hence floor and mod.
-const buildPaletteLookupShader = (frameWidth, frameHeight) => `
+const buildPaletteLookupShader = ({width, height, stride}) => `
 uniform shader frame;
 
 float readByte(float x, float y) {
@@ -12,9 +10,10 @@ float readByte(float x, float y) {
 }
 
 half4 main(float2 position) {
-    float2 pixel = clamp(floor(position), float2(0.0), float2(${frameWidth - 1}.0, ${frameHeight - 1}.0));
-    float paletteIndex = mod(readByte(pixel.x, pixel.y), 32.0);
-    float color = readByte(${frameWidth}.0 + paletteIndex, pixel.y);
+    float2 pixel = clamp(floor(position), float2(0.0), float2(${width - 1}.0, ${height - 1}.0));
+    float paletteIndex = mod(readByte(pixel.x, pixel.y), ${COLOR_REGISTER_COUNT}.0);
+    float colorOffset = pixel.y * ${COLOR_REGISTER_COUNT}.0 + paletteIndex;
+    float color = readByte(mod(colorOffset, ${stride}.0), ${height}.0 + floor(colorOffset / ${stride}.0));
     float3 levels = mod(floor(color / float3(16.0, 4.0, 1.0)), 4.0);
     return half4(half3(levels / 3.0), 1.0);
 }`;
@@ -25,13 +24,13 @@ export class FrameRenderer {
     paint = Skia.Paint();
 
     /**
-     * @param {number} [frameWidth] In pixels, without the color registers that end each row.
+     * @param {number} [frameWidth] In pixels.
      * @param {number} [frameHeight]
      */
     constructor(frameWidth = SCREEN_WIDTH, frameHeight = SCREEN_HEIGHT) {
-        this.frameWidth = frameWidth;
-        this.imageInfo = {width: frameWidth + COLOR_REGISTER_COUNT, height: frameHeight, colorType: ColorType.Alpha_8, alphaType: AlphaType.Premul};
-        this.effect = Skia.RuntimeEffect.Make(buildPaletteLookupShader(frameWidth, frameHeight));
+        this.layout = getFrameLayout(frameWidth, frameHeight);
+        this.imageInfo = {width: this.layout.stride, height: this.layout.rowCount, colorType: ColorType.Alpha_8, alphaType: AlphaType.Premul};
+        this.effect = Skia.RuntimeEffect.Make(buildPaletteLookupShader(this.layout));
     }
 
     /**
@@ -48,7 +47,7 @@ export class FrameRenderer {
         this.paint.setShader(shader);
 
         const canvas = this.recorder.beginRecording(Skia.XYWHRect(0, 0, width, height));
-        canvas.scale(width / this.frameWidth, height / this.imageInfo.height);
+        canvas.scale(width / this.layout.width, height / this.layout.height);
         canvas.drawPaint(this.paint);
         const picture = this.recorder.finishRecordingAsPicture();
 

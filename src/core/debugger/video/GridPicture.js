@@ -1,5 +1,6 @@
 import {CHARACTER_SIDE, SHEET_COLUMNS} from 'core/assets/characters';
 import {PALETTE_COUNT, PALETTE_SIZE} from 'core/assets/palettes';
+import {getFrameLayout} from 'core/machine/frame';
 import {Attribute, CHARACTER_BYTES, CHARACTERS_START, COLORS_START} from 'core/machine/registers';
 import {REACHABLE_CHARACTER_COUNT} from 'core/machine/video/TileCache';
 
@@ -27,9 +28,11 @@ export class GridPicture {
 
     /** @param {number} side In pixels. */
     constructor(side) {
+        const {stride, colorsStart, byteCount} = getFrameLayout(side, side);
         this.side = side;
-        this.stride = side + COLOR_COUNT;
-        this.frame = new Uint8Array(this.stride * side);
+        this.stride = stride;
+        this.colorsStart = colorsStart;
+        this.frame = new Uint8Array(byteCount);
         this.frameWords = new Int32Array(this.frame.buffer);
         /** What each tile shows: its character × 256 + its attributes, or NO_TILE. */
         this.tiles = new Int32Array((side / CHARACTER_SIDE) ** 2).fill(NO_TILE);
@@ -115,7 +118,7 @@ export class GridPicture {
             .subarray(COLORS_START, COLORS_START + COLOR_COUNT)
             .map((color, index) => (index % PALETTE_SIZE === 0 ? memory[COLORS_START] : color));
         for (let y = 0; y < this.side; y++) {
-            this.frame.set(colors, y * this.stride + this.side);
+            this.frame.set(colors, this.colorsStart + y * COLOR_COUNT);
         }
     }
 }

@@ -4,7 +4,13 @@ import {CHARACTERS_START, COLORS_START, PERSISTENT_RAM_END, REGISTERS_END, WORKI
 
 const illegalAddress = (address) => expect.objectContaining({code: ErrorCode.ILLEGAL_ADDRESS, parameters: {address}});
 
-const listDirtyBlocks = ({dirtyBlocks}) => [...dirtyBlocks.addresses.subarray(0, dirtyBlocks.count)];
+function listDirtySpans({dirtyBlocks}) {
+    const spans = [];
+    for (let block = dirtyBlocks.first; block !== null; block = block.next) {
+        spans.unshift([block.start, block.end]);
+    }
+    return spans;
+}
 
 describe('Memory', () => {
     it('stores the low 8 bits of a value', () => {
@@ -89,7 +95,10 @@ describe('Memory', () => {
 
         memory.fill(0x81ef, 0x22, 1);
 
-        expect(listDirtyBlocks(memory)).toEqual([0x81e0, 0x81f0, 0x8200, 0x8210]);
+        expect(listDirtySpans(memory)).toEqual([
+            [0x81ef, 0x8200],
+            [0x8200, 0x8211],
+        ]);
     });
 
     it('marks no block outside video memory', () => {
@@ -98,6 +107,6 @@ describe('Memory', () => {
         memory.fill(WORKING_RAM_START - 1, 100, 1);
         memory.writeByte(WORKING_RAM_START + 200, 1);
 
-        expect(listDirtyBlocks(memory)).toEqual([WORKING_RAM_START - 16]);
+        expect(listDirtySpans(memory)).toEqual([[WORKING_RAM_START - 1, WORKING_RAM_START]]);
     });
 });

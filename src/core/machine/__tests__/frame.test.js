@@ -1,12 +1,12 @@
-import {FRAME_STRIDE, SCREEN_HEIGHT, SCREEN_WIDTH, convertFrameToColors, convertFrameToRgba} from '../frame';
+import {COLOR_REGISTER_COUNT, SCREEN_LAYOUT, SCREEN_WIDTH, convertFrameToColors, convertFrameToRgba} from '../frame';
 
-const createFrame = () => new Uint8Array(FRAME_STRIDE * SCREEN_HEIGHT);
+const createFrame = () => new Uint8Array(SCREEN_LAYOUT.byteCount);
 
 describe('convertFrameToRgba', () => {
     it('looks up the low 5 bits of a pixel and ignores the high bits of the color', () => {
         const frame = createFrame();
         frame[0] = 0xe3;
-        frame[SCREEN_WIDTH + 3] = 0b11_11_10_01;
+        frame[SCREEN_LAYOUT.colorsStart + 3] = 0b11_11_10_01;
 
         expect([...convertFrameToRgba(frame).subarray(0, 4)]).toEqual([255, 170, 85, 255]);
     });
@@ -15,7 +15,7 @@ describe('convertFrameToRgba', () => {
 describe('convertFrameToColors', () => {
     it('uses the color registers of each row', () => {
         const frame = createFrame();
-        frame[FRAME_STRIDE + SCREEN_WIDTH] = 9;
+        frame[SCREEN_LAYOUT.colorsStart + COLOR_REGISTER_COUNT] = 9;
 
         const colors = convertFrameToColors(frame);
 
@@ -25,7 +25,7 @@ describe('convertFrameToColors', () => {
     it('repeats each pixel in both directions', () => {
         const frame = createFrame();
         frame[1] = 1;
-        frame[SCREEN_WIDTH + 1] = 9;
+        frame[SCREEN_LAYOUT.colorsStart + 1] = 9;
 
         const colors = convertFrameToColors(frame, 2);
 

@@ -1,41 +1,41 @@
-import {SCREEN_HEIGHT, SCREEN_WIDTH} from '../frame';
+import {SCREEN_HEIGHT, SCREEN_LAYOUT} from '../frame';
 import {PLANES_START, PLANE_BYTES} from '../registers';
 import {Bitmap} from './Bitmap';
-import {blendOpaqueRow, blendPlaneRow} from './blendRow';
-import {Overlay} from './Overlay';
 import {PlaneViewport} from './PlaneViewport';
-import {ScanlinePass} from './ScanlinePass';
+import {ALL_LINES, ScanlinePass, getLineMask} from './ScanlinePass';
 
-// The width of a plane with 16 × 16 cells.
-const LINE_PADDING = 512;
+const STRIDE = SCREEN_LAYOUT.stride;
 
-/** Composes BG 0 and BG 1 into `lines`, and redraws only the bands whose cells or scroll offsets have changed. */
+/** Composes BG 0 and BG 1 into `bitmap`, and redraws only the bands whose cells or scroll offsets have changed. */
 export class PlanePass extends ScanlinePass {
     /**
      * @param {Uint16Array} memoryCells
      * @param {import('./TileCache').TileCache} tiles
-     * @param {(top: number, bottom: number) => void} onLinesChange
      */
-    constructor(memoryCells, tiles, onLinesChange) {
+    constructor(memoryCells, tiles) {
         super();
-        this.onLinesChange = onLinesChange;
         this.front = new PlaneViewport(memoryCells, tiles, 0);
         this.back = new PlaneViewport(memoryCells, tiles, 1);
-        this.bitmap = new Bitmap(SCREEN_WIDTH + LINE_PADDING, SCREEN_HEIGHT, LINE_PADDING);
-        this.lines = this.bitmap.createRowViews(SCREEN_WIDTH);
-        /** 1 for each line that may show a cell with priority. */
-        this.priorityLines = new Uint8Array(SCREEN_HEIGHT);
-        this.overlay = new Overlay();
+        this.bitmap = new Bitmap(STRIDE, SCREEN_HEIGHT, STRIDE);
+        this.scratch = new Bitmap(STRIDE, SCREEN_HEIGHT, STRIDE);
+        /** The mask of the lines that may show a cell with priority. */
+        this.priorityMask = 0;
+        /** The mask of the lines that were redrawn. The owner resets it. */
+        this.changedMask = 0;
         // The band keys that each line was last drawn with.
-        this.frontKeys = new Float64Array(SCREEN_HEIGHT);
-        this.backKeys = new Float64Array(SCREEN_HEIGHT);
+        this.frontKeys = new Int32Array(SCREEN_HEIGHT);
+        this.backKeys = new Int32Array(SCREEN_HEIGHT);
     }
 
-    /** Invalidates cells of one row. Bit 0 of `cellMask` is the cell at `address`. */
-    invalidateCells(address, cellMask) {
+    /** Invalidates the cells in `columnMask` of the row that contains `address`. */
+    invalidateCells(address, columnMask) {
         const viewport = address < PLANES_START + PLANE_BYTES ? this.front : this.back;
-        viewport.invalidateCells((address >> 6) & 31, cellMask << ((address >> 1) & 31));
-        this.invalidate();
+        this.invalidate(viewport.invalidateCells((address >> 6) & 31, columnMask));
+    }
+
+    /** Takes the `TileCache` users of changed characters. */
+    invalidateUsers(userMask) {
+        this.invalidate(this.front.invalidateUsers(userMask) | this.back.invalidateUsers(userMask));
     }
 
     /** Applies the scroll registers and the `DisplayFlag` bits from `line` on. */
@@ -43,21 +43,40 @@ export class PlanePass extends ScanlinePass {
         const {front, back} = this;
         const frontSettings = front.readSettings(memoryBytes, displayFlags);
         const backSettings = back.readSettings(memoryBytes, displayFlags);
-        if (frontSettings !== front.settings || backSettings !== back.settings) {
-            this.advanceTo(line);
-            front.applySettings(frontSettings);
-            back.applySettings(backSettings);
-            this.invalidate();
+        if (frontSettings !== front.settings) {
+            this.applySettings(line, front, frontSettings);
         }
+        if (backSettings !== back.settings) {
+            this.applySettings(line, back, backSettings);
+        }
+    }
+
+    applySettings(line, viewport, settings) {
+        this.advanceTo(line);
+        viewport.applySettings(settings);
+        this.invalidate(ALL_LINES);
     }
 
     drawLines(top, bottom) {
         const {front, back, frontKeys, backKeys} = this;
+        if (this.priorityMask > 0) {
+            // A group of lines that starts above `top` keeps its bit. The rest of any other group is visited before the sprites are.
+            this.priorityMask &= ~getLineMask(top, bottom) | (top > 0 ? getLineMask(0, top) : 0);
+        }
         for (let line = top; line < bottom;) {
-            const frontKey = front.selectBand(line);
-            const backKey = back.selectBand(line);
+            if (line >= front.bandEnd || line < front.bandTop) {
+                front.selectBand(line);
+            }
+            if (line >= back.bandEnd || line < back.bandTop) {
+                back.selectBand(line);
+            }
             const bandEnd = front.bandEnd < back.bandEnd ? front.bandEnd : back.bandEnd;
             const bandBottom = bandEnd < bottom ? bandEnd : bottom;
+            const frontKey = front.bandKey;
+            const backKey = front.isBandSolid && !back.hasBandPriority ? 0 : back.bandKey;
+            if (front.hasBandPriority || back.hasBandPriority) {
+                this.priorityMask |= getLineMask(line, bandBottom);
+            }
             while (line < bandBottom && frontKeys[line] === frontKey && backKeys[line] === backKey) {
                 line++;
             }
@@ -69,24 +88,21 @@ export class PlanePass extends ScanlinePass {
     }
 
     drawBand(top, bottom, frontKey, backKey) {
-        const {front, back, bitmap, frontKeys, backKeys, priorityLines} = this;
-        const hasBackPriority = backKey !== 0 && back.hasPriority();
-        const priorityFlag = hasBackPriority || (frontKey !== 0 && front.hasPriority()) ? 1 : 0;
-        if (backKey !== 0) {
+        const {front, back, bitmap, frontKeys, backKeys} = this;
+        if (backKey > 0) {
             back.copyBand(bitmap, top, bottom);
-            if (frontKey !== 0) {
-                front.blendBand(bitmap, top, bottom, this.overlay, hasBackPriority ? blendPlaneRow : blendOpaqueRow);
+            if (frontKey > 0) {
+                front.blendBand(bitmap, top, bottom, this.scratch, back.hasBandPriority);
             }
-        } else if (frontKey !== 0) {
+        } else if (frontKey > 0) {
             front.copyBand(bitmap, top, bottom);
         } else {
-            bitmap.bytes.fill(0, bitmap.origin + top * bitmap.stride, bitmap.origin + bottom * bitmap.stride);
+            bitmap.bytes.fill(0, bitmap.origin + top * STRIDE, bitmap.origin + bottom * STRIDE);
         }
         for (let line = top; line < bottom; line++) {
             frontKeys[line] = frontKey;
             backKeys[line] = backKey;
-            priorityLines[line] = priorityFlag;
         }
-        this.onLinesChange(top, bottom);
+        this.changedMask |= getLineMask(top, bottom);
     }
 }

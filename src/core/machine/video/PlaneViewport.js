@@ -1,10 +1,17 @@
-import {SCREEN_HEIGHT, SCREEN_WIDTH} from '../frame';
-import {DisplayFlag, SCROLL_HIGH_REGISTER, SCROLL_START} from '../registers';
-import {PlaneCache} from './PlaneCache';
+import {SCREEN_HEIGHT, SCREEN_LAYOUT, SCREEN_WIDTH} from '../frame';
+import {DisplayFlag, PLANE_SIDE, SCROLL_HIGH_REGISTER, SCROLL_START} from '../registers';
+import {findEndBit, findLowestRun, findStartBit} from './bitMasks';
+import {blendRectangle} from './blend';
+import {PlanePage} from './PlanePage';
+import {ALL_LINES, getLineMask} from './ScanlinePass';
+import {getPlaneUserMask} from './TileCache';
 
 const SMALL_CELL_SHIFT = 3;
 const LARGE_CELL_SHIFT = 4;
-const COORDINATE_MASK = 31;
+const ROW_MASK = 31;
+const STRIDE = SCREEN_LAYOUT.stride;
+// Pages start this many pixels apart, so that one of them holds the whole width of the screen at any scroll offset.
+const PAGE_STEP = STRIDE - SCREEN_WIDTH;
 
 // A plane's settings are its registers packed into one number: 9 bits of scroll x, 9 bits of scroll y, then these flags. 0 is a hidden plane.
 const SCROLL_Y_SHIFT = 9;
@@ -24,22 +31,53 @@ export class PlaneViewport {
      * @param {number} plane
      */
     constructor(memoryCells, tiles, plane) {
+        this.bandTop = 0;
+        /** The line after the band's last one, or 0 if no band is selected. */
+        this.bandEnd = 0;
+        /** 0 if the band has no opaque pixel. Two successive drawings of a line with equal keys have equal pixels. */
+        this.bandKey = 0;
+        this.hasBandPriority = false;
+        /** Whether every pixel of the band is opaque. */
+        this.isBandSolid = false;
+        this.bandRow = null;
+
         this.scrollIndex = plane * 2;
         this.visibleFlag = DisplayFlag.BG0 << plane;
         this.largeCellsFlag = DisplayFlag.BG0_LARGE_CELLS << plane;
-        // A raster handler may switch the cell size in every frame, so each size has its own cache.
-        this.smallCells = new PlaneCache(memoryCells, tiles, plane, SMALL_CELL_SHIFT);
-        this.largeCells = new PlaneCache(memoryCells, tiles, plane, LARGE_CELL_SHIFT);
+        this.userMask = getPlaneUserMask(plane);
+        this.createPage = (cellShift, firstColumn) => new PlanePage(memoryCells, tiles, plane, cellShift, firstColumn);
+        /** Every page shown so far: at most three of small cells and six of large ones. A raster handler may use them all in each frame. */
+        this.pages = [];
+        this.pagesByKey = [];
         this.applySettings(0);
-
-        this.bandRow = 0;
-        /** The line after the band's last one. */
-        this.bandEnd = 0;
     }
 
-    invalidateCells(row, columnMask) {
-        this.smallCells.invalidateCells(row, columnMask);
-        this.largeCells.invalidateCells(row, columnMask);
+    /** Marks the cells of a row in `columnMask` as stale, and returns the line mask of those on the screen. */
+    invalidateCells(rowIndex, columnMask) {
+        const {pages, page} = this;
+        let visibleMask = 0;
+        for (let index = pages.length - 1; index >= 0; index--) {
+            const pageMask = pages[index].invalidateCells(rowIndex, columnMask);
+            if (pages[index] === page) {
+                visibleMask = pageMask & this.columnMask;
+            }
+        }
+        this.bandEnd = 0;
+        const bottom = (((rowIndex + 1) << page.cellShift) - this.scrollY) & (page.height - 1);
+        const top = bottom - (1 << page.cellShift);
+        return visibleMask !== 0 && bottom > 0 && top < SCREEN_HEIGHT ? getLineMask(top, bottom) : 0;
+    }
+
+    /** Takes the `TileCache` users of changed characters, and returns the mask of the lines that may show one. */
+    invalidateUsers(userMask) {
+        if ((userMask & this.userMask) === 0) {
+            return 0;
+        }
+        for (let index = 0; index < this.pages.length; index++) {
+            this.pages[index].invalidateUsers(userMask);
+        }
+        this.bandEnd = 0;
+        return ALL_LINES;
     }
 
     readSettings(memoryBytes, displayFlags) {
@@ -54,68 +92,69 @@ export class PlaneViewport {
     }
 
     applySettings(settings) {
-        if (settings === this.settings) {
-            return;
-        }
-        const cache = settings & HAS_LARGE_CELLS ? this.largeCells : this.smallCells;
-        const scrollX = settings & (cache.side - 1);
-        const firstColumn = scrollX >> cache.cellShift;
-        const unscrolledMask = (2 << (((scrollX + SCREEN_WIDTH - 1) >> cache.cellShift) - firstColumn)) - 1;
+        const cellShift = settings & HAS_LARGE_CELLS ? LARGE_CELL_SHIFT : SMALL_CELL_SHIFT;
+        const scrollX = settings & ((PLANE_SIDE << cellShift) - 1);
+        const pageIndex = (scrollX / PAGE_STEP) | 0;
+        const pageX = scrollX - pageIndex * PAGE_STEP;
+        const pageKey = pageIndex * 2 + cellShift - SMALL_CELL_SHIFT;
 
         this.settings = settings;
-        this.cache = cache;
-        this.scrollX = scrollX;
+        this.page = this.pagesByKey[pageKey] ??= this.addPage(cellShift, pageIndex);
+        /** The position of the screen's left edge in the page. */
+        this.pageX = pageX;
         this.scrollY = (settings >> SCROLL_Y_SHIFT) & SCROLL_MASK;
-        this.columnMask = (unscrolledMask << firstColumn) | (unscrolledMask >>> -firstColumn);
+        /** The columns of the page that are on the screen. */
+        this.columnMask = (-2 << ((pageX + SCREEN_WIDTH - 1) >> cellShift)) ^ (-1 << (pageX >> cellShift));
+        this.bandEnd = 0;
     }
 
-    /** Returns the band's key, which is 0 if it has no opaque pixel. Two drawings of the same line with equal keys have equal pixels. */
+    /** Selects the band from `line` on, and redraws its stale cells. */
     selectBand(line) {
-        const {cache, scrollY, settings} = this;
+        const {page, scrollY, settings, columnMask} = this;
+        this.bandTop = line;
         if (settings === 0) {
             this.bandEnd = SCREEN_HEIGHT;
-            return 0;
+            this.bandKey = 0;
+            this.hasBandPriority = false;
+            this.isBandSolid = false;
+            return;
         }
-        const unwrappedRow = (line + scrollY) >> cache.cellShift;
-        const row = unwrappedRow & COORDINATE_MASK;
+        const {cellShift} = page;
+        const unwrappedRow = (line + scrollY) >> cellShift;
+        const row = page.updateRow(unwrappedRow & ROW_MASK, columnMask);
         this.bandRow = row;
-        this.bandEnd = ((unwrappedRow + 1) << cache.cellShift) - scrollY;
-        return cache.updateRow(row, this.columnMask) ? cache.revisions[row] * SETTINGS_RANGE + settings : 0;
+        this.bandEnd = ((unwrappedRow + 1) << cellShift) - scrollY;
+        this.bandKey = row.opaqueMask & columnMask ? row.revision * SETTINGS_RANGE + settings : 0;
+        this.hasBandPriority = (row.priorityMask & columnMask) !== 0;
+        this.isBandSolid = (row.transparentMask & columnMask) === 0;
     }
 
-    /** Returns whether a band that is not empty shows a cell with priority. */
-    hasPriority() {
-        return (this.cache.priorityMasks[this.bandRow] & this.columnMask) !== 0;
-    }
-
-    /** Overwrites the lines from `top` up to `bottom`. Whole plane rows are copied, so `target` needs a plane's width of padding around each line. */
+    /** Overwrites the lines from `top` up to `bottom`. What the screen does not show of the page lands in the padding around each line. */
     copyBand(target, top, bottom) {
-        const {pixelRows, side} = this.cache;
-        const {bytes, stride} = target;
-        const isWrapping = this.scrollX + SCREEN_WIDTH > side;
-        let offset = target.origin + top * stride - this.scrollX;
-        for (let y = (top + this.scrollY) & (side - 1), end = y + bottom - top; y < end; y++, offset += stride) {
-            bytes.set(pixelRows[y], offset);
-            if (isWrapping) {
-                bytes.set(pixelRows[y], offset + side);
-            }
+        const {bitmap, height} = this.page;
+        bitmap.copyRows((top + this.scrollY) & (height - 1), bottom - top, target.bytes, target.origin + top * STRIDE - this.pageX);
+    }
+
+    /**
+     * Draws each run of opaque cells over the lines from `top` up to `bottom`. The band is first copied to `scratch`, so that its words
+     * line up with the screen's, which on Hermes is far cheaper than shifting each word.
+     */
+    blendBand({words}, top, bottom, scratch, hasTargetPriority) {
+        const {pageX} = this;
+        const {cellShift} = this.page;
+        this.copyBand(scratch, top, bottom);
+        for (let mask = this.bandRow.opaqueMask & this.columnMask; mask !== 0;) {
+            const run = findLowestRun(mask);
+            const left = (findStartBit(run) << cellShift) - pageX;
+            const right = (findEndBit(run) << cellShift) - pageX;
+            blendRectangle(words, left, right, top, bottom, scratch.words, 0, STRIDE / 4, hasTargetPriority ? words : null);
+            mask ^= run;
         }
     }
 
-    /** Draws each run of opaque cells over the lines from `top` up to `bottom`, through `overlay`. */
-    blendBand(target, top, bottom, overlay, blendRow) {
-        const {cache, scrollX, bandRow} = this;
-        const {cellShift} = cache;
-        overlay.load(cache.cellRows[bandRow], cache.bitmap.stride, -scrollX, this.bandEnd - (1 << cellShift));
-        for (let mask = cache.opaqueMasks[bandRow] & this.columnMask; mask !== 0;) {
-            const lowestBit = mask & -mask;
-            // Adding the lowest set bit carries through the run that it starts, and so clears that run.
-            const remainingMask = mask & (mask + lowestBit);
-            const runLeft = (31 - Math.clz32(lowestBit)) << cellShift;
-            const runRight = (32 - Math.clz32(mask ^ remainingMask)) << cellShift;
-            const x = runRight <= scrollX ? cache.side - scrollX : -scrollX;
-            overlay.draw(target, x, x + runLeft, x + runRight, top, bottom, blendRow);
-            mask = remainingMask;
-        }
+    addPage(cellShift, pageIndex) {
+        const page = this.createPage(cellShift, (pageIndex * PAGE_STEP) >> cellShift);
+        this.pages.push(page);
+        return page;
     }
 }

@@ -1,34 +1,64 @@
 import {SCREEN_HEIGHT} from '../frame';
+import {findEndBit, findLowestRun, findStartBit} from './bitMasks';
+
+// A line mask has one bit for each group of this many lines. It stays below 2^28, because Hermes allocates to store a larger integer.
+const GROUP_HEIGHT = 5;
+
+/** Returns the line mask of the groups that overlap the lines from `top` up to `bottom`. The range must overlap the screen. */
+export function getLineMask(top, bottom) {
+    return (2 << ((bottom < SCREEN_HEIGHT ? bottom - 1 : SCREEN_HEIGHT) / GROUP_HEIGHT)) - (top > 0 ? 1 << (top / GROUP_HEIGHT) : 1);
+}
+
+/** The line mask of the whole screen. */
+export const ALL_LINES = getLineMask(0, SCREEN_HEIGHT);
 
 /**
  * One stage of the renderer. It lags behind the raster until one of its inputs is about to change or the frame ends, and then draws
- * all lines in between at once. After a whole screen without a change it draws nothing. A subclass implements `drawLines(top, bottom)`.
+ * the stale lines in between. A subclass implements `drawLines(top, bottom)`.
  */
 export class ScanlinePass {
     constructor() {
         this.nextLine = 0;
-        this.pendingLineCount = SCREEN_HEIGHT;
+        this.staleMask = ALL_LINES;
+        this.nextFrameStaleMask = 0;
     }
 
-    /** Draws the lines before `line` that this frame has not drawn yet. */
+    /** Draws the stale lines before `line` that this frame has not drawn yet. */
     advanceTo(line) {
-        const {nextLine} = this;
-        if (line > nextLine) {
-            if (this.pendingLineCount > 0) {
-                this.pendingLineCount -= line - nextLine;
-                this.drawLines(nextLine, line);
-            }
-            this.nextLine = line;
+        const {nextLine, staleMask} = this;
+        if (line <= nextLine) {
+            return;
+        }
+        this.nextLine = line;
+        if (staleMask === ALL_LINES) {
+            this.drawLines(nextLine, line);
+        } else if (staleMask > 0) {
+            this.drawStaleRuns(nextLine, line);
         }
     }
 
     finishFrame() {
         this.advanceTo(SCREEN_HEIGHT);
         this.nextLine = 0;
+        this.staleMask = this.nextFrameStaleMask;
+        this.nextFrameStaleMask = 0;
     }
 
-    /** Makes the pass visit each line once more, starting at the next one. */
-    invalidate() {
-        this.pendingLineCount = SCREEN_HEIGHT;
+    /** Marks the lines in `lineMask` as stale. Within a frame, the raster may have passed some of them, so they stay stale in the next one. */
+    invalidate(lineMask) {
+        this.staleMask |= lineMask;
+        if (this.nextLine > 0) {
+            this.nextFrameStaleMask |= lineMask;
+        }
+    }
+
+    drawStaleRuns(top, bottom) {
+        for (let mask = this.staleMask & getLineMask(top, bottom); mask > 0;) {
+            const run = findLowestRun(mask);
+            const runTop = findStartBit(run) * GROUP_HEIGHT;
+            const runBottom = findEndBit(run) * GROUP_HEIGHT;
+            this.drawLines(runTop > top ? runTop : top, runBottom < bottom ? runBottom : bottom);
+            mask -= run;
+        }
     }
 }

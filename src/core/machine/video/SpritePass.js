@@ -1,19 +1,22 @@
-import {SCREEN_HEIGHT} from '../frame';
-import {SPRITE_COUNT} from '../registers';
+import {Attribute, SPRITE_COUNT} from '../registers';
 import {createDecodedSprite, decodeSprite} from '../spriteWord';
-import {Bitmap} from './Bitmap';
-import {blendOpaqueRow, blendSpriteRow} from './blendRow';
-import {Overlay} from './Overlay';
-import {ScanlinePass} from './ScanlinePass';
+import {MAX_COPIED_ROWS} from './Bitmap';
+import {blendRectangle} from './blend';
+import {ALL_LINES, ScanlinePass, getLineMask} from './ScanlinePass';
+import {STRIP_COPY_WORDS, STRIP_ROW_WORDS, StripCache} from './StripCache';
 
-const MAX_SPRITE_SIDE = 32;
-// Includes the transparent pixels that an overlay needs after each row.
-const IMAGE_STRIDE = 40;
+const {FLIP_Y, PRIORITY} = Attribute;
+const STRIP_HEIGHT = 8;
+// The next strip starts 16 characters further on.
+const CHARACTERS_PER_LINE = 2;
 
-/** Writes the frame's pixels. Each stale line is copied from the composed planes, and then its sprites are drawn over it. */
+/**
+ * Writes the frame's pixels. Stale lines are copied from the composed planes, and then their sprites are drawn in descending order.
+ * Where a cell with priority hides a sprite, the cell is drawn again, so that it also hides the sprites with higher indices.
+ */
 export class SpritePass extends ScanlinePass {
     /**
-     * @param {Bitmap} frame
+     * @param {import('./Bitmap').Bitmap} frame
      * @param {import('./TileCache').TileCache} tiles
      * @param {import('./PlanePass').PlanePass} planePass
      */
@@ -22,134 +25,96 @@ export class SpritePass extends ScanlinePass {
         this.frame = frame;
         this.tiles = tiles;
         this.planePass = planePass;
-        this.overlay = new Overlay();
-        this.sprites = Array.from({length: SPRITE_COUNT}, createDecodedSprite);
-        /** The indices of the sprites that overlap the screen, in ascending order. */
-        this.onScreenIndices = new Uint8Array(SPRITE_COUNT);
-        this.onScreenCount = 0;
+        this.strips = new StripCache(tiles);
+        this.sprites = Array.from({length: SPRITE_COUNT}, () => ({...createDecodedSprite(), lineMask: 0, next: null}));
+        /** Starts a list of the sprites that overlap the screen, in descending order. */
+        this.firstSprite = null;
         this.isListStale = false;
         this.isVisible = true;
-        this.atlas = new Bitmap(IMAGE_STRIDE, MAX_SPRITE_SIDE * SPRITE_COUNT);
-        this.images = this.atlas.createStripViews(MAX_SPRITE_SIDE);
-        /** The rows of tiles in each image that are drawn. A raster handler may change a sprite before the others show. */
-        this.imageRowMasks = new Uint8Array(SPRITE_COUNT);
-        this.tileVersion = 0;
-        this.staleLines = new Uint8Array(SCREEN_HEIGHT);
         /** Set when a line is written. The owner resets it. */
         this.hasWritten = false;
     }
 
-    /** Marks the lines from `top` up to `bottom` as stale. The range may extend past the screen. */
-    invalidateLines(top, bottom) {
-        this.staleLines.fill(1, top < 0 ? 0 : top, bottom);
-        this.invalidate();
-    }
-
     setVisible(isVisible) {
         this.isVisible = isVisible;
-        this.invalidateLines(0, SCREEN_HEIGHT);
+        this.invalidate(ALL_LINES);
     }
 
-    /** Takes the new registers of a sprite, as a sprite word. */
+    /** Takes the new registers of a sprite, as a sprite word, and returns the mask of the lines that the caller must invalidate. */
     setSprite(index, word) {
         const sprite = this.sprites[index];
-        const {isOnScreen, y, side, character, attributes} = sprite;
-        this.invalidateSprite(sprite);
+        const previousMask = sprite.lineMask;
         decodeSprite(word, sprite);
-        if (!isOnScreen || sprite.y !== y || sprite.side !== side) {
-            this.invalidateSprite(sprite);
-        }
-        // Character changes are tracked only for the current image of a sprite on the screen.
-        if (!isOnScreen || sprite.character !== character || sprite.attributes !== attributes) {
-            this.imageRowMasks[index] = 0;
-        }
-        if (sprite.isOnScreen !== isOnScreen) {
+        const lineMask = sprite.isOnScreen ? getLineMask(sprite.y, sprite.y + sprite.side) : 0;
+        sprite.lineMask = lineMask;
+        // A sprite that has left the screen may stay in the list, since it covers no line.
+        if (previousMask === 0 && lineMask > 0) {
             this.isListStale = true;
+        }
+        return previousMask | lineMask;
+    }
+
+    /** Invalidates each sprite that shows a character that has changed after `version` of the tile cache. */
+    invalidateChangedImages(version) {
+        for (let sprite = this.listSprites(); sprite !== null; sprite = sprite.next) {
+            const tileCount = sprite.side / STRIP_HEIGHT;
+            if (sprite.lineMask > 0 && this.tiles.hasImageChanged(sprite.character, tileCount, tileCount, version)) {
+                this.invalidate(sprite.lineMask);
+            }
         }
     }
 
     drawLines(top, bottom) {
-        if (this.isListStale) {
-            this.listOnScreenSprites();
-        }
-        if (this.tileVersion !== this.tiles.version) {
-            this.invalidateChangedImages();
-        }
-        const {staleLines} = this;
-        const {lines, priorityLines} = this.planePass;
+        const {bitmap} = this.planePass;
         const {bytes, stride} = this.frame;
-        for (let line = top; line < bottom; line++) {
-            if (staleLines[line] !== 0) {
-                const runTop = line;
-                let priorityLineCount = 0;
-                do {
-                    bytes.set(lines[line], line * stride);
-                    priorityLineCount += priorityLines[line++];
-                } while (line < bottom && staleLines[line] !== 0);
-                staleLines.fill(0, runTop, line);
-                this.hasWritten = true;
-                this.drawSprites(runTop, line, priorityLineCount > 0);
+        for (let line = top, step = MAX_COPIED_ROWS; line < bottom; line += step) {
+            bitmap.copyRows(line, line + step < bottom ? step : bottom - line, bytes, line * stride);
+        }
+        this.hasWritten = true;
+        if (this.isVisible) {
+            this.drawSprites(top, bottom);
+        }
+    }
+
+    drawSprites(top, bottom) {
+        const lineMask = getLineMask(top, bottom);
+        for (let sprite = this.listSprites(); sprite !== null; sprite = sprite.next) {
+            if ((sprite.lineMask & lineMask) > 0) {
+                this.drawSprite(sprite, top, bottom);
             }
         }
     }
 
-    /** Where no cell has priority, drawing the sprites in descending order is enough to put the lowest index in front. */
-    drawSprites(top, bottom, hasPriorityCells) {
-        const {sprites, onScreenIndices} = this;
-        const count = this.isVisible ? this.onScreenCount : 0;
-        const blendRow = hasPriorityCells ? blendSpriteRow : blendOpaqueRow;
-        for (let position = 0; position < count; position++) {
-            const index = onScreenIndices[hasPriorityCells ? position : count - 1 - position];
-            const {y, side} = sprites[index];
-            if (y < bottom && y + side > top) {
-                this.drawSprite(index, y > top ? y : top, y + side < bottom ? y + side : bottom, blendRow);
+    drawSprite({x, y, side, character, attributes, lineMask}, top, bottom) {
+        const {strips, planePass} = this;
+        const planes = (planePass.priorityMask & lineMask) > 0 && !(attributes & PRIORITY) ? planePass.bitmap.words : null;
+        for (let row = top > y ? (top - y) & -STRIP_HEIGHT : 0; row < side && y + row < bottom; row += STRIP_HEIGHT) {
+            const strip = strips.getStrip(character + (attributes & FLIP_Y ? side - STRIP_HEIGHT - row : row) * CHARACTERS_PER_LINE, attributes);
+            const stripY = y + row;
+            const opaqueTop = stripY + strip.top;
+            const opaqueBottom = stripY + strip.bottom;
+            const clippedTop = opaqueTop > top ? opaqueTop : top;
+            const clippedBottom = opaqueBottom < bottom ? opaqueBottom : bottom;
+            if (clippedTop < clippedBottom) {
+                const origin = strip.start + (x & 3) * STRIP_COPY_WORDS - stripY * STRIP_ROW_WORDS - (x >> 2);
+                blendRectangle(this.frame.words, x + strip.left, x + strip.right, clippedTop, clippedBottom, strips.words, origin, STRIP_ROW_WORDS, planes);
             }
         }
     }
 
-    drawSprite(index, top, bottom, blendRow) {
-        const {x, y, side, character, attributes} = this.sprites[index];
-        const {imageRowMasks, overlay} = this;
-        if (imageRowMasks[index] === 0) {
-            this.images[index].fill(0);
-        }
-        for (let row = (top - y) >> 3; y + row * 8 < bottom; row++) {
-            if ((imageRowMasks[index] & (1 << row)) === 0) {
-                imageRowMasks[index] |= 1 << row;
-                this.tiles.drawImageRow(this.atlas, index * MAX_SPRITE_SIDE * IMAGE_STRIDE, character, attributes, side >> 3, row);
+    listSprites() {
+        if (this.isListStale) {
+            const {sprites} = this;
+            this.firstSprite = null;
+            for (let index = 0, count = SPRITE_COUNT; index < count; index++) {
+                const sprite = sprites[index];
+                if (sprite.lineMask > 0) {
+                    sprite.next = this.firstSprite;
+                    this.firstSprite = sprite;
+                }
             }
+            this.isListStale = false;
         }
-        overlay.load(this.images[index], IMAGE_STRIDE, x, y);
-        overlay.draw(this.frame, x, x, x + side, top, bottom, blendRow);
-    }
-
-    invalidateSprite({isOnScreen, y, side}) {
-        if (isOnScreen) {
-            this.invalidateLines(y, y + side);
-        }
-    }
-
-    invalidateChangedImages() {
-        for (let position = 0; position < this.onScreenCount; position++) {
-            const index = this.onScreenIndices[position];
-            const sprite = this.sprites[index];
-            if (this.tiles.hasImageChanged(sprite.character, sprite.side >> 3, this.tileVersion)) {
-                this.imageRowMasks[index] = 0;
-                this.invalidateSprite(sprite);
-            }
-        }
-        this.tileVersion = this.tiles.version;
-    }
-
-    listOnScreenSprites() {
-        const {sprites, onScreenIndices} = this;
-        let count = 0;
-        for (let index = 0; index < sprites.length; index++) {
-            if (sprites[index].isOnScreen) {
-                onScreenIndices[count++] = index;
-            }
-        }
-        this.onScreenCount = count;
-        this.isListStale = false;
+        return this.firstSprite;
     }
 }

@@ -1,8 +1,8 @@
 import initializeCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
-import {FRAME_STRIDE, SCREEN_HEIGHT, SYSTEM_PALETTE} from 'core/machine/frame';
+import {SCREEN_LAYOUT, SYSTEM_PALETTE} from 'core/machine/frame';
 import {encodeGif} from '../encodeGif';
 
-const buildSolidFrame = (color) => new Uint8Array(FRAME_STRIDE * SCREEN_HEIGHT).fill(color);
+const buildSolidFrame = (color) => new Uint8Array(SCREEN_LAYOUT.byteCount).fill(color);
 const CLIP = [
     {frame: buildSolidFrame(48), durationMs: 50},
     {frame: buildSolidFrame(63), durationMs: 7950},

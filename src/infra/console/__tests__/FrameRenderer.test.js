@@ -1,8 +1,8 @@
-import {convertFrameToRgba, FRAME_STRIDE, SCREEN_HEIGHT, SCREEN_WIDTH} from 'core/machine/frame';
+import {convertFrameToRgba, SCREEN_HEIGHT, SCREEN_LAYOUT, SCREEN_WIDTH} from 'core/machine/frame';
 import {loadSkia} from 'test/console/loadSkia';
 
 // Steps through all 256 byte values, so every palette index, colour and unused bit occurs.
-const FRAME = Uint8Array.from({length: FRAME_STRIDE * SCREEN_HEIGHT}, (_, index) => index * 37 + Math.floor(index / FRAME_STRIDE));
+const FRAME = Uint8Array.from({length: SCREEN_LAYOUT.byteCount}, (_, index) => index * 37 + Math.floor(index / SCREEN_WIDTH));
 
 let skia;
 let FrameRenderer;

@@ -1,8 +1,8 @@
 import {render, screen, waitFor} from '@testing-library/react-native';
-import {FRAME_STRIDE, SCREEN_HEIGHT} from 'core/machine/frame';
+import {SCREEN_LAYOUT} from 'core/machine/frame';
 import {FakeCanvas, loadSkiaWithCanvas, NATIVE_ID, setJsiProperty} from 'test/console/loadSkiaWithCanvas';
 
-const FRAME = new Uint8Array(FRAME_STRIDE * SCREEN_HEIGHT);
+const FRAME = new Uint8Array(SCREEN_LAYOUT.byteCount);
 
 const listeners = new Set();
 const frameSource = {

@@ -1,5 +1,5 @@
 import {Emulator} from 'core/emulator/Emulator';
-import {convertFrameToColors, SCREEN_HEIGHT, SCREEN_WIDTH} from 'core/machine/frame';
+import {COLOR_REGISTER_COUNT, convertFrameToColors, SCREEN_HEIGHT, SCREEN_WIDTH} from 'core/machine/frame';
 import {GridPicture} from '../GridPicture';
 import {extractGridCell, getGridSide, listVisibleRects, readCharacterGrid, readGridCell, readPlaneGrid, readSpriteGrid} from '../imageGrids';
 
@@ -19,11 +19,11 @@ function drawPicture(memory, grid, picture = new GridPicture(getGridSide(grid)))
 }
 
 /** Counts the pixels of the top left corner in which `picture` differs from the screen. */
-function countDifferences({frame, stride, side}, screenColors, width, height) {
+function countDifferences({frame, stride, colorsStart}, screenColors, width, height) {
     let differenceCount = 0;
     for (let y = 0; y < height; y++) {
         for (let x = 0; x < width; x++) {
-            differenceCount += frame[y * stride + side + frame[y * stride + x]] === screenColors[y * SCREEN_WIDTH + x] ? 0 : 1;
+            differenceCount += frame[colorsStart + y * COLOR_REGISTER_COUNT + frame[y * stride + x]] === screenColors[y * SCREEN_WIDTH + x] ? 0 : 1;
         }
     }
     return differenceCount;

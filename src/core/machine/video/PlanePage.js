@@ -1,0 +1,158 @@
+import {getCellAddress} from '../Background';
+import {SCREEN_LAYOUT} from '../frame';
+import {Attribute, PLANE_SIDE} from '../registers';
+import {Bitmap} from './Bitmap';
+import {findStartBit} from './bitMasks';
+import {CHARACTERS_PER_ROW, Coverage, TILE_SIDE, getRowUserBit} from './TileCache';
+
+const {HAS_OPAQUE, HAS_TRANSPARENT} = Coverage;
+const CELL_PRIORITY = Attribute.PRIORITY << 8;
+const COLUMN_MASK = 31;
+// From this many equal cells on, `fill` is faster than drawing each of them.
+const MIN_RUN_LENGTH = 3;
+// A row is redrawn at most once for each line between two visits of a line that shows it, so its revision may wrap.
+const REVISION_MASK = 0xff;
+
+/**
+ * A row of cells. Bit `x` of each mask is column `x` of the page.
+ * @typedef {object} PageRow
+ * @property {number} staleMask
+ * @property {number} opaqueMask The cells that have an opaque pixel.
+ * @property {number} transparentMask The cells that have a transparent pixel.
+ * @property {number} priorityMask The cells that have an opaque pixel with priority.
+ * @property {number} revision From 0 to 255. It changes whenever a cell is redrawn.
+ * @property {boolean} mayUseChangedCharacter
+ * @property {number} tileVersion The version of the tile cache that the characters were last checked against.
+ * @property {number} index
+ * @property {number} userBit
+ */
+
+/** @returns {PageRow} */
+function createRow(index, userBit) {
+    return {staleMask: -1, opaqueMask: 0, transparentMask: 0, priorityMask: 0, revision: 0, mayUseChangedCharacter: false, tileVersion: 0, index, userBit};
+}
+
+/**
+ * The pixels of some columns of a plane, at one cell size. A page has the stride of the frame, so one `set` copies any number of lines.
+ * A cell is redrawn only when it is both stale and on the screen.
+ */
+export class PlanePage {
+    /**
+     * @param {Uint16Array} memoryCells
+     * @param {import('./TileCache').TileCache} tiles
+     * @param {number} plane
+     * @param {number} cellShift 3 for 8 × 8 cells, 4 for 16 × 16 cells.
+     * @param {number} firstColumn The column of the plane at the page's left edge. The columns after it wrap.
+     */
+    constructor(memoryCells, tiles, plane, cellShift, firstColumn) {
+        this.cells = memoryCells.subarray(getCellAddress(plane, 0, 0) >> 1);
+        this.tiles = tiles;
+        this.cellShift = cellShift;
+        this.firstColumn = firstColumn;
+        this.tileCount = (1 << cellShift) / TILE_SIDE;
+        this.height = PLANE_SIDE << cellShift;
+        this.bitmap = new Bitmap(SCREEN_LAYOUT.stride, this.height);
+        this.rows = Array.from({length: PLANE_SIDE}, (_, index) => createRow(index, getRowUserBit(plane, index)));
+    }
+
+    /** Marks cells of a row as stale. Bit `x` of `planeMask` is column `x` of the plane. Returns the same cells as columns of the page. */
+    invalidateCells(rowIndex, planeMask) {
+        const pageMask = (planeMask >>> this.firstColumn) | (planeMask << -this.firstColumn);
+        this.rows[rowIndex].staleMask |= pageMask;
+        return pageMask;
+    }
+
+    /** Makes the rows in a mask of `TileCache` users check their characters when they are next updated. */
+    invalidateUsers(userMask) {
+        const {rows} = this;
+        for (let index = 0; index <= COLUMN_MASK; index++) {
+            if ((rows[index].userBit & userMask) > 0) {
+                rows[index].mayUseChangedCharacter = true;
+            }
+        }
+    }
+
+    /** @returns {PageRow} The row, with the cells in `columnMask` up to date. */
+    updateRow(rowIndex, columnMask) {
+        const row = this.rows[rowIndex];
+        if (row.mayUseChangedCharacter) {
+            this.invalidateChangedCharacters(row);
+        }
+        const staleMask = row.staleMask & columnMask;
+        if (staleMask !== 0) {
+            this.drawCells(row, staleMask);
+        }
+        return row;
+    }
+
+    invalidateChangedCharacters(row) {
+        const {cells, tiles, tileCount} = this;
+        const {characterVersions} = tiles;
+        const version = row.tileVersion;
+        const start = row.index * PLANE_SIDE;
+        const end = start + PLANE_SIDE;
+        let changedMask = 0;
+        for (let index = start; index < end; index++) {
+            const character = cells[index] & 0xff;
+            if (tileCount > 1 ? tiles.hasImageChanged(character, tileCount, tileCount, version) : characterVersions[character] > version) {
+                changedMask |= 1 << (index - start);
+            }
+        }
+        this.invalidateCells(row.index, changedMask);
+        row.tileVersion = tiles.version;
+        row.mayUseChangedCharacter = false;
+    }
+
+    drawCells(row, columnMask) {
+        const {cells, tiles, bitmap, cellShift, firstColumn, tileCount} = this;
+        const {userBit} = row;
+        const rowStart = row.index * PLANE_SIDE;
+        const rowOffset = (row.index << cellShift) * bitmap.stride;
+        let opaqueMask = row.opaqueMask & ~columnMask;
+        let transparentMask = row.transparentMask & ~columnMask;
+        let priorityMask = row.priorityMask & ~columnMask;
+        for (let mask = columnMask; mask !== 0;) {
+            const column = findStartBit(mask);
+            const index = rowStart + ((firstColumn + column) & COLUMN_MASK);
+            const cell = cells[index];
+            const offset = rowOffset + (column << cellShift);
+            const count = tileCount > 1 || cells[index + 1] !== cell ? 1 : this.measureRun(index, rowStart + PLANE_SIDE, mask >>> column);
+            const coverage = tileCount > 1 ? this.drawLargeCell(offset, cell, userBit) : tiles.drawTile(bitmap, offset, cell & 0xff, cell >> 8, count, userBit);
+            const runMask = ((1 << count) - 1) << column;
+            if (coverage & HAS_OPAQUE) {
+                opaqueMask |= runMask;
+                priorityMask |= cell & CELL_PRIORITY ? runMask : 0;
+            }
+            transparentMask |= coverage & HAS_TRANSPARENT ? runMask : 0;
+            mask ^= runMask;
+        }
+        row.opaqueMask = opaqueMask;
+        row.transparentMask = transparentMask;
+        row.priorityMask = priorityMask;
+        row.staleMask &= ~columnMask;
+        row.revision = (row.revision + 1) & REVISION_MASK;
+    }
+
+    drawLargeCell(offset, cell, userBit) {
+        const {tiles, bitmap, tileCount} = this;
+        const character = cell & 0xff;
+        const attributes = cell >> 8;
+        const lowerOffset = offset + TILE_SIDE * bitmap.stride;
+        const isFlipped = (attributes & Attribute.FLIP_Y) !== 0;
+        return (
+            tiles.drawStrip(bitmap, isFlipped ? lowerOffset : offset, character, attributes, tileCount, userBit) |
+            tiles.drawStrip(bitmap, isFlipped ? offset : lowerOffset, character + CHARACTERS_PER_ROW, attributes, tileCount, userBit)
+        );
+    }
+
+    /** Returns how many equal cells from `index` up to `end` to draw together. Bit `n` of `staleMask` belongs to cell `index + n`. */
+    measureRun(index, end, staleMask) {
+        const {cells} = this;
+        const cell = cells[index];
+        let count = 1;
+        while ((staleMask >>> count) & 1 && index + count < end && cells[index + count] === cell) {
+            count++;
+        }
+        return count < MIN_RUN_LENGTH ? 1 : count;
+    }
+}

@@ -1,0 +1,49 @@
+import {SCREEN_LAYOUT} from '../frame';
+
+// Each flag of a pixel, repeated for the four pixels of a word.
+const PRIORITY_FLAGS = 0x20202020;
+const OPAQUE_FLAGS = 0x40404040;
+// 0x7f / 0x40: multiplying by it widens each flag in bit 6 to a mask of its pixel.
+const FLAG_TO_MASK = 1.984375;
+const SCREEN_WIDTH = SCREEN_LAYOUT.width;
+const TARGET_STRIDE = SCREEN_LAYOUT.stride / 4;
+
+/** Returns the word `front`, with the pixel of `back` in place of each opaque pixel that lacks priority where `back` has it. */
+function applyPriority(front, back) {
+    const hiddenMask = (((back & ~front & PRIORITY_FLAGS) * 2) & front) * FLAG_TO_MASK;
+    return front ^ ((front ^ back) & hiddenMask);
+}
+
+/**
+ * Draws the opaque pixels of `source` over a screen rectangle, which is widened to whole words and clipped to the screen's width.
+ * @param {Int32Array} target Words in the layout of the frame.
+ * @param {number} left
+ * @param {number} right
+ * @param {number} top
+ * @param {number} bottom
+ * @param {Int32Array} source Its words must line up with those of the screen.
+ * @param {number} sourceOrigin The index in `source` that corresponds to the screen's top-left word. It may lie outside the array.
+ * @param {number} sourceStride Words from one row of `source` to the next.
+ * @param {Int32Array | null} planes The composed planes, if they may have a pixel with priority in the rectangle.
+ */
+export function blendRectangle(target, left, right, top, bottom, source, sourceOrigin, sourceStride, planes) {
+    const allFlags = OPAQUE_FLAGS;
+    const flagToMask = FLAG_TO_MASK;
+    const priorityFlags = planes === null ? 0 : PRIORITY_FLAGS;
+    const firstColumn = left > 0 ? left >> 2 : 0;
+    const columnCount = ((right < SCREEN_WIDTH ? right + 3 : SCREEN_WIDTH) >> 2) - firstColumn;
+    const end = bottom * TARGET_STRIDE;
+    let sourceStart = sourceOrigin + top * sourceStride + firstColumn;
+    for (let start = top * TARGET_STRIDE + firstColumn; start < end; start += TARGET_STRIDE, sourceStart += sourceStride) {
+        for (let index = start, sourceIndex = sourceStart, rowEnd = start + columnCount; index < rowEnd; index++, sourceIndex++) {
+            let front = source[sourceIndex];
+            if (front > 0) {
+                if (priorityFlags > 0 && (planes[index] & priorityFlags) > 0) {
+                    front = applyPriority(front, planes[index]);
+                }
+                const opaqueFlags = front & allFlags;
+                target[index] = opaqueFlags < allFlags ? front + (target[index] & ((allFlags - opaqueFlags) * flagToMask)) : front;
+            }
+        }
+    }
+}
