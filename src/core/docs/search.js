@@ -19,9 +19,6 @@ function getEditDistance(term) {
     return Number(term.length >= MIN_LENGTH_FOR_ONE_EDIT) + Number(term.length >= MIN_LENGTH_FOR_TWO_EDITS);
 }
 
-// From strict to lenient. The first that matches is used, so a correctly spelled query gets no near misses.
-const SEARCH_PASSES = [{combineWith: 'AND'}, {combineWith: 'AND', fuzzy: getEditDistance}, {combineWith: 'OR', fuzzy: getEditDistance}];
-
 /** @typedef {import('./docsModel').PageLink | {programId: string}} SearchTarget */
 
 /**
@@ -47,14 +44,16 @@ export function buildSearchIndex(documents) {
     return {documents: documents.map(({target, names}) => ({target, names: names.map(normalizeName)})), serializedIndex: JSON.stringify(miniSearch)};
 }
 
+// Each step is more lenient than the one before, so a correctly spelled query gets no near misses.
 function findMatches(miniSearch, query) {
-    for (const options of SEARCH_PASSES) {
-        const matches = miniSearch.search(query, options);
-        if (matches.length > 0) {
-            return matches;
-        }
+    const strictMatches = miniSearch.search(query, {combineWith: 'AND'});
+    if (strictMatches.length > 0) {
+        return strictMatches;
     }
-    return [];
+    const termCount = new Set(extractTerms(query)).size;
+    const fuzzyMatches = miniSearch.search(query, {combineWith: 'OR', fuzzy: getEditDistance});
+    const matchesOfAllTerms = fuzzyMatches.filter(({queryTerms}) => queryTerms.length === termCount);
+    return matchesOfAllTerms.length > 0 ? matchesOfAllTerms : fuzzyMatches;
 }
 
 function keepFirstTargetPerPage(documents) {

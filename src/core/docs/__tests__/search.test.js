@@ -8,7 +8,7 @@ const searchDocs = loadSearchIndex(
     buildSearchIndex([
         buildDocument({pageId: 'left'}, {names: ['LEFT'], title: 'UP, DOWN, LEFT, RIGHT'}),
         buildDocument({pageId: 'left$'}, {names: ['LEFT$'], title: 'LEFT$', text: 'left left left'}),
-        buildDocument({pageId: 'lift'}, {title: 'Lift'}),
+        buildDocument({pageId: 'lift'}, {title: 'Lift', text: 'input'}),
         buildDocument({pageId: 'physics'}, {text: 'gravity'}),
         buildDocument({pageId: 'physics', anchor: 'falling'}, {keywords: 'gravity'}),
     ]),
@@ -29,6 +29,10 @@ describe('loadSearchIndex', () => {
 
     it('completes the last word', () => {
         expect(searchDocs('grav')).toHaveLength(1);
+    });
+
+    it('completes a stop word that is the whole query', () => {
+        expect(searchDocs('in')).toEqual([{pageId: 'lift'}]);
     });
 
     it('tolerates two swapped letters', () => {
