@@ -52,7 +52,7 @@ test.describe('browsing the docs @docs', () => {
 
     test('remembers the progress after a restart', async ({page}) => {
         await finishChapters(page, 1);
-        // The stores share one file system, so the progress is written by the time a later program has opened.
+        // No screen waits for the progress to be written. Creating a program waits for a later, longer write.
         await getButton(page, 'Try it').first().click();
         await getButton(page, 'Run').waitFor();
 

@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     figure: {alignItems: 'center', gap: 10, padding: 14},
     frame: {width: '100%', maxWidth: 2 * SCREEN_WIDTH},
     compactFigure: {flexDirection: 'row', gap: 14},
-    compactFrame: {width: SCREEN_WIDTH},
+    compactFrame: {width: SCREEN_WIDTH, maxWidth: '50%'},
     compactCaption: {flex: 1},
 });

@@ -34,7 +34,7 @@ export function RichText({spans, variant = 'body', style, ...textProps}) {
 const useStyles = createStyleHook(({colors}) => ({
     body: {lineHeight: 23},
     bold: {fontWeight: '600'},
-    code: {fontFamily: FONTS.code, fontVariant: TYPOGRAPHY.code.fontVariant, backgroundColor: colors.control, borderRadius: 4},
+    code: {fontFamily: FONTS.code, backgroundColor: colors.control, borderRadius: 4},
     codeLink: {fontFamily: FONTS.codeBold, color: colors.accent, backgroundColor: 'transparent'},
     link: {color: colors.accent, textDecorationLine: 'underline'},
 }));
