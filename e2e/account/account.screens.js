@@ -1,8 +1,8 @@
 import {buildCredentials} from 'test/api/buildCredentials';
-import {getText, openGallery} from '../gallery/galleryActions';
+import {openGallery} from '../gallery/galleryActions';
 import {test} from '../gallery/galleryTest';
 import {submitCredentials} from '../support/account';
-import {getButton, pressSheetButton} from '../support/library';
+import {getButton, getText, pressSheetButton} from '../support/locators';
 
 test('sign in', {tag: '@layout'}, async ({page, context, captureScreen}) => {
     await openGallery(page);

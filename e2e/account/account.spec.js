@@ -1,9 +1,10 @@
 import {buildCredentials} from 'test/api/buildCredentials';
-import {GREETER} from '../gallery/ApiAccount';
-import {getField, getText, goBack} from '../gallery/galleryActions';
+import {GREETER} from '../support/ApiAccount';
+import {goBack} from '../gallery/galleryActions';
 import {expect, test} from '../gallery/galleryTest';
 import {submitCredentials} from '../support/account';
-import {getButton, getProgramCards, pressSheetButton, receiveProgram} from '../support/library';
+import {getProgramCards, receiveProgram} from '../support/library';
+import {getButton, getField, getText, pressSheetButton} from '../support/locators';
 
 async function openSignIn(page) {
     await getButton(page, 'Settings').click();

@@ -1,7 +1,8 @@
 import {expectConsoleText, holdButtons, playProgram, waitForTicks} from '../support/console';
-import {getButton, pressSheetButton, readExample} from '../support/library';
+import {readExample} from '../support/library';
 import {expect, test} from '../support/test';
 import {RUN_COUNTER, TOUCH_MONITOR} from './programs';
+import {getButton, pressSheetButton} from '../support/locators';
 
 const ADVENTURE = `PAL 1
 PRINT "THE LIGHTHOUSE"

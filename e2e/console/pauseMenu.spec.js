@@ -3,9 +3,10 @@ import {Emulator} from 'core/emulator/Emulator';
 import {encodeFramePng} from 'core/image/png';
 import {convertFrameToRgba} from 'core/machine/frame';
 import {expectConsoleText, playProgram} from '../support/console';
-import {chooseProgramAction, getButton, getProgramCards, pressSheetButton} from '../support/library';
+import {chooseProgramAction, getProgramCards} from '../support/library';
 import {expect, test} from '../support/test';
 import {RUN_COUNTER} from './programs';
+import {getButton, pressSheetButton} from '../support/locators';
 
 const TWO_SCENES = 'PRINT "ONE"\nREPEAT\nWAIT VBL\nUNTIL BUTTON(0)\nPRINT "TWO"';
 

@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import {playProgram} from '../support/console';
-import {getButton} from '../support/library';
+import {getButton} from '../support/locators';
 
 /** @typedef {import('@playwright/test').Page} Page */
 
@@ -34,14 +34,6 @@ export async function pressButtons(page, ...names) {
     for (const name of names) {
         await getButton(page, name).click();
     }
-}
-
-/**
- * @param {Page} page
- * @param {'Code' | 'Timing' | 'Video' | 'Memory' | 'Log'} name
- */
-export function selectTab(page, name) {
-    return page.getByRole('tab', {name}).click();
 }
 
 /**

@@ -1,6 +1,6 @@
-import {getButton} from '../support/library';
 import {test} from '../support/test';
-import {finishChapters, getHeading, getResults, openByTitle, searchDocs, selectTab} from './support';
+import {finishChapters, getResults, openByTitle, searchDocs} from './support';
+import {getButton, getHeading, selectTab} from '../support/locators';
 
 const TITLES_BY_SCREEN_NAME = {
     'docs-topic': 'Sprites',

@@ -1,16 +1,7 @@
-import {getButton} from '../support/library';
+import {getButton, getHeading} from '../support/locators';
 
 /** @typedef {import('@playwright/test').Page} Page */
 /** @typedef {import('@playwright/test').Locator} Locator */
-
-/**
- * @param {Page} page
- * @param {string} name
- * @returns {Locator}
- */
-export function getHeading(page, name) {
-    return page.getByRole('heading', {name, exact: true});
-}
 
 /**
  * @param {Page} page
@@ -37,14 +28,6 @@ export async function openByTitle(page, title) {
     await searchDocs(page, title);
     await getResults(page).getByText(title, {exact: true}).first().click();
     await getHeading(page, title).waitFor();
-}
-
-/**
- * @param {Page} page
- * @param {'Tutorial' | 'Reference' | 'Examples'} name
- */
-export function selectTab(page, name) {
-    return page.getByRole('tab', {name}).click();
 }
 
 /**

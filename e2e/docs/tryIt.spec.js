@@ -1,8 +1,9 @@
 import {expectConsolePixel, expectConsoleText} from '../support/console';
 import {createProgram, expectEditorText, getCodeField, runProgram} from '../support/editor';
-import {getButton, getProgramCards} from '../support/library';
+import {getProgramCards} from '../support/library';
 import {expect, test} from '../support/test';
-import {getHeading, openByTitle} from './support';
+import {openByTitle} from './support';
+import {getButton, getHeading} from '../support/locators';
 
 const HOP_HILL_BACKDROP = 27;
 

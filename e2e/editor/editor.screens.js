@@ -1,7 +1,8 @@
 import {chooseEditorMenuItem, createProgram, getCodeField, pasteText, toggleBreakpoint} from '../support/editor';
-import {getButton, getProgramCards, pressSheetButton, receiveProgram} from '../support/library';
+import {getProgramCards, receiveProgram} from '../support/library';
 import {openApp, test} from '../support/test';
 import {GAME_SOURCE, openExampleSource, openSource} from './programs';
+import {getButton, pressSheetButton} from '../support/locators';
 
 const ORIGIN = {originId: '7b0c2f6e-52a1-4c58-9d0e-3f1a6b8c9d20', originTitle: 'Hill Runner', originHandle: 'test_author'};
 

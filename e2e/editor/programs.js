@@ -1,6 +1,7 @@
 import {MAX_SOURCE_BYTES} from 'core/program/limits';
 import {getCodeField} from '../support/editor';
-import {getButton, getProgramCards, pressSheetButton, receiveProgram} from '../support/library';
+import {getProgramCards, receiveProgram} from '../support/library';
+import {getButton, pressSheetButton} from '../support/locators';
 
 /** A short game with a label, nested blocks and two SUBs. */
 export const GAME_SOURCE = `' HOP HILL

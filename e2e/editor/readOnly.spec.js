@@ -1,7 +1,8 @@
 import {expectEditorText, focusCode, getCodeField, pasteText} from '../support/editor';
-import {getButton, readExample} from '../support/library';
+import {readExample} from '../support/library';
 import {expect, test} from '../support/test';
 import {openExampleSource} from './programs';
+import {getButton} from '../support/locators';
 
 const {sourceCode} = readExample('raster-wave');
 

@@ -1,7 +1,7 @@
 import {chooseEditorMenuItem, expectEditorText, focusCode, pasteText, setEditorText} from '../support/editor';
-import {getButton, pressSheetButton} from '../support/library';
 import {expect, openApp, test} from '../support/test';
 import {openProgram, openSource} from './programs';
+import {getButton, pressSheetButton} from '../support/locators';
 
 const NX_TEXT = 'PRINT SIZE(2)\r\n#1:PALETTES\r\n003F\r\n\r\n#2:HERO\r\nFF00FF\r\n';
 

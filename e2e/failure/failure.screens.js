@@ -1,5 +1,6 @@
-import {getButton, getProgramCards} from '../support/library';
+import {getProgramCards} from '../support/library';
 import {expect, test} from '../support/test';
+import {getButton} from '../support/locators';
 
 test('failed start-up', {tag: '@layout'}, async ({page, captureScreen}) => {
     await page.addInitScript(() => {

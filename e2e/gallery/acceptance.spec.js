@@ -1,8 +1,9 @@
 import {signIn} from '../support/account';
-import {getButton, getProgramCards, readExample} from '../support/library';
+import {getProgramCards, readExample} from '../support/library';
 import {startRealServer} from '../support/servers';
-import {getHeading, getItemCards, getText, goBack, openGallery, openPublishForm, submitPublishForm, waitForScreenshots} from './galleryActions';
+import {getItemCards, goBack, openGallery, openPublishForm, submitPublishForm, waitForScreenshots} from './galleryActions';
 import {expect, test} from './galleryTest';
+import {getButton, getHeading, getText} from '../support/locators';
 
 const realServerTest = test.extend({
     async server({}, provide) {

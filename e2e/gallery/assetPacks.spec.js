@@ -1,8 +1,9 @@
 import {readEditorText} from '../support/editor';
-import {getButton, getProgramCards, pressSheetButton, readExample, receiveProgram} from '../support/library';
-import {GREETER} from './ApiAccount';
-import {getText, goBack, openItem} from './galleryActions';
+import {getProgramCards, readExample, receiveProgram} from '../support/library';
+import {GREETER} from '../support/ApiAccount';
+import {goBack, openItem} from './galleryActions';
 import {expect, test} from './galleryTest';
+import {getButton, getText, pressSheetButton} from '../support/locators';
 
 test.describe("an asset pack's detail", {tag: '@gallery'}, () => {
     test.beforeEach(async ({page, author}) => {

@@ -1,8 +1,8 @@
 import {submitCredentials} from '../support/account';
-import {getButton} from '../support/library';
-import {GREETER} from './ApiAccount';
-import {getField, getHeading, getItemCards, getText, goBack, openGallery, openItem, openPublishForm, sendComment, submitPublishForm} from './galleryActions';
+import {GREETER} from '../support/ApiAccount';
+import {getItemCards, goBack, openGallery, openItem, openPublishForm, sendComment, submitPublishForm} from './galleryActions';
 import {expect, test} from './galleryTest';
+import {getButton, getField, getHeading, getText} from '../support/locators';
 
 // Longer than the app's timeout of 15 s.
 const LONG_DELAY_MS = 16000;

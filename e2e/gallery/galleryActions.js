@@ -1,16 +1,8 @@
-import {getButton, receiveProgram, receiveUrl} from '../support/library';
+import {receiveProgram, receiveUrl} from '../support/library';
+import {getButton, getField, getHeading} from '../support/locators';
 
 /** @typedef {import('@playwright/test').Page} Page */
 /** @typedef {import('@playwright/test').Locator} Locator */
-
-/** @type {(page: Page, text: string | RegExp) => Locator} Matches on the top screen only; the screens under it stay in the document. */
-export const getText = (page, text) => page.getByText(text).filter({visible: true});
-
-/** @type {(page: Page, name: string) => Locator} */
-export const getField = (page, name) => page.getByRole('textbox', {name, exact: true});
-
-/** @type {(page: Page, name: string) => Locator} */
-export const getHeading = (page, name) => page.getByRole('heading', {name, exact: true});
 
 /** @type {(page: Page, title?: string) => Locator} The cards of the visible list, or those whose text contains `title`. */
 export const getItemCards = (page, title) => page.getByTestId('gallery-card').filter({visible: true, hasText: title});

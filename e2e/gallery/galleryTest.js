@@ -1,7 +1,9 @@
 import {signIn} from '../support/account';
 import {startFakeServer} from '../support/servers';
-import {test as base} from '../support/test';
-import {ApiAccount} from './ApiAccount';
+import {ApiAccount} from '../support/ApiAccount';
+import {createServerTest} from '../support/createServerTest';
+
+const SERVER_OPTIONS = {isSeeded: true, environment: {REPORTS_TO_HIDE: 1, REPORTER_MIN_AGE_DAYS: 0}};
 
 /**
  * `test` against a seeded in-memory server that the tests of a worker share. One report hides an item there.
@@ -10,23 +12,7 @@ import {ApiAccount} from './ApiAccount';
  * - `author` is such an account, and `item` is `GREETER` as published by it.
  * - `user` is another account. Using this fixture signs `page` in to it.
  */
-export const test = base.extend({
-    sharedServer: [
-        async ({}, provide) => {
-            const server = await startFakeServer({isSeeded: true, environment: {REPORTS_TO_HIDE: 1, REPORTER_MIN_AGE_DAYS: 0}});
-            await provide(server);
-            await server.stop();
-        },
-        {scope: 'worker'},
-    ],
-
-    async server({sharedServer}, provide) {
-        await provide(sharedServer);
-        await sharedServer.clearFaults();
-    },
-
-    apiUrl: ({server}, provide) => provide(server.url),
-
+export const test = createServerTest(() => startFakeServer(SERVER_OPTIONS)).extend({
     async createAccount({server}, provide) {
         const accounts = [];
         await provide(async (overrides) => {

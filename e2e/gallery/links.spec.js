@@ -1,7 +1,8 @@
 import {expectConsoleText, playProgram} from '../support/console';
-import {getButton, pressSheetButton, receiveUrl} from '../support/library';
-import {getHeading, goBack} from './galleryActions';
+import {receiveUrl} from '../support/library';
+import {goBack} from './galleryActions';
 import {expect, test} from './galleryTest';
+import {getButton, getHeading, pressSheetButton} from '../support/locators';
 
 const UNSAVED_TOOL = {kind: 'tool', sourceCode: 'SYSTEM 1,1\nPRINT "EDITED"\nDO\nWAIT VBL\nLOOP'};
 

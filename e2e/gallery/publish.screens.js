@@ -1,7 +1,8 @@
 import {randomBytes} from 'node:crypto';
-import {getButton, pressSheetButton, readExample, receiveProgram} from '../support/library';
-import {getField, getHeading, getText, openGallery, openPublishForm, submitPublishForm} from './galleryActions';
+import {readExample, receiveProgram} from '../support/library';
+import {openGallery, openPublishForm, submitPublishForm} from './galleryActions';
 import {test} from './galleryTest';
+import {getButton, getField, getHeading, getText, pressSheetButton} from '../support/locators';
 
 const SLOW_UPLOAD_BYTES_PER_SECOND = 20000;
 

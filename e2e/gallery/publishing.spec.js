@@ -1,10 +1,11 @@
 import {submitCredentials} from '../support/account';
 import {expectConsoleText} from '../support/console';
 import {chooseEditorMenuItem, createProgram, getActiveLine, setEditorText} from '../support/editor';
-import {chooseProgramAction, getButton, pressSheetButton, receiveProgram} from '../support/library';
-import {GREETER} from './ApiAccount';
-import {getField, getHeading, getItemCards, getText, goBack, openPublishForm, submitPublishForm} from './galleryActions';
+import {chooseProgramAction, receiveProgram} from '../support/library';
+import {GREETER} from '../support/ApiAccount';
+import {getItemCards, goBack, openPublishForm, submitPublishForm} from './galleryActions';
 import {expect, test} from './galleryTest';
+import {getButton, getField, getHeading, getText, pressSheetButton} from '../support/locators';
 
 const readClipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 

@@ -2,8 +2,9 @@ import fs from 'node:fs';
 import {strToU8, zipSync} from 'fflate';
 import {decodeArchive} from 'core/program/archive';
 import {encodeProgramLink} from 'core/program/programLink';
-import {chooseProgramAction, getButton, getProgramCards, pickFile, pressSheetButton, receiveProgram, receiveUrl} from '../support/library';
+import {chooseProgramAction, getProgramCards, pickFile, receiveProgram, receiveUrl} from '../support/library';
 import {expect, test} from '../support/test';
+import {getButton, pressSheetButton} from '../support/locators';
 
 const MAZE = {name: 'Maze', sourceCode: 'PRINT "MAZE"\n', dataDisk: [{index: 1, comment: 'MAIN PALETTES', bytes: Uint8Array.of(1, 2, 3, 4)}]};
 

@@ -1,7 +1,8 @@
 import {expectConsoleText} from '../support/console';
 import {createProgram, expectEditorText} from '../support/editor';
-import {getButton, getProgramCards, pressSheetButton, receiveProgram} from '../support/library';
+import {getProgramCards, receiveProgram} from '../support/library';
 import {expect, test} from '../support/test';
+import {getButton, pressSheetButton} from '../support/locators';
 
 const MAZE = {name: 'Maze', sourceCode: 'PRINT "MAZE"'};
 

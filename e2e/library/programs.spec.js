@@ -1,5 +1,6 @@
-import {chooseProgramAction, getButton, getProgramCards, pressSheetButton, receiveProgram} from '../support/library';
+import {chooseProgramAction, getProgramCards, receiveProgram} from '../support/library';
 import {expect, test} from '../support/test';
+import {getButton, pressSheetButton} from '../support/locators';
 
 async function deleteProgram(page, name) {
     await chooseProgramAction(page, name, 'Delete');

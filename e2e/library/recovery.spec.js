@@ -1,7 +1,8 @@
 import {chooseEditorMenuItem, expectEditorText} from '../support/editor';
-import {getButton, getProgramCards, pressSheetButton, receiveProgram} from '../support/library';
+import {getProgramCards, receiveProgram} from '../support/library';
 import {expect, test} from '../support/test';
 import {damageStoredPrograms, openHistoryAfterEdit} from './scenarios';
+import {getButton, pressSheetButton} from '../support/locators';
 
 const MAZE = {name: 'Maze', sourceCode: 'PRINT "OLD"'};
 

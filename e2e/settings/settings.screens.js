@@ -1,5 +1,5 @@
-import {getButton} from '../support/library';
 import {test} from '../support/test';
+import {getButton} from '../support/locators';
 
 test.beforeEach(({page}) => getButton(page, 'Settings').click());
 

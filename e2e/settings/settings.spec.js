@@ -1,5 +1,5 @@
-import {getButton, pressSheetButton} from '../support/library';
 import {expect, test} from '../support/test';
+import {getButton, pressSheetButton} from '../support/locators';
 
 async function pressKeyForButtonA(page, key) {
     await getButton(page, /^Key mapping/).click();

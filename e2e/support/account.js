@@ -1,4 +1,4 @@
-import {getButton} from './library';
+import {getButton, selectTab} from './locators';
 
 /**
  * Fills and submits the open Sign in screen, without waiting for the result.
@@ -7,7 +7,7 @@ import {getButton} from './library';
  * @param {'Sign in' | 'Create account'} [mode]
  */
 export async function submitCredentials(page, {handle, password}, mode = 'Sign in') {
-    await page.getByRole('tab', {name: mode}).click();
+    await selectTab(page, mode);
     await page.getByLabel('Handle', {exact: true}).fill(handle);
     await page.getByLabel('Password', {exact: true}).fill(password);
     await getButton(page, mode).click();

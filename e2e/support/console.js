@@ -2,7 +2,8 @@ import {expect} from '@playwright/test';
 import {decode} from 'fast-png';
 import {SCREEN_HEIGHT, SCREEN_WIDTH, SYSTEM_PALETTE} from 'core/machine/frame';
 import {decodeConsoleText} from './consoleText';
-import {chooseProgramAction, getButton, receiveProgram} from './library';
+import {chooseProgramAction, receiveProgram} from './library';
+import {getButton} from './locators';
 
 /** @typedef {import('@playwright/test').Page} Page */
 /** @typedef {{x: number, y: number}} Point */

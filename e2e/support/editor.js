@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import {hasEntryHeader} from 'core/editing/moveEntriesToDisk';
-import {getButton, pressSheetButton} from './library';
+import {getButton, pressSheetButton} from './locators';
 
 /** @typedef {import('@playwright/test').Page} Page */
 

@@ -2,26 +2,9 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {encodeArchive} from 'core/program/archive';
 import {parseNxText} from 'core/program/nxFormat';
+import {chooseFile, getButton, pressSheetButton} from './locators';
 
 const EXAMPLE_DIRECTORY = path.join(__dirname, '..', '..', 'content', 'examples');
-
-/**
- * @param {import('@playwright/test').Page | import('@playwright/test').Locator} scope
- * @param {string | RegExp} name A string must be the whole accessible name.
- * @returns {import('@playwright/test').Locator}
- */
-export function getButton(scope, name) {
-    return scope.getByRole('button', {name, exact: true});
-}
-
-/**
- * Presses a button of the open sheet.
- * @param {import('@playwright/test').Page} page
- * @param {string | RegExp} name
- */
-export async function pressSheetButton(page, name) {
-    await getButton(page.getByRole('dialog'), name).click();
-}
 
 /**
  * @param {import('@playwright/test').Page} page
@@ -41,8 +24,7 @@ export function getProgramCards(page, name) {
  */
 export async function pickFile(page, fileName, content) {
     await getButton(page, /^Import( a file)?$/).click();
-    const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressSheetButton(page, /^Choose a file/)]);
-    await fileChooser.setFiles({name: fileName, mimeType: 'application/octet-stream', buffer: Buffer.from(content)});
+    await chooseFile(page, /^Choose a file/, {fileName, bytes: content});
 }
 
 /**

@@ -1,9 +1,10 @@
 import {expectConsoleText} from '../support/console';
 import {expectEditorText, runProgram, setEditorText} from '../support/editor';
-import {chooseProgramAction, getButton, getProgramCards, pressSheetButton} from '../support/library';
+import {chooseProgramAction, getProgramCards} from '../support/library';
 import {expect} from '../support/test';
 import {addSyncedDevice, editOfflineOnBoth} from './devicePair';
 import {editProgram, expectBadge, realServerTest as test, returnToApp} from './syncTest';
+import {getButton, pressSheetButton} from '../support/locators';
 
 const NAME = 'Maze';
 

@@ -1,6 +1,7 @@
-import {getButton, pressSheetButton, receiveProgram} from '../support/library';
+import {receiveProgram} from '../support/library';
 import {expect} from '../support/test';
 import {editProgram, expectBadge, fakeServerTest as test, restartWithAccount, returnToApp} from './syncTest';
+import {getButton, pressSheetButton} from '../support/locators';
 
 test.describe('sync status', {tag: '@sync'}, () => {
     test.beforeEach(async ({page, createAccount}) => {

@@ -1,46 +1,19 @@
-import axios from 'axios';
-import {buildCredentials} from 'test/api/buildCredentials';
 import {setEditorText} from '../support/editor';
-import {getButton, getProgramCards} from '../support/library';
+import {getProgramCards} from '../support/library';
 import {startFakeServer, startRealServer} from '../support/servers';
-import {test as base, expect} from '../support/test';
-
-function extendWithServer(startServer) {
-    return base.extend({
-        server: [
-            async ({browserName: _browserName}, provide) => {
-                const server = await startServer();
-                await provide(server);
-                await server.stop();
-            },
-            {scope: 'worker'},
-        ],
-        apiUrl: ({server}, provide) => provide(server.url),
-
-        // Resolves to a new account, as the token store holds it.
-        async createAccount({apiUrl}, provide) {
-            await provide(async () => {
-                const {data} = await axios.post(`${apiUrl}/auth/register`, buildCredentials(), {proxy: false});
-                return {handle: data.profile.handle, token: data.token};
-            });
-        },
-    });
-}
+import {expect} from '../support/test';
+import {getButton} from '../support/locators';
+import {createServerTest} from '../support/createServerTest';
 
 /** `test` on the real server and PostgreSQL. */
-export const realServerTest = extendWithServer(startRealServer);
+export const realServerTest = createServerTest(startRealServer);
 
 /** `test` on the in-memory server. The faults that a test adds to `server` end with it. */
-export const fakeServerTest = extendWithServer(startFakeServer).extend({
-    async apiUrl({server}, provide) {
-        await provide(server.url);
-        await server.clearFaults();
-    },
-});
+export const fakeServerTest = createServerTest(startFakeServer);
 
-/** Restarts the app signed in to `account`. */
-export async function restartWithAccount(page, account) {
-    await page.evaluate((storedToken) => localStorage.setItem('preview.token', JSON.stringify(storedToken)), account);
+/** Restarts the app signed in to an `ApiAccount`. */
+export async function restartWithAccount(page, {handle, token}) {
+    await page.evaluate((storedToken) => localStorage.setItem('preview.token', JSON.stringify(storedToken)), {handle, token});
     await page.reload();
 }
 

@@ -5,9 +5,9 @@ import {parseNxText} from 'core/program/nxFormat';
 import {Color} from 'test/assets/assetBuilders';
 import {dragOnConsole, expectConsolePixel, tapConsole} from '../support/console';
 import {createProgram, runProgram} from '../support/editor';
-import {getButton, pressSheetButton} from '../support/library';
 import {expect, test} from '../support/test';
 import {Control, createAssetPack, expectToolText, fillCharacter, openTool, saveAndExit} from './support';
+import {getButton, pressSheetButton} from '../support/locators';
 
 const CHORD = [49, 53, 56, 61];
 

@@ -1,9 +1,10 @@
 import {buildSheetEntry, Color} from 'test/assets/assetBuilders';
 import {expectConsolePixel, getConsoleScreen, tapConsole} from '../support/console';
 import {chooseEditorMenuItem, createProgram, readEditorText, runProgram} from '../support/editor';
-import {getButton, getProgramCards, pressSheetButton, readExample, receiveProgram} from '../support/library';
+import {getProgramCards, readExample, receiveProgram} from '../support/library';
 import {expect, test} from '../support/test';
 import {Control, createAssetPack, fillCharacter, openAddSheet, openProgram, saveAndExit} from './support';
+import {getButton, pressSheetButton} from '../support/locators';
 
 const MEADOW_TILES = readExample('meadow-tiles');
 // The middle of the pond on the map of Meadow Tiles, and the colour of its water.

@@ -3,9 +3,9 @@ import {decode} from 'fast-png';
 import {buildPng, buildSheetEntry, Color} from 'test/assets/assetBuilders';
 import {expectConsolePixel} from '../support/console';
 import {chooseEditorMenuItem, runProgram} from '../support/editor';
-import {getButton, pressSheetButton} from '../support/library';
 import {expect, test} from '../support/test';
-import {choosePicture, openAddSheet, openProgram} from './support';
+import {openAddSheet, openProgram} from './support';
+import {chooseFile, getButton, pressSheetButton} from '../support/locators';
 
 test.describe('Pictures @tools', () => {
     test.beforeEach(async ({page}) => {
@@ -17,7 +17,7 @@ test.describe('Pictures @tools', () => {
         const bytes = buildPng(32, 32, (x) => (x < 4 ? Color.RED : null));
 
         await openAddSheet(page);
-        await choosePicture(page, /^A picture/, {fileName: 'pole.png', bytes});
+        await chooseFile(page, /^A picture/, {fileName: 'pole.png', bytes});
         await expect(page.getByText('Becomes 16')).toBeVisible();
         await pressSheetButton(page, 'Add to Hero');
         await getButton(page, 'Back').click();
@@ -40,7 +40,7 @@ test.describe('Pictures @tools', () => {
         const bytes = buildPng(128, 8, (x) => (x === 8 ? Color.WHITE : null));
 
         await getButton(page, 'Actions for entry 2').click();
-        await choosePicture(page, /^Replace from a PNG/, {fileName: 'sheet.png', bytes});
+        await chooseFile(page, /^Replace from a PNG/, {fileName: 'sheet.png', bytes});
         await pressSheetButton(page, 'Replace');
         await getButton(page, 'Back').click();
         await runProgram(page);

@@ -3,9 +3,10 @@ import {Color} from 'test/assets/assetBuilders';
 import {buildEntry, buildFields} from 'test/storage/programBuilders';
 import {expectConsolePixel, tapConsole} from '../support/console';
 import {createProgram} from '../support/editor';
-import {getButton, getProgramCards, pressSheetButton, receiveProgram, receiveUrl} from '../support/library';
+import {getProgramCards, receiveProgram, receiveUrl} from '../support/library';
 import {expect, test} from '../support/test';
 import {Control, fillCharacter, openProgram, openTool} from './support';
+import {getButton, pressSheetButton} from '../support/locators';
 
 const getDiscardSheet = (page) => page.getByRole('dialog', {name: 'Discard your changes?'});
 

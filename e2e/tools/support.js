@@ -2,7 +2,8 @@ import {expect} from '@playwright/test';
 import {Color} from 'test/assets/assetBuilders';
 import {expectConsolePixel, readConsolePixels, tapConsole} from '../support/console';
 import {decodeConsoleText} from '../support/consoleText';
-import {getButton, getProgramCards, pressSheetButton, receiveProgram} from '../support/library';
+import {getProgramCards, receiveProgram} from '../support/library';
+import {getButton, pressSheetButton} from '../support/locators';
 
 /** @typedef {import('@playwright/test').Page} Page */
 
@@ -81,17 +82,6 @@ export async function saveAndExit(page) {
     await tapConsole(page, Control.SAVE);
     await expectToolText(page, 'SAVED');
     await getButton(page, 'Exit').click();
-}
-
-/**
- * Presses a button of the open sheet and answers the file picker that it opens.
- * @param {Page} page
- * @param {RegExp} buttonName
- * @param {{fileName: string, bytes: Uint8Array | string}} file
- */
-export async function choosePicture(page, buttonName, {fileName, bytes}) {
-    const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressSheetButton(page, buttonName)]);
-    await fileChooser.setFiles({name: fileName, mimeType: 'image/png', buffer: Buffer.from(bytes)});
 }
 
 /** @param {Page} page On the data screen. */

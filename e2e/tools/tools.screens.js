@@ -2,9 +2,10 @@ import {buildPng, buildSheetEntry, Color} from 'test/assets/assetBuilders';
 import {buildEntry} from 'test/storage/programBuilders';
 import {getConsoleScreen, tapConsole, waitForTicks} from '../support/console';
 import {chooseEditorMenuItem, runProgram} from '../support/editor';
-import {getButton, pressSheetButton, readExample, receiveProgram} from '../support/library';
+import {readExample, receiveProgram} from '../support/library';
 import {expect, test} from '../support/test';
-import {BYTE_TOOL, choosePicture, Control, createAssetPack, expectToolText, openAddSheet, openProgram} from './support';
+import {BYTE_TOOL, Control, createAssetPack, expectToolText, openAddSheet, openProgram} from './support';
+import {chooseFile, getButton, pressSheetButton} from '../support/locators';
 
 const MEADOW_TILES = readExample('meadow-tiles');
 const HOP_HILL = readExample('hop-hill');
@@ -126,19 +127,19 @@ test('empty pack and pictures', async ({page, captureScreen}) => {
     await captureScreen('data-empty');
 
     await openAddSheet(page);
-    await choosePicture(page, /^A picture/, {fileName: 'photo.jpg', bytes: 'JFIF'});
+    await chooseFile(page, /^A picture/, {fileName: 'photo.jpg', bytes: 'JFIF'});
     await waitForSheet(page, "Couldn't use that picture");
     await captureScreen('data-picture-error');
     await closeSheet(page);
 
     await openAddSheet(page);
-    await choosePicture(page, /^A picture/, {fileName: 'Hills.png', bytes: HOP_HILL.thumbnail});
+    await chooseFile(page, /^A picture/, {fileName: 'Hills.png', bytes: HOP_HILL.thumbnail});
     await waitForSheet(page, 'Add to');
     await captureScreen('data-picture');
     await pressSheetButton(page, /^Add to/);
 
     await getButton(page, 'Actions for entry 2').click();
-    await choosePicture(page, /^Replace from a PNG/, {fileName: 'stripes.png', bytes: buildPng(32, 16, (x, y) => ((x + y) % 8 < 4 ? Color.MAGENTA : null))});
+    await chooseFile(page, /^Replace from a PNG/, {fileName: 'stripes.png', bytes: buildPng(32, 16, (x, y) => ((x + y) % 8 < 4 ? Color.MAGENTA : null))});
     await waitForSheet(page, 'Replace entry 2?');
     await page.getByText(/^Added/).waitFor({state: 'hidden'});
     await captureScreen('data-replace');

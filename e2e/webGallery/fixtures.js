@@ -1,8 +1,7 @@
-import axios from 'axios';
 import {renderThumbnail} from 'core/emulator/renderThumbnail';
-import {encodeArchive} from 'core/program/archive';
 import {startFakeServer, TEST_LOGINS} from '../support/servers';
 import {test as base} from '../support/test';
+import {ApiAccount} from '../support/ApiAccount';
 
 /** The program that the `item` fixture publishes. */
 export const PROGRAM = {
@@ -13,13 +12,9 @@ export const PROGRAM = {
 };
 
 async function publishItem(serverUrl) {
-    const client = axios.create({baseURL: serverUrl, proxy: false});
-    const {data: session} = await client.post('/auth/login', TEST_LOGINS[1]);
-    client.defaults.headers.Authorization = `Bearer ${session.token}`;
-    const archive = new Blob([encodeArchive({...PROGRAM, thumbnail: renderThumbnail(PROGRAM)})]);
-    const form = axios.toFormData({title: PROGRAM.name, kind: PROGRAM.kind, description: 'Ten seconds to launch, in six lines.', archive}, new FormData());
-    const {data: item} = await client.post('/items', form);
-    await client.post(`/items/${item.id}/comments`, {body: 'The next version will have a rocket.'});
+    const author = await ApiAccount.signIn(serverUrl, TEST_LOGINS[1]);
+    const item = await author.publishItem({...PROGRAM, description: 'Ten seconds to launch, in six lines.', thumbnail: renderThumbnail(PROGRAM)});
+    await author.addComment(item.id, 'The next version will have a rocket.');
     return item;
 }
 

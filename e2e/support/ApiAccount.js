@@ -1,7 +1,7 @@
 import axios from 'axios';
 import {encodeArchive} from 'core/program/archive';
 import {buildCredentials} from 'test/api/buildCredentials';
-import {readExample} from '../support/library';
+import {readExample} from './library';
 
 /** A small program to publish or to import. */
 export const GREETER = {name: 'Greeter', kind: 'game', sourceCode: 'PRINT "HELLO"', dataDisk: []};
@@ -13,18 +13,31 @@ export class ApiAccount {
      * @param {{handle?: string}} [overrides] The credentials are random by default.
      * @returns {Promise<ApiAccount>}
      */
-    static async register(serverUrl, overrides) {
-        const credentials = {...buildCredentials(), ...overrides};
-        const client = axios.create({baseURL: serverUrl, proxy: false});
-        const {data} = await client.post('/auth/register', credentials);
-        client.defaults.headers.Authorization = `Bearer ${data.token}`;
-        return new ApiAccount(client, credentials);
+    static register(serverUrl, overrides) {
+        return ApiAccount.#requestToken(serverUrl, '/auth/register', {...buildCredentials(), ...overrides});
     }
 
-    constructor(client, credentials) {
+    /**
+     * @param {string} serverUrl
+     * @param {{handle: string, password: string}} credentials
+     * @returns {Promise<ApiAccount>}
+     */
+    static signIn(serverUrl, credentials) {
+        return ApiAccount.#requestToken(serverUrl, '/auth/login', credentials);
+    }
+
+    static async #requestToken(serverUrl, path, credentials) {
+        const client = axios.create({baseURL: serverUrl, proxy: false});
+        const {token} = (await client.post(path, credentials)).data;
+        client.defaults.headers.Authorization = `Bearer ${token}`;
+        return new ApiAccount(client, credentials, token);
+    }
+
+    constructor(client, credentials, token) {
         this.client = client;
         this.credentials = credentials;
         this.handle = credentials.handle;
+        this.token = token;
     }
 
     /** Publishes `GREETER` with `fields` changed, and resolves to the item's summary. */
