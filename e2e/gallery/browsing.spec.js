@@ -57,13 +57,13 @@ test.describe('browsing', {tag: '@gallery'}, () => {
         await scrollUntilVisible(page, getItemCards(page, 'Hop Hill'));
     });
 
-    test('a page that failed loads on Retry', async ({page, author}) => {
+    test('a page that failed loads on Try again', async ({page, author}) => {
         await publishItems(author, PAGE_SIZE);
         await page.route(/cursor=/, (route) => route.abort(), {times: 1});
         await openGallery(page);
         await scrollUntilVisible(page, getText(page, "Couldn't load more."));
 
-        await getButton(page.getByTestId('gallery-grid'), 'Retry').click();
+        await getButton(page.getByTestId('gallery-grid'), 'Try again').click();
 
         await scrollUntilVisible(page, getItemCards(page, 'Hop Hill'));
     });

@@ -76,13 +76,13 @@ test.describe('a failed upload', {tag: '@gallery'}, () => {
 });
 
 test.describe('other failed requests', {tag: '@gallery'}, () => {
-    test('a delayed list shows a spinner, then Retry', async ({page, server}) => {
+    test('a delayed list shows a spinner, then Try again', async ({page, server}) => {
         await server.addFault({method: 'GET', path: '/items', delayMs: LONG_DELAY_MS});
         await openGallery(page);
         await expect(page.getByRole('progressbar', {name: 'Loading'})).toBeVisible();
         await getText(page, 'The server is taking too long').waitFor();
 
-        await getButton(page, 'Retry').click();
+        await getButton(page, 'Try again').click();
 
         await expect(getItemCards(page)).toHaveCount(5);
     });

@@ -73,7 +73,7 @@ test('loading, failure and search', async ({page, server, captureScreen}) => {
     await openGallery(page);
     await captureScreen('gallery-loading');
 
-    await getButton(page, 'Retry').waitFor();
+    await getButton(page, 'Try again').waitFor();
     await captureScreen('gallery-error');
 
     await getButton(page, 'Search').click();

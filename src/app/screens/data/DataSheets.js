@@ -30,8 +30,8 @@ export function DataSheets({program, sheetName, onChangeSheet}) {
         {icon: PackagePlus, label: t('data.addToProgram'), disabled: program.dataDisk.length === 0, onPress: () => onChangeSheet('addToProgram')},
         {icon: Wrench, label: t('data.otherTools'), onPress: () => onChangeSheet('tools')},
         {icon: Pencil, label: t('data.rename'), onPress: () => onChangeSheet('rename')},
-        {icon: History, label: t('data.history'), onPress: () => navigation.navigate('History', {programId})},
-        originId && {icon: GitFork, label: t('data.origin', {title: originTitle}), onPress: () => navigation.navigate('GalleryItem', {itemId: originId})},
+        {icon: History, label: t('library:history.title'), onPress: () => navigation.navigate('History', {programId})},
+        originId && {icon: GitFork, label: t('editor:basedOn', {title: originTitle}), onPress: () => navigation.navigate('GalleryItem', {itemId: originId})},
     ];
 
     return (

@@ -31,7 +31,7 @@ export function LibraryProgramList({label, isEligible, onSelect}) {
     return (
         <>
             <SectionLabel>{label}</SectionLabel>
-            {summaries.length >= MIN_COUNT_FOR_SEARCH && <SearchField placeholder={t('programList.search')} value={query} onChangeText={setQuery} />}
+            {summaries.length >= MIN_COUNT_FOR_SEARCH && <SearchField placeholder={t('library:search')} value={query} onChangeText={setQuery} />}
             {matches.length === 0 ? (
                 <Text color="textSecondary">{t('programList.noMatch')}</Text>
             ) : (

@@ -20,7 +20,7 @@ export function LoadFailureView({query}) {
 
     return (
         <StateView tone="warning" {...stateProps}>
-            <Button icon={RotateCw} label={t('retry')} onPress={() => query.refetch()} />
+            <Button icon={RotateCw} label={t('common:retry')} onPress={() => query.refetch()} />
         </StateView>
     );
 }
@@ -37,7 +37,7 @@ export function LoadFailureRow({message, onRetry}) {
             <Text variant="caption" color="textSecondary" style={styles.message}>
                 {message}
             </Text>
-            <Button variant="secondary" size="small" label={t('retry')} onPress={() => onRetry()} />
+            <Button variant="secondary" size="small" label={t('common:retry')} onPress={() => onRetry()} />
         </View>
     );
 }
@@ -49,7 +49,7 @@ export function LoadFailureRow({message, onRetry}) {
 export function StaleContentBanner({query, offlineMessage, onRetry}) {
     const {t} = useTranslation('gallery');
     const isOffline = useIsOffline(query);
-    const action = useIsOnline() ? {label: t('retry'), onPress: onRetry} : undefined;
+    const action = useIsOnline() ? {label: t('common:retry'), onPress: onRetry} : undefined;
 
     if (isOffline) {
         return <Banner icon={WifiOff} title={t('offline.title')} message={offlineMessage} action={action} style={styles.banner} />;

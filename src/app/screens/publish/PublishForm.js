@@ -18,7 +18,7 @@ function ConnectionBanner({isOnline, published: {error, retry}}) {
     if (!isOnline) {
         return <Banner icon={WifiOff} title={t('offline.title')} message={t('offline.publish')} style={styles.banner} />;
     }
-    return error && <Banner icon={CloudAlert} message={describeApiError(error, t)} action={{label: t('retry'), onPress: retry}} style={styles.banner} />;
+    return error && <Banner icon={CloudAlert} message={describeApiError(error, t)} action={{label: t('common:retry'), onPress: retry}} style={styles.banner} />;
 }
 
 /**

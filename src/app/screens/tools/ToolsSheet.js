@@ -32,7 +32,7 @@ export function ToolsSheet({programId, hasDataSummary = true, visible, onClose})
         const toolRef = {source, id};
         const openMenu = () => closeAndRun(() => menu.open({name, toolRef}));
         // A tool can edit its own data, but its source must not be open in two Editors.
-        const menuButton = id !== programId && <RowMenuButton label={t('picker.actionsFor', {name})} onPress={openMenu} />;
+        const menuButton = id !== programId && <RowMenuButton label={t('library:programMenu', {name})} onPress={openMenu} />;
         return <ProgramRow key={id} summary={tool} subtitle={subtitle} trailing={menuButton} onPress={() => closeAndRun(() => runTool(toolRef))} />;
     }
 

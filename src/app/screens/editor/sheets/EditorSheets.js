@@ -37,7 +37,7 @@ export function EditorSheets({openProgram: {programRef, isReadOnly, buffer}, pag
     const editingActions = [
         {icon: MessageSquareCode, label: t('command.toggleComment'), onPress: () => page.runCommand('toggleComment')},
         {icon: Database, label: t('menu.data'), onPress: () => openScreen('ProgramData')},
-        {icon: History, label: t('menu.history'), onPress: () => openScreen('History')},
+        {icon: History, label: t('library:history.title'), onPress: () => openScreen('History')},
         {icon: Globe, label: t('menu.publish'), onPress: () => openScreen('Publish')},
         {icon: Pencil, label: t('menu.rename'), onPress: () => onChangeSheet('rename')},
     ];
