@@ -1,8 +1,9 @@
 import {expectConsoleText, holdButtons, playProgram, waitForTicks} from '../support/console';
-import {readExample} from '../support/library';
+import {readExample, waitForImportToastToClose} from '../support/library';
 import {expect, test} from '../support/test';
 import {RUN_COUNTER, TOUCH_MONITOR} from './programs';
 import {getButton, pressSheetButton} from '../support/locators';
+import {setFileWritesFailing} from '../support/device';
 
 const ADVENTURE = `PAL 1
 PRINT "THE LIGHTHOUSE"
@@ -20,7 +21,7 @@ LOOP`;
 
 async function playAfterToast(page, fields) {
     await playProgram(page, fields);
-    await page.getByText(/^Imported/).waitFor({state: 'hidden'});
+    await waitForImportToastToClose(page);
 }
 
 test('play and pause @layout', async ({page, captureScreen}) => {
@@ -94,9 +95,7 @@ test('questions', async ({page, captureScreen}) => {
 test('failed saves', async ({page, captureScreen}) => {
     const waitForTap = 'REPEAT\nWAIT VBL\nUNTIL BUTTON TAP(0)';
     await playAfterToast(page, {name: 'Room Maker', sourceCode: `PRINT "ROOM 1"\nFOR F=4 TO 6\n${waitForTap}\nSAVE F,"",0,30000\nNEXT F`});
-    await page.evaluate(() => {
-        window.shouldFailFileWrites = true;
-    });
+    await setFileWritesFailing(page, true);
     await getButton(page, 'A').tap();
     await expect(getButton(page, 'Try again')).toBeVisible();
     await captureScreen('console-write-failed');

@@ -1,4 +1,3 @@
-import fs from 'node:fs/promises';
 import {Emulator} from 'core/emulator/Emulator';
 import {encodeFramePng} from 'core/image/png';
 import {convertFrameToRgba} from 'core/machine/frame';
@@ -7,6 +6,7 @@ import {chooseProgramAction, getProgramCards} from '../support/library';
 import {expect, test} from '../support/test';
 import {RUN_COUNTER} from './programs';
 import {getButton, pressSheetButton} from '../support/locators';
+import {receiveSharedFile} from '../support/device';
 
 const TWO_SCENES = 'PRINT "ONE"\nREPEAT\nWAIT VBL\nUNTIL BUTTON(0)\nPRINT "TWO"';
 
@@ -14,11 +14,6 @@ function renderFrame(sourceCode) {
     const emulator = new Emulator({sourceCode});
     emulator.runFrame();
     return emulator.frame;
-}
-
-async function receiveSharedFile(page, button) {
-    const [download] = await Promise.all([page.waitForEvent('download'), button.click()]);
-    return {fileName: download.suggestedFilename(), bytes: await fs.readFile(await download.path())};
 }
 
 async function readImageRgba(image) {

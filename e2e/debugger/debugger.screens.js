@@ -1,5 +1,5 @@
 import {playProgram, waitForTicks} from '../support/console';
-import {readExample} from '../support/library';
+import {readExample, waitForImportToastToClose} from '../support/library';
 import {expect, test} from '../support/test';
 import {COUNTDOWN, COUNTER, GREETER, SLOW_HANDLERS} from './programs';
 import {debugFromStart, expectText, getSourceLine, playInDebugger, pressButtons, selectChip} from './support';
@@ -77,7 +77,7 @@ test('slow handlers', async ({page, captureScreen}) => {
 
 test('a run-time error @layout', async ({page, captureScreen}) => {
     await playProgram(page, {name: 'Fair shares', sourceCode: COUNTDOWN});
-    await page.getByText(/^Imported/).waitFor({state: 'hidden'});
+    await waitForImportToastToClose(page);
     await captureScreen('debugger-error-sheet');
 
     await pressSheetButton(page, 'Debug');

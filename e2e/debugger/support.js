@@ -1,6 +1,7 @@
 import {expect} from '@playwright/test';
 import {playProgram} from '../support/console';
 import {getButton} from '../support/locators';
+import {waitForImportToastToClose} from '../support/library';
 
 /** @typedef {import('@playwright/test').Page} Page */
 
@@ -11,7 +12,7 @@ import {getButton} from '../support/locators';
  */
 export async function playInDebugger(page, fields) {
     await playProgram(page, fields);
-    await page.getByText(/^Imported/).waitFor({state: 'hidden'});
+    await waitForImportToastToClose(page);
     await getButton(page, 'Debug').click();
 }
 

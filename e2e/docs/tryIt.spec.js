@@ -4,6 +4,7 @@ import {getProgramCards} from '../support/library';
 import {expect, test} from '../support/test';
 import {openByTitle} from './support';
 import {getButton, getHeading} from '../support/locators';
+import {setFileWritesFailing} from '../support/device';
 
 const HOP_HILL_BACKDROP = 27;
 
@@ -75,7 +76,7 @@ test.describe('Try it @docs', () => {
 
     test('stays on the page if the program cannot be stored', async ({page}) => {
         await openDocsPage(page, 'SCROLL');
-        await page.evaluate(() => (window.shouldFailFileWrites = true));
+        await setFileWritesFailing(page, true);
 
         await getButton(page, 'Try it').click();
 

@@ -1,14 +1,15 @@
 import {chooseEditorMenuItem, createProgram, getCodeField, pasteText, toggleBreakpoint} from '../support/editor';
-import {getProgramCards, receiveProgram} from '../support/library';
+import {getProgramCards, receiveProgram, waitForImportToastToClose} from '../support/library';
 import {openApp, test} from '../support/test';
 import {GAME_SOURCE, openExampleSource, openSource} from './programs';
 import {getButton, pressSheetButton} from '../support/locators';
+import {setFileWritesFailing} from '../support/device';
 
 const ORIGIN = {originId: '7b0c2f6e-52a1-4c58-9d0e-3f1a6b8c9d20', originTitle: 'Hill Runner', originHandle: 'test_author'};
 
 async function openGame(page, sourceCode = GAME_SOURCE, fields = ORIGIN) {
     await openSource(page, sourceCode, fields);
-    await page.getByText(/^Imported/).waitFor({state: 'hidden'});
+    await waitForImportToastToClose(page);
 }
 
 // The preview has no on-screen keyboard, so the viewport shrinks by about the height of one.
@@ -95,7 +96,7 @@ test('a pasted .nx file', async ({page, captureScreen}) => {
 test('a failed save and the longest names', {tag: '@layout'}, async ({page, captureScreen}) => {
     const name = 'The Wonderful Adventures of a Hopping Ox';
     await openGame(page, GAME_SOURCE.replace(/ {2}/g, '\t'), {...ORIGIN, name, originTitle: name});
-    await page.evaluate(() => (window.shouldFailFileWrites = true));
+    await setFileWritesFailing(page, true);
     await pasteText(page, "' LEVEL 2\n");
     await getButton(page, 'Try again').waitFor();
     await captureScreen('editor-save-failed');

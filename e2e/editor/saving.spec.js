@@ -2,15 +2,12 @@ import {chooseEditorMenuItem, expectEditorText, focusCode, pasteText, setEditorT
 import {expect, openApp, test} from '../support/test';
 import {openProgram, openSource} from './programs';
 import {getButton, pressSheetButton} from '../support/locators';
+import {setFileWritesFailing} from '../support/device';
 
 const NX_TEXT = 'PRINT SIZE(2)\r\n#1:PALETTES\r\n003F\r\n\r\n#2:HERO\r\nFF00FF\r\n';
 
 function waitForStatus(page, status) {
     return page.getByText(status, {exact: true}).waitFor();
-}
-
-function setFileWritesFailing(page, shouldFail) {
-    return page.evaluate((value) => (window.shouldFailFileWrites = value), shouldFail);
 }
 
 // Escape is reported after the typed text, so the toolbar's return shows that the app has the edit.

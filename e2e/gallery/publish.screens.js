@@ -1,5 +1,5 @@
 import {randomBytes} from 'node:crypto';
-import {readExample, receiveProgram} from '../support/library';
+import {readExample, receiveProgram, waitForImportToastToClose} from '../support/library';
 import {openGallery, openPublishForm, submitPublishForm} from './galleryActions';
 import {test} from './galleryTest';
 import {getButton, getField, getHeading, getText, pressSheetButton} from '../support/locators';
@@ -19,7 +19,7 @@ async function limitUploadRate(page, bytesPerSecond) {
 test('publishing', {tag: '@layout'}, async ({page, user: _user, captureScreen}) => {
     const example = readExample('hop-hill');
     await openPublishForm(page, {...example, sourceCode: example.sourceCode + PADDING});
-    await getText(page, /^Imported/).waitFor({state: 'hidden'});
+    await waitForImportToastToClose(page);
     await getField(page, 'Description').fill('Collect every coin before the sun sets. A jumps.');
     await captureScreen('publish');
 
@@ -44,7 +44,7 @@ test('choosing a program, and problems', async ({page, context, server, user: _u
     await receiveProgram(page, readExample('raster-wave'));
     await openGallery(page);
     await getButton(page, 'Publish').click();
-    await getText(page, /^Imported/).waitFor({state: 'hidden'});
+    await waitForImportToastToClose(page);
     await captureScreen('publish-choose');
 
     await getButton(page, /^Unfinished/).click();

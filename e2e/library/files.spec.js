@@ -1,17 +1,16 @@
-import fs from 'node:fs';
 import {strToU8, zipSync} from 'fflate';
 import {decodeArchive} from 'core/program/archive';
 import {encodeProgramLink} from 'core/program/programLink';
 import {chooseProgramAction, getProgramCards, pickFile, receiveProgram, receiveUrl} from '../support/library';
 import {expect, test} from '../support/test';
 import {getButton, pressSheetButton} from '../support/locators';
+import {receiveSharedFile, setFileWritesFailing} from '../support/device';
 
 const MAZE = {name: 'Maze', sourceCode: 'PRINT "MAZE"\n', dataDisk: [{index: 1, comment: 'MAIN PALETTES', bytes: Uint8Array.of(1, 2, 3, 4)}]};
 
 async function exportProgram(page, actionName) {
     await chooseProgramAction(page, MAZE.name, 'Send');
-    const [download] = await Promise.all([page.waitForEvent('download'), pressSheetButton(page, actionName)]);
-    return {fileName: download.suggestedFilename(), bytes: new Uint8Array(fs.readFileSync(await download.path()))};
+    return receiveSharedFile(page, getButton(page, actionName));
 }
 
 async function pasteLink(page) {
@@ -54,7 +53,7 @@ test.describe('Import @library', () => {
     });
 
     test('reports a failed save', async ({page}) => {
-        await page.evaluate(() => (window.shouldFailFileWrites = true));
+        await setFileWritesFailing(page, true);
 
         await pickFile(page, 'Maze.nx', 'END');
 
@@ -106,7 +105,7 @@ test.describe('Send @library', () => {
         const {fileName, bytes} = await exportProgram(page, /^Export as \.nx/);
 
         expect(fileName).toBe('Maze.nx');
-        expect(Buffer.from(bytes).toString()).toBe('PRINT "MAZE"\n#1:MAIN PALETTES\n01020304\n\n');
+        expect(bytes.toString()).toBe('PRINT "MAZE"\n#1:MAIN PALETTES\n01020304\n\n');
     });
 
     test('shares a link that can be pasted into Import', async ({page}) => {

@@ -1,6 +1,7 @@
 import {chooseProgramAction, getProgramCards, receiveProgram} from '../support/library';
 import {expect, test} from '../support/test';
 import {getButton, pressSheetButton} from '../support/locators';
+import {setFileWritesFailing} from '../support/device';
 
 async function deleteProgram(page, name) {
     await chooseProgramAction(page, name, 'Delete');
@@ -63,7 +64,7 @@ test.describe('with one program @library', () => {
     });
 
     test('a failed rename is shown and keeps the typed name', async ({page}) => {
-        await page.evaluate(() => (window.shouldFailFileWrites = true));
+        await setFileWritesFailing(page, true);
 
         await submitName(page, 'Maze', 'Labyrinth');
 

@@ -2,7 +2,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {encodeArchive} from 'core/program/archive';
 import {parseNxText} from 'core/program/nxFormat';
-import {chooseFile, getButton, pressSheetButton} from './locators';
+import {getButton, pressSheetButton} from './locators';
+import {chooseFile} from './device';
 
 const EXAMPLE_DIRECTORY = path.join(__dirname, '..', '..', 'content', 'examples');
 
@@ -44,6 +45,11 @@ export async function receiveUrl(page, url) {
 export async function receiveProgram(page, fields) {
     await receiveUrl(page, `data:application/zip;base64,${Buffer.from(encodeArchive(fields)).toString('base64')}#program.dotcade`);
     await getProgramCards(page, fields.name).first().waitFor();
+}
+
+/** @param {import('@playwright/test').Page} page */
+export function waitForImportToastToClose(page) {
+    return page.getByText(/^Imported/).waitFor({state: 'hidden'});
 }
 
 /**

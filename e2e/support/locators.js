@@ -53,14 +53,3 @@ export function pressSheetButton(page, name) {
 export function selectTab(page, name) {
     return page.getByRole('tab', {name}).click();
 }
-
-/**
- * Presses a button of the open sheet and answers the file picker that it opens.
- * @param {Page} page
- * @param {RegExp} buttonName
- * @param {{fileName: string, bytes: Uint8Array | string}} file
- */
-export async function chooseFile(page, buttonName, {fileName, bytes}) {
-    const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressSheetButton(page, buttonName)]);
-    await fileChooser.setFiles({name: fileName, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes)});
-}

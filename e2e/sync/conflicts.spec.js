@@ -5,6 +5,7 @@ import {expect} from '../support/test';
 import {addSyncedDevice, editOfflineOnBoth} from './devicePair';
 import {editProgram, expectBadge, realServerTest as test, returnToApp} from './syncTest';
 import {getButton, pressSheetButton} from '../support/locators';
+import {setFileWritesFailing} from '../support/device';
 
 const NAME = 'Maze';
 
@@ -57,7 +58,7 @@ test.describe('offline edits on two devices', {tag: '@sync'}, () => {
 
     test('stay in conflict if the choice cannot be saved', async ({page}) => {
         await expect(getConflictDialog(page)).toBeVisible();
-        await page.evaluate(() => (window.shouldFailFileWrites = true));
+        await setFileWritesFailing(page, true);
 
         await pressSheetButton(page, 'Keep other');
 

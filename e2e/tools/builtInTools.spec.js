@@ -1,4 +1,3 @@
-import fs from 'node:fs';
 import {listPatternTracks, listTrackNotes} from 'core/assets/sound/clips';
 import {getEntry} from 'core/program/dataDisk';
 import {parseNxText} from 'core/program/nxFormat';
@@ -7,7 +6,8 @@ import {dragOnConsole, expectConsolePixel, tapConsole} from '../support/console'
 import {createProgram, runProgram} from '../support/editor';
 import {expect, test} from '../support/test';
 import {Control, createAssetPack, expectToolText, fillCharacter, openTool, saveAndExit} from './support';
-import {getButton, pressSheetButton} from '../support/locators';
+import {getButton} from '../support/locators';
+import {receiveSharedFile} from '../support/device';
 
 const CHORD = [49, 53, 56, 61];
 
@@ -23,8 +23,8 @@ async function openVoiceNotes(page, voice) {
 
 async function exportDisk(page) {
     await getButton(page, 'Send').click();
-    const [download] = await Promise.all([page.waitForEvent('download'), pressSheetButton(page, /^Export as .nx/)]);
-    return parseNxText(fs.readFileSync(await download.path(), 'utf8')).dataDisk;
+    const {bytes} = await receiveSharedFile(page, getButton(page, /^Export as .nx/));
+    return parseNxText(bytes.toString()).dataDisk;
 }
 
 test.describe('Built-in tools @tools', () => {

@@ -5,6 +5,7 @@ import {getProgramCards, readExample, receiveProgram} from '../support/library';
 import {expect, test} from '../support/test';
 import {Control, createAssetPack, fillCharacter, openAddSheet, openProgram, saveAndExit} from './support';
 import {getButton, pressSheetButton} from '../support/locators';
+import {receiveSharedFile} from '../support/device';
 
 const MEADOW_TILES = readExample('meadow-tiles');
 // The middle of the pond on the map of Meadow Tiles, and the colour of its water.
@@ -64,9 +65,9 @@ test.describe('Asset packs @tools', () => {
         await openProgram(page, MEADOW_TILES);
 
         await getButton(page, 'Send').click();
-        const [download] = await Promise.all([page.waitForEvent('download'), pressSheetButton(page, /^Send as a file/)]);
+        const {fileName} = await receiveSharedFile(page, getButton(page, /^Send as a file/));
 
-        expect(download.suggestedFilename()).toBe('Meadow Tiles.dotcade');
+        expect(fileName).toBe('Meadow Tiles.dotcade');
     });
 
     test('Publish leads to sign-in when signed out', async ({page}) => {

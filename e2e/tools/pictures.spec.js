@@ -1,11 +1,11 @@
-import fs from 'node:fs';
 import {decode} from 'fast-png';
 import {buildPng, buildSheetEntry, Color} from 'test/assets/assetBuilders';
 import {expectConsolePixel} from '../support/console';
 import {chooseEditorMenuItem, runProgram} from '../support/editor';
 import {expect, test} from '../support/test';
 import {openAddSheet, openProgram} from './support';
-import {chooseFile, getButton, pressSheetButton} from '../support/locators';
+import {getButton, pressSheetButton} from '../support/locators';
+import {chooseFile, receiveSharedFile} from '../support/device';
 
 test.describe('Pictures @tools', () => {
     test.beforeEach(async ({page}) => {
@@ -30,10 +30,10 @@ test.describe('Pictures @tools', () => {
     test('characters are exported as a PNG', async ({page}) => {
         await getButton(page, 'Actions for entry 2').click();
 
-        const [download] = await Promise.all([page.waitForEvent('download'), pressSheetButton(page, /^Export as PNG/)]);
+        const {fileName, bytes} = await receiveSharedFile(page, getButton(page, /^Export as PNG/));
 
-        expect(download.suggestedFilename()).toBe('Hero - Characters.png');
-        expect(decode(fs.readFileSync(await download.path()))).toMatchObject({width: 128, height: 8});
+        expect(fileName).toBe('Hero - Characters.png');
+        expect(decode(bytes)).toMatchObject({width: 128, height: 8});
     });
 
     test('a PNG replaces the characters once that is confirmed', async ({page}) => {

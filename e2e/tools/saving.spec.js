@@ -7,6 +7,7 @@ import {getProgramCards, receiveProgram, receiveUrl} from '../support/library';
 import {expect, test} from '../support/test';
 import {Control, fillCharacter, openProgram, openTool} from './support';
 import {getButton, pressSheetButton} from '../support/locators';
+import {setFileWritesFailing} from '../support/device';
 
 const getDiscardSheet = (page) => page.getByRole('dialog', {name: 'Discard your changes?'});
 
@@ -57,11 +58,11 @@ test.describe('Unsaved work in a tool @tools', () => {
     });
 
     test('a failed write is reported and can be repeated', async ({page}) => {
-        await page.evaluate(() => (window.shouldFailFileWrites = true));
+        await setFileWritesFailing(page, true);
         await tapConsole(page, Control.SAVE);
         await page.getByText('Not saved.').waitFor();
 
-        await page.evaluate(() => (window.shouldFailFileWrites = false));
+        await setFileWritesFailing(page, false);
         await getButton(page, 'Try again').click();
         await page.getByText('Not saved.').waitFor({state: 'hidden'});
         await getButton(page, 'Exit').click();

@@ -2,10 +2,11 @@ import {buildPng, buildSheetEntry, Color} from 'test/assets/assetBuilders';
 import {buildEntry} from 'test/storage/programBuilders';
 import {getConsoleScreen, tapConsole, waitForTicks} from '../support/console';
 import {chooseEditorMenuItem, runProgram} from '../support/editor';
-import {readExample, receiveProgram} from '../support/library';
+import {readExample, receiveProgram, waitForImportToastToClose} from '../support/library';
 import {expect, test} from '../support/test';
 import {BYTE_TOOL, Control, createAssetPack, expectToolText, openAddSheet, openProgram} from './support';
-import {chooseFile, getButton, pressSheetButton} from '../support/locators';
+import {getButton, pressSheetButton} from '../support/locators';
+import {chooseFile} from '../support/device';
 
 const MEADOW_TILES = readExample('meadow-tiles');
 const HOP_HILL = readExample('hop-hill');
@@ -13,7 +14,7 @@ const ROOM_MAKER = {...BYTE_TOOL, name: 'Room Maker', thumbnail: readExample('br
 
 async function openAfterToast(page, fields) {
     await openProgram(page, fields);
-    await page.getByText(/^Imported/).waitFor({state: 'hidden'});
+    await waitForImportToastToClose(page);
 }
 
 function waitForSheet(page, name) {
