@@ -1,6 +1,6 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {render} from '@testing-library/react-native';
+import {render, screen, userEvent} from '@testing-library/react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {createServices} from 'app/composition/createServices';
 import 'app/i18n';
@@ -34,4 +34,12 @@ export function renderScreen(component, {services, params}) {
             </AppProviders>
         </GestureHandlerRootView>,
     );
+}
+
+/**
+ * Waits for a button of the rendered screen, and presses it.
+ * @param {string | RegExp} name
+ */
+export async function pressButton(name) {
+    await userEvent.press(await screen.findByRole('button', {name}));
 }

@@ -1,8 +1,8 @@
-import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Profiler} from 'react';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {addLibraryProgram} from 'test/console/openTestSession';
-import {createTestServices, renderScreen} from 'test/renderScreen';
+import {createTestServices, pressButton, renderScreen} from 'test/renderScreen';
 import {ConsoleScreen} from '../ConsoleScreen';
 
 const ANIMATION = 'DO\nTEXT 0,0,STR$(TIMER)\nWAIT VBL\nLOOP';
@@ -15,7 +15,6 @@ beforeEach(async () => {
 });
 
 const runTicks = (tickCount) => act(async () => services.frameClock.runTicks(tickCount));
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', {name}));
 const touchDPad = () => act(async () => getByGestureTestId('dpad').config.onTouchesDown({changedTouches: [{id: 0, x: 0, y: 0}]}));
 
 async function playSource(sourceCode, {diskRef, component = ConsoleScreen} = {}) {

@@ -3,7 +3,7 @@ import {Platform} from 'react-native';
 import {renderPackThumbnail} from 'core/assets/packThumbnail';
 import {ProgramFileError} from 'core/program/ProgramFileError';
 import {buildSheetEntry, SONG_ENTRY} from 'test/assets/assetBuilders';
-import {createTestServices, renderScreen} from 'test/renderScreen';
+import {createTestServices, pressButton, renderScreen} from 'test/renderScreen';
 import {buildEntry} from 'test/storage/programBuilders';
 import {ProgramDataScreen} from '../ProgramDataScreen';
 
@@ -23,7 +23,6 @@ afterEach(() => {
     jest.useRealTimers();
 });
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', {name}));
 const loadProgram = () => services.programStore.loadProgram(programId);
 
 async function openPack(dataDisk) {
