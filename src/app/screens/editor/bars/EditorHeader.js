@@ -4,11 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, Header, IconButton, Text, Touchable} from 'app/components';
 import {useProgramSummary} from 'app/hooks/useProgramSummaries';
-import {createStyleHook} from 'app/theme';
+import {createStyleHook, TOUCH_TARGET} from 'app/theme';
 import {useIsWideWindow} from '../hooks/useIsWideWindow';
 import {useCursorContext} from '../page/useCursorContext';
-
-const ORIGIN_HIT_SLOP = {top: 20, bottom: 8};
 
 function Subtitle({origin, status}) {
     const {t} = useTranslation('editor');
@@ -21,7 +19,7 @@ function Subtitle({origin, status}) {
                 <>
                     <Touchable
                         role="link"
-                        hitSlop={ORIGIN_HIT_SLOP}
+
                         style={styles.origin}
                         onPress={() => navigation.navigate('GalleryItem', {itemId: origin.id})}>
                         <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.originText}>
@@ -96,7 +94,8 @@ export function EditorHeader({page, openProgram: {programRef, name, isReadOnly},
 const useStyles = createStyleHook(({colors}) => ({
     header: {borderBottomWidth: 1, borderBottomColor: colors.outline},
     subtitle: {flexDirection: 'row', alignItems: 'center', gap: 5},
-    origin: {flexShrink: 1},
+    // The padding extends the touch target over the title, and the margins cancel it in the layout.
+    origin: {flexShrink: 1, minWidth: TOUCH_TARGET, paddingTop: 22, marginTop: -22, paddingBottom: 6, marginBottom: -6},
     originText: {textDecorationLine: 'underline'},
     separator: {width: 2, height: 2, borderRadius: 1, backgroundColor: colors.textSecondary},
     status: {flexShrink: 0},

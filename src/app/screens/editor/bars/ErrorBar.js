@@ -5,7 +5,6 @@ import {Text, Touchable} from 'app/components';
 import {useTransitionValue} from 'app/hooks/useTransitionValue';
 import {describeBasicError} from 'app/i18n/describeBasicError';
 import {createStyleHook, SCREEN_PADDING, TOUCH_TARGET, useTheme} from 'app/theme';
-import {useIsWideWindow} from '../hooks/useIsWideWindow';
 
 /**
  * The first compile error. It fades in when it mounts, so a new `key` draws attention to it again.
@@ -19,18 +18,17 @@ export function ErrorBar({error, isCompact, onPress}) {
     const {colors} = useTheme();
     const styles = useStyles();
     const opacity = useTransitionValue(1, {initialValue: 0, durationMs: 320});
-    const isSingleLine = useIsWideWindow() && isCompact;
     const {title, hint} = describeBasicError(error, t);
 
     return (
         <Animated.View role="alert" aria-live="polite" style={{opacity}}>
-            <Touchable style={[styles.bar, isCompact && styles.compactBar, isSingleLine && styles.singleLineBar]} onPress={onPress}>
+            <Touchable style={[styles.bar, isCompact && styles.compactBar]} onPress={onPress}>
                 <CircleAlert color={colors.error} size={18} />
-                <View style={[styles.texts, isSingleLine && styles.singleLineTexts]}>
+                <View style={styles.texts}>
                     <Text variant="smallLabel" numberOfLines={isCompact ? 1 : 2}>
                         {t('errorTitle', {line: error.line, title})}
                     </Text>
-                    <Text variant={isCompact ? 'footnote' : 'caption'} color="textSecondary" numberOfLines={isCompact ? 1 : 3} style={styles.hint}>
+                    <Text variant={isCompact ? 'footnote' : 'caption'} color="textSecondary" numberOfLines={isCompact ? 1 : 3}>
                         {hint}
                     </Text>
                 </View>
@@ -51,9 +49,5 @@ const useStyles = createStyleHook(({colors}) => ({
         backgroundColor: colors.errorSurface,
     },
     compactBar: {paddingVertical: 4},
-    // In landscape the keyboard leaves room for about three lines of code, so this is lower than a touch target.
-    singleLineBar: {minHeight: 28},
     texts: {flex: 1},
-    singleLineTexts: {flexDirection: 'row', alignItems: 'center', gap: 8},
-    hint: {flexShrink: 1},
 }));

@@ -1,7 +1,7 @@
 import {ArrowLeft, ArrowRight, ListIndentDecrease, ListIndentIncrease, MessageSquareCode} from 'lucide-react-native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {Text, Touchable} from 'app/components';
 import {createStyleHook, TOUCH_TARGET, useTheme} from 'app/theme';
 import {PageRequest} from 'editor/protocol';
@@ -14,8 +14,16 @@ const COMMAND_ICONS = {
     indentLess: ListIndentDecrease,
     toggleComment: MessageSquareCode,
 };
-const KEY_SIZE = 38;
-const KEY_HIT_SLOP = (TOUCH_TARGET - KEY_SIZE) / 2;
+
+function SymbolKey({children, ...touchableProps}) {
+    const styles = useStyles();
+
+    return (
+        <Touchable style={styles.key} {...touchableProps}>
+            <View style={styles.keyCap}>{children}</View>
+        </Touchable>
+    );
+}
 
 function SymbolKeys({page}) {
     const {t} = useTranslation('editor');
@@ -36,21 +44,20 @@ function SymbolKeys({page}) {
             showsHorizontalScrollIndicator={false}
             contentContainerStyle={styles.keys}>
             {SYMBOLS.map((text) => (
-                <Touchable key={text} hitSlop={KEY_HIT_SLOP} style={styles.key} onPress={() => sendKey(PageRequest.INSERT_TEXT, {text})}>
+                <SymbolKey key={text} onPress={() => sendKey(PageRequest.INSERT_TEXT, {text})}>
                     <Text variant="codeBold" style={styles.symbol}>
                         {text}
                     </Text>
-                </Touchable>
+                </SymbolKey>
             ))}
             {Object.entries(COMMAND_ICONS).map(([name, Icon]) => (
-                <Touchable
+                <SymbolKey
                     key={name}
                     aria-label={t(`command.${name}`)}
-                    hitSlop={KEY_HIT_SLOP}
-                    style={styles.key}
+
                     onPress={() => sendKey(PageRequest.RUN_COMMAND, {name})}>
                     <Icon color={colors.textPrimary} size={18} />
-                </Touchable>
+                </SymbolKey>
             ))}
         </ScrollView>
     );
@@ -60,7 +67,8 @@ function SymbolKeys({page}) {
 export const SymbolRow = memo(SymbolKeys);
 
 const useStyles = createStyleHook(({colors}) => ({
-    keys: {gap: 4, paddingHorizontal: 6, paddingVertical: KEY_HIT_SLOP},
-    key: {width: KEY_SIZE, height: KEY_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: 8, backgroundColor: colors.control},
+    keys: {paddingHorizontal: 4},
+    key: {width: TOUCH_TARGET, height: TOUCH_TARGET, padding: 2},
+    keyCap: {flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 8, backgroundColor: colors.control},
     symbol: {fontSize: 17},
 }));
