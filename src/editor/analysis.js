@@ -1,7 +1,7 @@
 import {StateEffect, StateField} from '@codemirror/state';
 import {ViewPlugin} from '@codemirror/view';
 import {NO_SYMBOLS} from 'core/editing/symbols';
-import {setError} from './errorMarker';
+import {errorField, setError} from './errorMarker';
 
 const ANALYSIS_DELAY_MS = 500;
 // The line that is being typed is usually just unfinished, so its error waits for a longer pause.
@@ -34,8 +34,12 @@ export function createAnalysis(worker) {
         function showResult(error, symbols) {
             const {doc, selection} = view.state;
             const isLineBeingTyped = view.hasFocus && error?.line === doc.lineAt(selection.main.head).number;
-            view.dispatch({effects: setSymbols.of(symbols)});
-            timeout = setTimeout(() => view.dispatch({effects: setError.of(error)}), isLineBeingTyped ? CURSOR_LINE_ERROR_DELAY_MS : 0);
+            const isDeferred = isLineBeingTyped && view.state.field(errorField)?.line !== error.line;
+            // The previous error is stale even while its successor is deferred.
+            view.dispatch({effects: [setSymbols.of(symbols), setError.of(isDeferred ? null : error)]});
+            if (isDeferred) {
+                timeout = setTimeout(() => view.dispatch({effects: setError.of(error)}), CURSOR_LINE_ERROR_DELAY_MS);
+            }
         }
 
         worker.onmessage = ({data: {requestId, error, symbols}}) => {
