@@ -4,6 +4,7 @@ import {BUTTON_BITS, getControllerCode} from './gamepad';
 const SOURCE_ID = 'hardware';
 const START_CODES = [getControllerCode(0, 'start'), getControllerCode(1, 'start')];
 const MENU_CODES = ['Escape', getControllerCode(0, 'select'), getControllerCode(1, 'select')];
+const RESUME_CODES = [...MENU_CODES, ...START_CODES, 'Enter'];
 
 function getHeldBits(heldCodes, playerKeyMap, controllerIndices) {
     const listCodes = (buttonName) => [playerKeyMap[buttonName], ...controllerIndices.map((index) => getControllerCode(index, buttonName))];
@@ -76,5 +77,22 @@ export function createHardwareInputHandler({input, keyMap, getStatus, onMenuRequ
         const hasTwoPlayers = status.gamepadCount === 2;
         input.setButtons(SOURCE_ID, getHeldBits(heldCodes, keyMap.player1, hasTwoPlayers ? [0] : [0, 1]), 0);
         input.setButtons(SOURCE_ID, getHeldBits(heldCodes, keyMap.player2, hasTwoPlayers ? [1] : []), 1);
+    };
+}
+
+/**
+ * Creates a listener for the `hardwareInput` port that closes the pause menu.
+ * @param {() => void} onResume Called on the release of a key that was pressed in the menu, so the program receives no part of that key press.
+ * @returns {(event: import('core/ports/hardwareInput').HardwareInputEvent) => void}
+ */
+export function createResumeHandler(onResume) {
+    const heldCodes = new Set();
+
+    return ({type, code}) => {
+        if (type === 'down') {
+            heldCodes.add(code);
+        } else if (heldCodes.delete(code) && RESUME_CODES.includes(code)) {
+            onResume();
+        }
     };
 }

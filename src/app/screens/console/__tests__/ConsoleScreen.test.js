@@ -3,6 +3,7 @@ import {Profiler} from 'react';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {addLibraryProgram} from 'test/console/openTestSession';
 import {createTestServices, pressButton, renderScreen} from 'test/renderScreen';
+import {getControllerCode} from 'core/input/gamepad';
 import {ConsoleScreen} from '../ConsoleScreen';
 
 const ANIMATION = 'DO\nTEXT 0,0,STR$(TIMER)\nWAIT VBL\nLOOP';
@@ -69,6 +70,25 @@ it('freezes the program in the pause menu and does not catch up afterwards', asy
     await runTicks(5);
 
     expect(screen.queryByText('The program has finished.')).toBeNull();
+});
+
+describe('hardware input in the pause menu', () => {
+    beforeEach(async () => {
+        await playSource(ANIMATION);
+        await pressButton('Pause');
+    });
+
+    it.each(['Escape', 'Enter', getControllerCode(0, 'start'), getControllerCode(1, 'select')])('resumes on %s', async (code) => {
+        await act(async () => services.hardwareInput.pressKey(code));
+
+        expect(services.frameClock.listeners.size).toBe(1);
+    });
+
+    it('ignores the release of a key that was pressed before the menu opened', async () => {
+        await act(async () => services.hardwareInput.emit({type: 'up', code: 'Enter'}));
+
+        expect(services.frameClock.listeners.size).toBe(0);
+    });
 });
 
 it('pauses for a phone call', async () => {

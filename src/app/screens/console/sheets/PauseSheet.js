@@ -1,9 +1,23 @@
 import {Play} from 'lucide-react-native';
+import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
+import {createResumeHandler} from 'core/input/createHardwareInputHandler';
 import {Button, ConfirmSheet, Sheet} from 'app/components';
 import {useSheetState} from 'app/hooks/useSheetState';
+import {useServices} from 'app/providers/ServicesProvider';
 import {PauseOptions} from './PauseOptions';
 import {RestartExitRow} from './RestartExitRow';
+
+// A sheet unmounts its content while another is presented, so no key resumes the run under a confirmation.
+function ResumeButton({onResume}) {
+    const {t} = useTranslation('console');
+    const {hardwareInput} = useServices();
+    const resumeRun = useEffectEvent(onResume);
+
+    useEffect(() => hardwareInput.subscribe(createResumeHandler(() => resumeRun())), [hardwareInput]);
+
+    return <Button icon={Play} label={t('menu.resume')} onPress={onResume} />;
+}
 
 /**
  * The pause menu.
@@ -29,7 +43,7 @@ export function PauseSheet({visible, session, sharing, hasSaveData, onResume, on
     return (
         <>
             <Sheet visible={visible} title={t('menu.title')} onClose={onResume}>
-                <Button icon={Play} label={t('menu.resume')} onPress={onResume} />
+                <ResumeButton onResume={onResume} />
                 <RestartExitRow onRestart={onRestart} onExit={onExit} />
                 <PauseOptions session={session} sharing={sharing} onReset={hasSaveData ? () => resetSheet.open() : undefined} />
             </Sheet>
