@@ -25,7 +25,12 @@ function buildAutomaticPatch(program, frame) {
     return program.kind === 'asset' ? buildDiskPatch(program, program.dataDisk) : {thumbnail: encodeFramePng(frame)};
 }
 
-/** Gives a library program the most detailed frame of a run as its thumbnail, unless the user has chosen one. */
+/** A thumbnail in revision 1 came with an import or a copy, and is valid until the program is edited. */
+function isThumbnailRetained({thumbnail, isThumbnailChosen, revision}) {
+    return isThumbnailChosen || (thumbnail !== null && revision === 1);
+}
+
+/** Gives a library program the most detailed frame of a run as its thumbnail, unless it has a chosen or an inherited one. */
 export class ThumbnailCapture {
     unsavedFrame = null;
     bestDetail = 0;
@@ -52,7 +57,7 @@ export class ThumbnailCapture {
         const frame = this.unsavedFrame;
         this.unsavedFrame = null;
         if (frame) {
-            await this.updateProgram((program) => (program.isThumbnailChosen ? null : buildAutomaticPatch(program, frame))).catch(() => {});
+            await this.updateProgram((program) => (isThumbnailRetained(program) ? null : buildAutomaticPatch(program, frame))).catch(() => {});
         }
     }
 

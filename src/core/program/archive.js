@@ -38,6 +38,7 @@ const manifestSchema = z.object({
     name: z.string().transform(normalizeProgramName).pipe(z.string().min(1)),
     kind: z.enum(PROGRAM_KINDS),
     origin: z.object({id: z.guid(), title: z.string().max(120), handle: z.string().max(20)}).nullable(),
+    isThumbnailChosen: z.boolean().default(false),
     checksums: z.object({'source.bas': z.string(), 'disk.bin': z.string(), 'thumbnail.png': z.string().optional()}),
 });
 
@@ -46,7 +47,7 @@ const manifestSchema = z.object({
  * @returns {Uint8Array} A `.dotcade` file.
  */
 export function encodeArchive(program) {
-    const {name, kind, sourceCode, dataDisk, thumbnail, originId, originTitle, originHandle} = pickProgramFields(program);
+    const {name, kind, sourceCode, dataDisk, thumbnail, isThumbnailChosen, originId, originTitle, originHandle} = pickProgramFields(program);
     const files = {'source.bas': encodeUtf8(sourceCode), 'disk.bin': encodeDataDisk(dataDisk), ...(thumbnail && {'thumbnail.png': thumbnail})};
     const manifest = {
         format: FORMAT_NAME,
@@ -54,6 +55,7 @@ export function encodeArchive(program) {
         name,
         kind,
         origin: originId && {id: originId, title: originTitle ?? '', handle: originHandle ?? ''},
+        ...(isThumbnailChosen && {isThumbnailChosen}),
         checksums: Object.fromEntries(Object.entries(files).map(([fileName, bytes]) => [fileName, computeChecksum(bytes)])),
     };
     return zipSync({'manifest.json': encodeUtf8(JSON.stringify(manifest)), ...files}, {mtime: ENTRY_DATE});
@@ -114,13 +116,15 @@ function readThumbnail(archive, checksums) {
 }
 
 function readFields(archive) {
-    const {name, kind, origin, checksums} = readManifest(archive);
+    const {name, kind, origin, isThumbnailChosen, checksums} = readManifest(archive);
+    const hasThumbnail = checksums['thumbnail.png'] !== undefined;
     return pickProgramFields({
         name,
         kind,
         sourceCode: normalizeText(decodeUtf8(readVerifiedFile(archive, 'source.bas', checksums))),
         dataDisk: decodeDataDisk(readVerifiedFile(archive, 'disk.bin', checksums)),
-        thumbnail: checksums['thumbnail.png'] === undefined ? null : readThumbnail(archive, checksums),
+        thumbnail: hasThumbnail ? readThumbnail(archive, checksums) : null,
+        isThumbnailChosen: hasThumbnail && isThumbnailChosen,
         originId: origin?.id,
         originTitle: origin?.title,
         originHandle: origin?.handle,

@@ -198,11 +198,29 @@ describe('the thumbnail', () => {
     });
 
     it('is not replaced by a run that showed nothing', async () => {
-        const programRef = await addProgram({sourceCode: 'END', thumbnail: titleThumbnail});
+        const programRef = await addProgram({sourceCode: TITLE, thumbnail: titleThumbnail});
+        await services.programStore.updateProgram(programRef.id, {sourceCode: 'END'});
 
         await playAndClose(programRef);
 
         expect((await loadProgram(programRef)).thumbnail).toEqual(titleThumbnail);
+    });
+
+    it('of an unedited copy is not replaced', async () => {
+        const programRef = await addProgram({sourceCode: 'PRINT "LEVEL 1"', thumbnail: titleThumbnail});
+
+        await playAndClose(programRef);
+
+        expect((await loadProgram(programRef)).thumbnail).toEqual(titleThumbnail);
+    });
+
+    it('of an edited copy is replaced', async () => {
+        const programRef = await addProgram({sourceCode: TITLE, thumbnail: titleThumbnail});
+        await services.programStore.updateProgram(programRef.id, {sourceCode: 'PRINT "REMIX"'});
+
+        await playAndClose(programRef);
+
+        expect((await loadProgram(programRef)).thumbnail).toEqual(renderThumbnail({sourceCode: 'PRINT "REMIX"'}));
     });
 
     it('is not replaced once the user has chosen one', async () => {

@@ -27,6 +27,14 @@ function decodeOrGetError(archive) {
     }
 }
 
+it('keeps a chosen thumbnail chosen', () => {
+    expect(decodeArchive(encodeArchive({...PROGRAM, isThumbnailChosen: true})).isThumbnailChosen).toBe(true);
+});
+
+it('ignores isThumbnailChosen in an archive without a thumbnail', () => {
+    expect(decodeArchive(encodeArchive({...PROGRAM, thumbnail: null, isThumbnailChosen: true})).isThumbnailChosen).toBe(false);
+});
+
 it('reads the fixture of version 1', () => {
     const fields = decodeArchive(new Uint8Array(fs.readFileSync(`${__dirname}/fixtures/version-1.dotcade`)));
 
