@@ -55,5 +55,5 @@ Object.assign(NativeModules, {
     AudioAPIModule: {install: installAudioApi, setAudioSessionOptions: jest.fn(), observeAudioInterruptions: jest.fn()},
     HardwareInput: {addListener: jest.fn(), removeListeners: jest.fn()},
     ReactNativeKCKeepAwake: {activate: jest.fn(), deactivate: jest.fn()},
-    RNHapticFeedback: {trigger: jest.fn()},
+    RNHapticFeedback: {trigger: jest.fn(), getSystemHapticStatus: jest.fn(async () => ({vibrationEnabled: true, ringerMode: null}))},
 });

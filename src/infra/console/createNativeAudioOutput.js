@@ -1,4 +1,5 @@
 import {AudioContext, AudioManager, GainNode} from 'react-native-audio-api';
+import {getSystemHapticStatus} from 'react-native-haptic-feedback';
 import {SAMPLE_RATE, SAMPLES_PER_FRAME} from 'core/machine/audio/sampleRate';
 
 // Both modes let another app's music continue. 'ambient' always mixes, and is the category that the silent switch mutes.
@@ -20,6 +21,14 @@ function observeInterruptions(onInterruption) {
     };
 }
 
+// Android applies its ringer mode to no media stream, and only the haptics library reports it. `ringerMode` is null on iOS.
+async function applyRingerMode(gainNode) {
+    const {ringerMode} = await getSystemHapticStatus();
+    if (ringerMode === 'silent' || ringerMode === 'vibrate') {
+        gainNode.gain.value = 0;
+    }
+}
+
 function openStream({mode, gain, onInterruption}) {
     AudioManager.setAudioSessionOptions(SESSION_OPTIONS[mode]);
     const stopObserving = observeInterruptions(onInterruption);
@@ -32,6 +41,9 @@ function openStream({mode, gain, onInterruption}) {
     queueNode.connect(gainNode).connect(context.destination);
     // The library rejects its own default offset of -1.
     queueNode.start(0, 0);
+    if (mode === 'background') {
+        applyRingerMode(gainNode);
+    }
     let queueEndTime = 0;
 
     return {

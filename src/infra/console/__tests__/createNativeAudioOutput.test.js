@@ -48,6 +48,20 @@ it.each([
     expect(NativeModules.AudioAPIModule.setAudioSessionOptions.mock.lastCall[0]).toBe(expectedCategory);
 });
 
+it.each([
+    ['background', 'silent', 0],
+    ['background', 'vibrate', 0],
+    ['background', 'normal', 1],
+    ['foreground', 'silent', 1],
+])('gives a %s stream in ringer mode %s the gain %d', async (mode, ringerMode, expectedGain) => {
+    NativeModules.RNHapticFeedback.getSystemHapticStatus.mockResolvedValue({vibrationEnabled: true, ringerMode});
+
+    openStream({mode});
+    await new Promise(setImmediate);
+
+    expect(nativeAudio.context.gainNode.gain.value).toBe(expectedGain);
+});
+
 it('reports the start of an interruption, but not its end', () => {
     const onInterruption = jest.fn();
     openStream({onInterruption});
