@@ -1,5 +1,5 @@
 import {CircleAlert, CircleCheck} from 'lucide-react-native';
-import {Animated} from 'react-native';
+import {ActivityIndicator, Animated} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTransitionValue} from 'app/hooks/useTransitionValue';
 import {createStyleHook, RADIUS, SHADOWS, TOUCH_TARGET, useTheme} from 'app/theme';
@@ -10,7 +10,7 @@ const HEADER_CLEARANCE = 60;
 
 /**
  * A short message under the header, where neither the keyboard nor a sheet covers it. Show one with `useToast`.
- * @param {{message: string, tone: 'success' | 'error', action?: {label: string, onPress: () => void}}} props
+ * @param {{message: string, tone: 'success' | 'error' | 'busy', action?: {label: string, onPress: () => void}}} props
  */
 export function Toast({message, tone, action}) {
     const styles = useStyles();
@@ -21,7 +21,7 @@ export function Toast({message, tone, action}) {
 
     return (
         <Animated.View role="alert" style={[styles.toast, !action && styles.passive, {top: insets.top + HEADER_CLEARANCE, opacity}]}>
-            <Icon color={colors[tone]} size={20} style={styles.icon} />
+            {tone === 'busy' ? <ActivityIndicator aria-hidden color={colors.accent} /> : <Icon color={colors[tone]} size={20} style={styles.icon} />}
             <Text variant="smallLabel" style={styles.message}>
                 {message}
             </Text>

@@ -16,7 +16,10 @@ export function ToastProvider({children}) {
     const [toast, setToast] = useState(null);
     const [outletIds, setOutletIds] = useState([]);
     const state = useMemo(() => ({toast, setToast, outletIds, setOutletIds}), [outletIds, toast]);
-    const actions = useMemo(() => ({showToast: (message, {tone = 'success', action} = {}) => setToast({message, tone, action})}), []);
+    const actions = useMemo(
+        () => ({showToast: (message, {tone = 'success', action} = {}) => setToast({message, tone, action}), hideToast: () => setToast(null)}),
+        [],
+    );
 
     useEffect(() => {
         if (toast) {
@@ -57,7 +60,9 @@ export function ToastOutlet() {
     return <Toast message={toast.message} tone={toast.tone} action={toast.action && {label: toast.action.label, onPress: runAction}} />;
 }
 
-/** @returns {{showToast: (message: string, options?: {tone?: 'success' | 'error', action?: {label: string, onPress: () => void}}) => void}} */
+/** @typedef {{tone?: 'success' | 'error' | 'busy', action?: {label: string, onPress: () => void}}} ToastOptions */
+
+/** @returns {{showToast: (message: string, options?: ToastOptions) => void, hideToast: () => void}} */
 export function useToast() {
     return useContext(ToastActionsContext);
 }

@@ -147,6 +147,21 @@ describe('adding data', () => {
         expect(screen.getByRole('button', {name: 'Add to Cave'})).toBeDisabled();
     });
 
+    it('shows a busy state until a picture is converted', async () => {
+        let resolveFile;
+        services.filePicker.pickFile.mockReturnValue(new Promise((resolve) => (resolveFile = resolve)));
+        await openPack([]);
+        await pressButton('Add from a pack or a picture');
+        await pressButton(/^A picture/);
+        await act(() => jest.advanceTimersByTimeAsync(500));
+
+        await act(async () => resolveFile({fileName: 'hero.png', bytes: renderPackThumbnail([SHEET])}));
+        const busyMessage = screen.getByText('Reading your picture…');
+        await act(() => jest.advanceTimersByTimeAsync(100));
+
+        expect(busyMessage).not.toBeOnTheScreen();
+    });
+
     it.each([
         ['is not a PNG', async () => ({fileName: 'photo.jpg', bytes: new Uint8Array(20)}), /isn't a PNG file/],
         ['is too large', () => Promise.reject(new ProgramFileError('FILE_TOO_LARGE')), /larger than 2 MB/],
