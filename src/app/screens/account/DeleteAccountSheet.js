@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {accountDeletionSchema} from 'core/account/accountForms';
+import {unlinkRemovedItems} from 'infra/gallery/unlinkRemovedItems';
 import {ConfirmButtons, FieldError, Sheet} from 'app/components';
 import {useServices} from 'app/providers/ServicesProvider';
 import {useToast} from 'app/providers/ToastProvider';
@@ -10,13 +11,14 @@ import {useAccountForm} from './useAccountForm';
 function DeleteAccountForm({onClose}) {
     const {t} = useTranslation('account');
     const navigation = useNavigation();
-    const {session} = useServices();
+    const {session, galleryApi, programStore} = useServices();
     const {showToast} = useToast();
     const form = useAccountForm({
         schema: accountDeletionSchema,
         defaultValues: {password: ''},
         async onSubmit(confirmation) {
             await session.deleteAccount(confirmation);
+            unlinkRemovedItems({galleryApi, programStore});
             navigation.popTo('Settings');
             showToast(t('deleteAccount.done'));
         },
