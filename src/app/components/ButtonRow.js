@@ -1,14 +1,16 @@
-import {Children} from 'react';
+import {Children, cloneElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Button} from './Button';
 
 /**
- * Lays out buttons side by side with equal widths.
+ * Lays out buttons side by side with equal widths, and equal heights if a label wraps.
  * @param {{children: import('react').ReactNode}} props
  */
 export function ButtonRow({children}) {
-    return <View style={styles.row}>{Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}</View>;
+    const renderCell = (button) => button && <View style={styles.cell}>{cloneElement(button, {style: [styles.button, button.props.style]})}</View>;
+
+    return <View style={styles.row}>{Children.map(children, renderCell)}</View>;
 }
 
 /**
@@ -29,4 +31,5 @@ export function ConfirmButtons({cancelLabel, onCancel, ...buttonProps}) {
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', gap: 8},
     cell: {flex: 1},
+    button: {flexGrow: 1},
 });

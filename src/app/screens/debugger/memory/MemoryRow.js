@@ -4,12 +4,13 @@ import {formatAddress, formatHex} from 'core/debugger/memoryMap';
 import {Text} from 'app/components';
 import {createStyleHook} from 'app/theme';
 
+// The columns have no room for larger text. The bar under the list repeats the selected byte at the system's text size.
 function ByteRow({address, hexBytes, changeMask, selectedColumn, label, onSelectAddress}) {
     const styles = useStyles();
 
     return (
         <View style={styles.row}>
-            <Text variant="code" color="textSecondary">
+            <Text variant="code" color="textSecondary" allowFontScaling={false}>
                 {formatHex(address, 4)}
             </Text>
             <View style={styles.bytes}>
@@ -21,6 +22,7 @@ function ByteRow({address, hexBytes, changeMask, selectedColumn, label, onSelect
                         variant={changeMask & (1 << column) ? 'codeBold' : 'code'}
                         color={digits === '00' ? 'textSecondary' : 'textPrimary'}
                         align="center"
+                        allowFontScaling={false}
                         style={[styles.byte, (changeMask & (1 << column)) !== 0 && styles.changedByte, column === selectedColumn && styles.selectedByte]}
                         onPress={() => onSelectAddress(address + column)}>
                         {digits}
@@ -28,7 +30,7 @@ function ByteRow({address, hexBytes, changeMask, selectedColumn, label, onSelect
                 ))}
             </View>
             {label !== null && (
-                <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.label}>
+                <Text variant="footnote" color="textSecondary" numberOfLines={1} allowFontScaling={false} style={styles.label}>
                     {label}
                 </Text>
             )}

@@ -37,7 +37,7 @@ export function GridInspector({size, itemName, caption, title, fields, control, 
                 <GridDisplay side={side} {...displayProps} />
                 <View style={styles.captionRow}>
                     <GridCanvas aria-hidden memory={memory} grid={extractGridCell(grid, selectedIndex)} side={ENLARGED_CELL_SIDE} />
-                    <Text variant="footnote" color="textSecondary" style={styles.details}>
+                    <Text variant="footnote" color="textSecondary" style={styles.caption}>
                         {caption}
                     </Text>
                 </View>
@@ -65,7 +65,8 @@ export function GridInspector({size, itemName, caption, title, fields, control, 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'flex-start', gap: 10, padding: 1},
     figure: {gap: 10},
-    captionRow: {flexDirection: 'row', alignItems: 'center', gap: 10},
+    captionRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10},
+    caption: {flexGrow: 1, flexBasis: MIN_SIDE},
     details: {flex: 1},
     controlBar: {minHeight: TOUCH_TARGET + 1},
     fields: {paddingHorizontal: 14, paddingBottom: 10},
