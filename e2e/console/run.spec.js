@@ -69,20 +69,22 @@ test.describe('a runtime error @console', () => {
         await expect(page.getByRole('dialog')).toContainText('2IF X THEN3POKE 70000,14END IFGo to line');
     });
 
-    test('leads back to its line in the Editor that ran it', async ({page}) => {
+    test('is shown at its line in the Editor that ran it', async ({page}) => {
         await createAndRunProgram(page, FAILING_SOURCE);
 
         await pressSheetButton(page, 'Go to line');
 
         await expect(getActiveLine(page)).toHaveText('POKE 70000,1');
+        await expect(getButton(page, /^Line 3: Illegal address/)).toBeVisible();
     });
 
-    test('opens an Editor at its line when it ran from the Library', async ({page}) => {
+    test('is shown at its line in a new Editor when it ran from the Library', async ({page}) => {
         await playProgram(page, {sourceCode: FAILING_SOURCE});
 
         await pressSheetButton(page, 'Go to line');
 
         await expect(getActiveLine(page)).toHaveText('POKE 70000,1');
+        await expect(getButton(page, /^Line 3: Illegal address/)).toBeVisible();
     });
 });
 

@@ -44,7 +44,8 @@ export function createAnalysis(worker) {
 
         worker.onmessage = ({data: {requestId, error, symbols}}) => {
             if (requestId === latestRequestId) {
-                showResult(error, symbols);
+                // The first analysis follows no edit, so it keeps a run-time error that the app has set.
+                showResult(requestId === 1 ? (error ?? view.state.field(errorField)) : error, symbols);
             }
         };
         scheduleAnalysis(0);

@@ -30,7 +30,7 @@ export function ConsoleRun({session, programRef}) {
     const exit = () => navigation.goBack();
     const {debugSession} = session;
     const openDebugger = session.canDebug() ? () => session.openDebugger() : undefined;
-    const editLine = (line) => openSourceLine(navigation, programRef, line);
+    const editLine = () => openSourceLine(navigation, programRef, runState.error);
     const isCovered = !isFocused || isMenuOpen || discardGuard.isAsking || sharing.isSharingScreenshot;
     const isPlaying = !isCovered && !runState.error && runState.debuggerMode !== 'stopped';
     usePlayback(session, {isPlaying, keepsDisplayAwake: runState.state !== 'ended', onPauseRequest: debugSession ? () => debugSession.pause() : openMenu});

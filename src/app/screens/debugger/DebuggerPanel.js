@@ -30,7 +30,7 @@ const MIN_HEIGHT_WITH_ERROR_HINT = 460;
  * @param {object | null} props.notice Props of a `Banner`.
  * @param {{lines: number[], toggleLine: (line: number) => void}} props.breakpoints
  * @param {() => void} props.onRestart
- * @param {(line: number) => void} props.onEditLine
+ * @param {() => void} props.onEditLine
  */
 export function DebuggerPanel({session, debugSession, layout, error, notice, breakpoints, onRestart, onEditLine}) {
     const {t} = useTranslation('debugger');

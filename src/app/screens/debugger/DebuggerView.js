@@ -23,7 +23,7 @@ import {describeStatus} from './describeStatus';
  * @param {object | null} props.notice Props of a `Banner`.
  * @param {() => void} props.onExit
  * @param {() => void} props.onRestart
- * @param {(line: number) => void} props.onEditLine
+ * @param {() => void} props.onEditLine
  */
 export function DebuggerView({session, debugSession, runState, programRef, isPlaying, notice, onExit, onRestart, onEditLine}) {
     const {t} = useTranslation('debugger');

@@ -26,7 +26,7 @@ function ProgramEditor({programRef}) {
     );
 }
 
-/** The code editor. Its route has the parameters `programRef` and, to show a line, `line`. */
+/** The code editor. Its route has the parameters `programRef` and, to show a line or a run's error, `line` and `error`. */
 export function EditorScreen({route}) {
     const {programRef} = route.params;
 

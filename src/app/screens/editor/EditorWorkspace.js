@@ -69,6 +69,9 @@ export function EditorWorkspace({openProgram}) {
         if (params.line) {
             page.sendRequest(PageRequest.GO_TO_LINE, {line: params.line});
         }
+        if (params.error) {
+            page.sendRequest(PageRequest.SET_ERROR, {error: params.error});
+        }
     }, [page, params]);
 
     return (

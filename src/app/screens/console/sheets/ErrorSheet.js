@@ -12,7 +12,7 @@ import {RestartExitRow} from './RestartExitRow';
  * @param {import('core/basic/BasicError').BasicError | null} props.error Null closes the sheet.
  * @param {string} props.sourceCode
  * @param {() => void} props.onClose
- * @param {(line: number) => void} props.onGoToLine
+ * @param {() => void} props.onGoToLine
  * @param {() => void} [props.onDebug]
  * @param {() => void} [props.onRestart]
  * @param {() => void} props.onExit
@@ -45,7 +45,7 @@ export function ErrorSheet({error, sourceCode, onClose, onGoToLine, onDebug, onR
                 <CodeBlock code={contextLines.join('\n').trimEnd()} firstLine={firstLine} markedLine={line} />
             </Card>
             <ButtonRow>
-                <Button icon={CornerDownRight} label={t('error.goToLine')} onPress={() => onGoToLine(line)} />
+                <Button icon={CornerDownRight} label={t('error.goToLine')} onPress={onGoToLine} />
                 {onDebug && <Button variant="secondary" icon={Bug} label={t('debugger:open')} onPress={onDebug} />}
             </ButtonRow>
             <RestartExitRow onRestart={onRestart} onExit={onExit} />

@@ -7,7 +7,7 @@ import {describeBasicError} from 'app/i18n/describeBasicError';
 import {createStyleHook, SCREEN_PADDING, TOUCH_TARGET, useTheme} from 'app/theme';
 
 /**
- * The first compile error. It fades in when it mounts, so a new `key` draws attention to it again.
+ * The first compile error, or the last run's error. It fades in when it mounts, so a new `key` draws attention to it again.
  * @param {object} props
  * @param {import('core/basic/BasicError').BasicError} props.error
  * @param {boolean} props.isCompact Limits the height, to leave room for the keyboard.
