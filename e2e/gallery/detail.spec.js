@@ -105,6 +105,20 @@ test.describe('detail', {tag: '@gallery'}, () => {
         expect(await user.listOwnItems()).toEqual([]);
     });
 
+    test('a deleted item is also gone from a screen lower in the stack', async ({page, user}) => {
+        await openItem(page, await user.publishItem());
+        await getButton(page, 'Save Copy').click();
+        await getButton(page, 'Open Copy').click();
+        await page.getByRole('link', {name: 'Based on Greeter'}).click();
+
+        await getButton(page, 'Delete').click();
+        await pressSheetButton(page, 'Delete');
+        await getButton(page, 'Run').waitFor();
+        await goBack(page);
+
+        await expect(getHeading(page, 'No longer in the Gallery')).toBeVisible();
+    });
+
     test('an item that was removed says so and leaves the list', async ({page, author, item}) => {
         await openGallery(page);
         await getItemCards(page, 'Greeter').waitFor();

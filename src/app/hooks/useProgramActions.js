@@ -33,8 +33,8 @@ export function useProgramActions() {
     }
 
     async function createProgram(kind, {name = t(`defaultName.${kind}`), ...content} = {}) {
-        // A double tap must not create two programs.
-        if (!isCreatingRef.current) {
+        // A double tap must not create two programs, whether the second tap arrives during the write or the transition.
+        if (!isCreatingRef.current && navigation.isFocused()) {
             isCreatingRef.current = true;
             await runStorageAction(async () => openProgram(await programStore.createProgram({...content, name: getUnusedName(name), kind})));
             isCreatingRef.current = false;

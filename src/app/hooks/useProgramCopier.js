@@ -1,10 +1,12 @@
 import {useCallback} from 'react';
+import {findUnusedName} from 'core/library/findUnusedName';
+import {normalizeProgramName} from 'core/program/programName';
 import {useServices} from 'app/providers/ServicesProvider';
 import {useProgramLoader} from './useProgramLoader';
 
 /**
  * @returns {(programRef: import('core/program/programRef').ProgramRef) => Promise<object>} Adds a gallery item or a built-in program to the
- *     Library, with its origin and the player's saved game, and resolves to the new program.
+ *     Library under an unused name, with its origin and the player's saved game, and resolves to the new program.
  */
 export function useProgramCopier() {
     const {programStore, saveDataStore} = useServices();
@@ -12,7 +14,9 @@ export function useProgramCopier() {
 
     return useCallback(
         async (programRef) => {
-            const copy = await programStore.createProgram(await loadProgram(programRef));
+            const program = await loadProgram(programRef);
+            const usedNames = new Set(programStore.getSummaries().map(({name}) => name));
+            const copy = await programStore.createProgram({...program, name: findUnusedName(normalizeProgramName(program.name), usedNames)});
             await saveDataStore.copySaveData(programRef, {source: 'library', id: copy.id});
             return copy;
         },

@@ -1,6 +1,7 @@
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
+import {useToast} from 'app/providers/ToastProvider';
 import {consoleRoutes} from 'app/screens/console/routes';
 import {docsRoutes} from 'app/screens/docs/routes';
 import {editorRoutes} from 'app/screens/editor/routes';
@@ -21,12 +22,13 @@ function buildNavigationTheme({scheme, colors}) {
 /** The one stack of screens, with the Library at its root. Each screen draws its own header. */
 export function RootNavigator() {
     const theme = useTheme();
+    const {hideActionToast} = useToast();
     const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
     // On iOS, a native screen's own style overrides the StatusBar component.
     const statusBarStyle = theme.scheme === 'dark' ? 'light' : 'dark';
 
     return (
-        <NavigationContainer theme={navigationTheme}>
+        <NavigationContainer theme={navigationTheme} onStateChange={hideActionToast}>
             <Stack.Navigator initialRouteName="Library" screenOptions={{headerShown: false, statusBarStyle}}>
                 {ROUTES.map((route) => (
                     <Stack.Screen key={route.name} {...route} />

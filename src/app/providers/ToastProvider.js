@@ -17,7 +17,11 @@ export function ToastProvider({children}) {
     const [outletIds, setOutletIds] = useState([]);
     const state = useMemo(() => ({toast, setToast, outletIds, setOutletIds}), [outletIds, toast]);
     const actions = useMemo(
-        () => ({showToast: (message, {tone = 'success', action} = {}) => setToast({message, tone, action}), hideToast: () => setToast(null)}),
+        () => ({
+            showToast: (message, {tone = 'success', action} = {}) => setToast({message, tone, action}),
+            hideToast: () => setToast(null),
+            hideActionToast: () => setToast((currentToast) => (currentToast?.action ? null : currentToast)),
+        }),
         [],
     );
 
@@ -62,7 +66,10 @@ export function ToastOutlet() {
 
 /** @typedef {{tone?: 'success' | 'error' | 'busy', action?: {label: string, onPress: () => void}}} ToastOptions */
 
-/** @returns {{showToast: (message: string, options?: ToastOptions) => void, hideToast: () => void}} */
+/**
+ * @returns {{showToast: (message: string, options?: ToastOptions) => void, hideToast: () => void, hideActionToast: () => void}}
+ *     `hideActionToast` hides only a toast that has an action, because that kind takes the touches of the controls under it.
+ */
 export function useToast() {
     return useContext(ToastActionsContext);
 }

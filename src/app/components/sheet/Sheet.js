@@ -64,7 +64,7 @@ export function Sheet({visible, onClose, onClosed, label, ...panelProps}) {
             <GestureHandlerRootView>
                 <SheetStack>
                     <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, {opacity: progress}]} />
-                    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+                    <KeyboardAvoidingView behavior="padding" style={[styles.container, !visible && styles.closing]}>
                         <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
                         <SheetPanel progress={progress} onClose={onClose} {...panelProps} />
                     </KeyboardAvoidingView>
@@ -78,4 +78,6 @@ export function Sheet({visible, onClose, onClosed, label, ...panelProps}) {
 const useStyles = createStyleHook(({colors}) => ({
     backdrop: {backgroundColor: colors.backdrop},
     container: {flex: 1, justifyContent: 'flex-end'},
+    // The second tap of a double tap must not repeat the action that closed the sheet.
+    closing: {pointerEvents: 'none'},
 }));

@@ -1,8 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
+import {useScreenPusher} from 'app/hooks/useScreenPusher';
 
 /** @returns {(link: import('core/docs/docsModel').PageLink) => void} Pushes a page, so the current one keeps its scroll position. */
 export function usePageOpener() {
-    const navigation = useNavigation();
+    const pushScreen = useScreenPusher();
 
-    return ({pageId, anchor}) => navigation.push('DocsPage', {pageId, anchor});
+    return ({pageId, anchor}) => pushScreen('DocsPage', {pageId, anchor});
 }

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {Search} from 'lucide-react-native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +9,7 @@ import {PageRow} from '../PageRow';
 import {ChapterFooter} from './ChapterFooter';
 import {PageTitle} from './PageTitle';
 import {RelatedLinks} from './RelatedLinks';
+import {useScreenPusher} from 'app/hooks/useScreenPusher';
 
 function TopicCommands({topicId}) {
     const {t} = useTranslation('docs');
@@ -33,7 +33,7 @@ function TopicCommands({topicId}) {
  */
 export function PageView({page, anchor}) {
     const {t} = useTranslation('docs');
-    const navigation = useNavigation();
+    const pushScreen = useScreenPusher();
     const scrollerRef = useRef(null);
     const hasScrolledRef = useRef(false);
     const firstExample = page.kind === 'command' && page.blocks.find(({type}) => type === 'example');
@@ -61,7 +61,7 @@ export function PageView({page, anchor}) {
     return (
         <Screen>
             <Header title={t(page.kind === 'chapter' ? 'tabs.tutorial' : 'tabs.reference')}>
-                <IconButton icon={Search} label={t('search.open')} onPress={() => navigation.push('Docs', {shouldFocusSearch: true})} />
+                <IconButton icon={Search} label={t('search.open')} onPress={() => pushScreen('Docs', {shouldFocusSearch: true})} />
             </Header>
             <ScrollContent ref={scrollerRef}>
                 <PageTitle page={page} />

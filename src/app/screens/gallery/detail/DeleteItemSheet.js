@@ -18,7 +18,7 @@ import {useToast} from 'app/providers/ToastProvider';
 export function DeleteItemSheet({summary, localProgramId, visible, onClose}) {
     const {t} = useTranslation('gallery');
     const navigation = useNavigation();
-    const {galleryApi, galleryCache, programStore} = useServices();
+    const {galleryApi, galleryCache, galleryQueries, programStore, queryClient} = useServices();
     const {showToast} = useToast();
     const runStorageAction = useStorageAction();
     const deletion = useMutation({
@@ -35,6 +35,8 @@ export function DeleteItemSheet({summary, localProgramId, visible, onClose}) {
     function leaveScreen() {
         onClose();
         navigation.goBack();
+        // A screen lower in the stack may show the same item.
+        queryClient.invalidateQueries({queryKey: galleryQueries.buildItemQuery(summary.id).queryKey});
     }
 
     return (

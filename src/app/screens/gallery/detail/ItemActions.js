@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
-import {Code, CopyPlus, Play} from 'lucide-react-native';
+import {Check, Code, CopyPlus, Play} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ApiError} from 'infra/api/ApiError';
@@ -11,7 +11,7 @@ import {useToast} from 'app/providers/ToastProvider';
 import {useProgramActions} from 'app/hooks/useProgramActions';
 
 /**
- * Play, View Source and Save Copy.
+ * Play, View Source and Save Copy, which then opens that copy.
  * @param {{itemId: string, disabled: boolean}} props
  */
 export function ItemActions({itemId, disabled}) {
@@ -33,7 +33,11 @@ export function ItemActions({itemId, disabled}) {
             <Button icon={Play} label={t('play')} disabled={disabled} onPress={() => navigation.navigate('Console', {programRef})} />
             <ButtonRow>
                 <Button {...secondaryProps} icon={Code} label={t('viewSource')} onPress={() => navigation.navigate('Editor', {programRef})} />
-                <Button {...secondaryProps} icon={CopyPlus} label={t('saveCopy')} isBusy={copying.isPending} onPress={() => copying.mutate()} />
+                {copying.data?.originId === itemId ? (
+                    <Button {...secondaryProps} icon={Check} label={t('openSavedCopy')} onPress={() => openProgram(copying.data)} />
+                ) : (
+                    <Button {...secondaryProps} icon={CopyPlus} label={t('saveCopy')} isBusy={copying.isPending} onPress={() => copying.mutate()} />
+                )}
             </ButtonRow>
         </View>
     );

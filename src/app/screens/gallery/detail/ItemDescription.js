@@ -1,10 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import {GitFork} from 'lucide-react-native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {truncateText} from 'core/program/text';
 import {Button, Card, ListRow, Text} from 'app/components';
+import {useScreenPusher} from 'app/hooks/useScreenPusher';
 
 // A longer description is folded, so that the comments stay near the top of the screen.
 const FOLDED_LENGTH = 200;
@@ -38,7 +38,7 @@ function FoldedText({text}) {
  */
 export function ItemDescription({item: {description, origin}}) {
     const {t} = useTranslation('gallery');
-    const navigation = useNavigation();
+    const pushScreen = useScreenPusher();
 
     return (
         <>
@@ -49,7 +49,7 @@ export function ItemDescription({item: {description, origin}}) {
                         icon={GitFork}
                         title={t('editor:basedOn', {title: origin.title})}
                         subtitle={`@${origin.handle}`}
-                        onPress={() => navigation.push('GalleryItem', {itemId: origin.id})}
+                        onPress={() => pushScreen('GalleryItem', {itemId: origin.id})}
                     />
                 </Card>
             )}
