@@ -1,24 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
 import {test as base, expect} from '@playwright/test';
+import {listAccessibilityViolations} from './accessibility';
 
 // Notices of the browser and of React Native for Web that say nothing about the app.
 const IGNORED_MESSAGES =
     /Failed to load resource|GPU stall|software WebGL|willReadFrequently|`useNativeDriver` is not supported|props\.pointerEvents is deprecated|Blocked aria-hidden/;
-
-// The rules that apply to a native app: every control and picture has a name, and text has enough contrast.
-const ACCESSIBILITY_RULES = [
-    'aria-command-name',
-    'aria-dialog-name',
-    'aria-input-field-name',
-    'aria-progressbar-name',
-    'aria-toggle-field-name',
-    'button-name',
-    'color-contrast',
-    'image-alt',
-    'label',
-    'link-name',
-    'role-img-alt',
-];
 
 function collectProblems(context, problems) {
     context.on('weberror', (webError) => problems.push(webError.error().stack));
@@ -77,9 +62,9 @@ export const test = base.extend({
     async captureScreen({page}, provide, testInfo) {
         await provide(async (name) => {
             // The scan comes first: it takes long enough for pictures to decode.
-            const {violations} = await new AxeBuilder({page}).setLegacyMode().options({iframes: false, runOnly: ACCESSIBILITY_RULES}).analyze();
+            const violations = await listAccessibilityViolations(page);
             await page.screenshot({caret: 'initial', path: `build/screenshots/${name}-${testInfo.project.name.replace('screenshots-', '')}.png`});
-            expect.soft(violations.flatMap(({id, nodes}) => nodes.map((node) => `${name}: ${id}: ${node.html} ${node.any[0]?.message}`))).toEqual([]);
+            expect.soft(violations, name).toEqual([]);
         });
     },
 });
