@@ -1,23 +1,9 @@
-import {expectConsoleText, holdButtons, playProgram, waitForTicks} from '../support/console';
-import {readExample, waitForImportToastToClose} from '../support/library';
+import {expectConsoleText, holdButtons, playProgram, tapConsole, waitForTicks} from '../support/console';
+import {readExample, receiveProgram, waitForImportToastToClose} from '../support/library';
 import {expect, test} from '../support/test';
-import {RUN_COUNTER, TOUCH_MONITOR} from './programs';
+import {RUN_COUNTER} from './programs';
 import {getButton, pressSheetButton} from '../support/locators';
 import {setFileWritesFailing} from '../support/device';
-
-const ADVENTURE = `PAL 1
-PRINT "THE LIGHTHOUSE"
-PAL 0
-PRINT
-PRINT "A COLD WIND RATTLES"
-PRINT "THE DOOR. STAIRS"
-PRINT "LEAD UP."
-PRINT
-INPUT ">";C$
-DO
-IF BUTTON(0) THEN END
-WAIT VBL
-LOOP`;
 
 async function playAfterToast(page, fields) {
     await playProgram(page, fields);
@@ -27,7 +13,7 @@ async function playAfterToast(page, fields) {
 test('play and pause @layout', async ({page, captureScreen}) => {
     await playAfterToast(page, readExample('hop-hill'));
     await getButton(page, 'A').tap();
-    await waitForTicks(page, 30);
+    await waitForTicks(page, 150);
     await captureScreen('console-playing');
 
     const touch = await holdButtons(page, ['Right', 'A']);
@@ -39,13 +25,24 @@ test('play and pause @layout', async ({page, captureScreen}) => {
     await captureScreen('console-pause-menu');
 });
 
-test('keyboard @layout', async ({page, captureScreen}) => {
-    await playAfterToast(page, {name: 'The Lighthouse', sourceCode: ADVENTURE});
-    await expectConsoleText(page, '>');
-    await page.keyboard.type('go u');
-    await expectConsoleText(page, '>GO U');
-    await captureScreen('console-keyboard');
+test('a shooter', async ({page, captureScreen}) => {
+    await playAfterToast(page, readExample('star-patrol'));
+    await getButton(page, 'A').tap();
+    await waitForTicks(page, 240);
+    await captureScreen('console-shooter');
+});
 
+test('keyboard @layout', async ({page, captureScreen}) => {
+    await playAfterToast(page, readExample('the-lighthouse'));
+    await getButton(page, 'Enter').tap();
+    await waitForTicks(page, 180);
+    await page.keyboard.type('go n');
+    await waitForTicks(page, 20);
+    await captureScreen('console-keyboard');
+});
+
+test('keyboard hint @layout', async ({page, captureScreen}) => {
+    await playAfterToast(page, {name: 'Tiny Crypt', sourceCode: 'INPUT "YOUR NAME? ";N$\nREPEAT\nWAIT VBL\nUNTIL BUTTON(0)'});
     await getButton(page, 'Symbols').tap();
     await getButton(page, 'Enter').tap();
     await expect(page.getByText(/KEYBOARD OFF/)).toBeVisible();
@@ -53,9 +50,19 @@ test('keyboard @layout', async ({page, captureScreen}) => {
 });
 
 test('touchscreen @layout', async ({page, captureScreen}) => {
-    await playAfterToast(page, {name: 'Finger Paint', sourceCode: TOUCH_MONITOR});
-    await expectConsoleText(page, 'TOUCH ME');
+    await playAfterToast(page, readExample('brick-out'));
+    await tapConsole(page, {x: 80, y: 100});
+    await waitForTicks(page, 90);
     await captureScreen('console-touchscreen');
+});
+
+test('load failure', async ({page, captureScreen}) => {
+    await receiveProgram(page, readExample('hop-hill'));
+    await waitForImportToastToClose(page);
+    await page.evaluate(() => (window.shouldFailFileReads = true));
+    await getButton(page, 'Play Hop Hill').click();
+    await expect(getButton(page, 'Try again')).toBeVisible();
+    await captureScreen('console-load-failed');
 });
 
 test('finished and self-paused programs @layout', async ({page, captureScreen}) => {
