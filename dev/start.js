@@ -6,8 +6,8 @@ import {getServerPython} from '../scripts/serverPython';
 import {startPreviewServer} from './preview/server';
 import testLogins from './server/test_logins.json';
 import {writeSeedFiles} from './writeSeedFiles';
+import {PROJECT_DIRECTORY} from '../scripts/projectDirectory';
 
-const ROOT_DIRECTORY = path.join(__dirname, '..');
 const SEED_DIRECTORY = 'build/seed';
 const API_PORT = 8000;
 const PREVIEW_PORT = 8080;
@@ -18,8 +18,8 @@ const METRO_COMMAND = {name: 'metro', prefixColor: 'cyan', command: `react-nativ
 
 function prepareServerCommand(isFake) {
     try {
-        const python = path.relative(ROOT_DIRECTORY, getServerPython());
-        writeSeedFiles(path.join(ROOT_DIRECTORY, SEED_DIRECTORY));
+        const python = path.relative(PROJECT_DIRECTORY, getServerPython());
+        writeSeedFiles(path.join(PROJECT_DIRECTORY, SEED_DIRECTORY));
         const command = `${python} -m dev.server develop --port ${API_PORT} --seed-directory ${SEED_DIRECTORY}${isFake ? ' --fake' : ''}`;
         return {name: 'server', prefixColor: 'magenta', command};
     } catch (error) {
@@ -39,13 +39,13 @@ function printAddresses({previewUrl, hasServer}) {
 }
 
 async function startDevelopment() {
-    execFileSync(process.execPath, ['-r', '@babel/register', 'scripts/generate.js'], {cwd: ROOT_DIRECTORY, stdio: 'inherit'});
+    execFileSync(process.execPath, ['-r', '@babel/register', 'scripts/generate.js'], {cwd: PROJECT_DIRECTORY, stdio: 'inherit'});
     const preview = await startPreviewServer({port: PREVIEW_PORT});
     const serverCommand = prepareServerCommand(process.argv.includes('--fake-server'));
     printAddresses({previewUrl: preview.url, hasServer: serverCommand !== null});
 
     // concurrently forwards SIGINT and SIGTERM to each command's whole process tree.
-    const {commands, result} = concurrently([METRO_COMMAND, serverCommand].filter(Boolean), {cwd: ROOT_DIRECTORY});
+    const {commands, result} = concurrently([METRO_COMMAND, serverCommand].filter(Boolean), {cwd: PROJECT_DIRECTORY});
     const server = commands.find(({name}) => name === 'server');
     server?.close.subscribe(({exitCode}) => exitCode > 0 && console.error(OFFLINE_NOTICE));
     try {

@@ -5,8 +5,8 @@ import path from 'node:path';
 import libraryTexts from 'app/i18n/en/library.json';
 import testLogins from '../dev/server/test_logins.json';
 import {startBundle} from './bundles/startBundle';
+import {PROJECT_DIRECTORY} from './projectDirectory';
 
-const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build', 'bundles');
 const API_URL = 'https://dotcade.example';
 const DEVELOPMENT_PATH = /^(dev|e2e|scripts|test)\/|\/__tests__\/|\.web\.js$|^node_modules\/(react-dom|react-native-web|canvaskit-wasm)\//;

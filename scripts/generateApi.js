@@ -6,9 +6,9 @@ import path from 'node:path';
 import {highlightLine} from 'core/basic/highlight';
 import {KEYWORDS} from 'core/basic/lexer/keywords';
 import {getServerPython} from './serverPython';
+import {PROJECT_DIRECTORY} from './projectDirectory';
 
-const ROOT_DIRECTORY = path.join(__dirname, '..');
-const TYPE_GENERATOR = path.join(ROOT_DIRECTORY, 'node_modules', 'openapi-typescript', 'bin', 'cli.js');
+const TYPE_GENERATOR = path.join(PROJECT_DIRECTORY, 'node_modules', 'openapi-typescript', 'bin', 'cli.js');
 
 function generateFiles() {
     const openApiDocument = execFileSync(getServerPython(), ['-m', 'dotcade_server.openapi'], {encoding: 'utf8'});
@@ -22,7 +22,7 @@ function generateFiles() {
 }
 
 for (const [fileName, expectedText] of Object.entries(generateFiles())) {
-    const filePath = path.join(ROOT_DIRECTORY, fileName);
+    const filePath = path.join(PROJECT_DIRECTORY, fileName);
     if (!process.argv.includes('--check')) {
         fs.writeFileSync(filePath, expectedText);
     } else if (fs.readFileSync(filePath, 'utf8') !== expectedText) {

@@ -3,8 +3,7 @@ import http from 'node:http';
 import path from 'node:path';
 import esbuild from 'esbuild';
 import sirv from 'sirv';
-
-const PROJECT_DIRECTORY = path.join(__dirname, '..', '..');
+import {PROJECT_DIRECTORY} from '../../scripts/projectDirectory';
 
 const BUILD_OPTIONS = {
     absWorkingDir: PROJECT_DIRECTORY,

@@ -8,8 +8,7 @@ import axios from 'axios';
 import testLogins from '../../dev/server/test_logins.json';
 import {writeSeedFiles} from '../../dev/writeSeedFiles';
 import {getServerPython} from '../../scripts/serverPython';
-
-const ROOT_DIRECTORY = path.join(__dirname, '..', '..');
+import {PROJECT_DIRECTORY} from '../../scripts/projectDirectory';
 
 /**
  * @typedef {object} ServerOptions
@@ -35,7 +34,7 @@ const ROOT_DIRECTORY = path.join(__dirname, '..', '..');
 export const TEST_LOGINS = testLogins;
 
 async function spawnServer(serverArguments, environment) {
-    const options = {cwd: ROOT_DIRECTORY, env: {...process.env, ...environment}, stdio: ['pipe', 'pipe', 'inherit']};
+    const options = {cwd: PROJECT_DIRECTORY, env: {...process.env, ...environment}, stdio: ['pipe', 'pipe', 'inherit']};
     const child = spawn(getServerPython(), ['-m', 'dev.server', 'test', ...serverArguments], options);
     const exit = once(child, 'exit');
     const {value: url} = await readline.createInterface({input: child.stdout})[Symbol.asyncIterator]().next();

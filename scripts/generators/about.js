@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {dependencies, version} from '../../package.json';
+import {PROJECT_DIRECTORY} from '../projectDirectory';
 
-const PROJECT_DIRECTORY = path.join(__dirname, '..', '..');
 const FONT_LICENSE_FILES = {'JetBrains Mono': 'JetBrainsMono-OFL.txt', Silkscreen: 'Silkscreen-OFL.txt'};
 
 // Joins hard-wrapped lines, so that paragraphs wrap to the phone's width.
