@@ -4,7 +4,7 @@ import {createBrowserEditorAdapters} from './editor/createBrowserEditorAdapters'
 import {createBrowserGalleryAdapters} from './gallery/createBrowserGalleryAdapters';
 import {createBrowserSharingAdapters} from './sharing/createBrowserSharingAdapters';
 import {createBrowserStorageAdapters} from './storage/createBrowserStorageAdapters';
-import {createSkiaImageScaler} from 'infra/images/skiaImageScaler';
+import {createSkiaImageScaler} from 'infra/images/createSkiaImageScaler';
 
 /** @returns {object} The preview's adapters by port name. */
 export function createBrowserAdapters() {

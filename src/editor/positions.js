@@ -1,3 +1,5 @@
+import {clamp} from 'core/clamp';
+
 /**
  * @param {import('@codemirror/state').Line} line
  * @returns {number} The offset of the line's first non-blank character, or of its end if it is blank.
@@ -12,6 +14,6 @@ export function getCodeStart(line) {
  * @returns {number}
  */
 export function getOffset(doc, {line: lineNumber, column}) {
-    const line = doc.line(Math.max(1, Math.min(lineNumber, doc.lines)));
+    const line = doc.line(clamp(lineNumber, 1, doc.lines));
     return column ? Math.min(line.from + column - 1, line.to) : getCodeStart(line);
 }

@@ -2,7 +2,8 @@ import {createStyleHook, RADIUS, TOUCH_TARGET, useTheme} from 'app/theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-const CHIP_HEIGHT = 36;
+/** The height of a chip in points, without its hit slop. */
+export const CHIP_HEIGHT = 36;
 
 /**
  * A small pill for a filter or a suggestion. Other props go to `Touchable`.

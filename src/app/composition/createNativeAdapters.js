@@ -4,7 +4,7 @@ import {createNativeEditorAdapters} from 'infra/editor/createNativeEditorAdapter
 import {createNativeGalleryAdapters} from 'infra/gallery/createNativeGalleryAdapters';
 import {createNativeSharingAdapters} from 'infra/sharing/createNativeSharingAdapters';
 import {createNativeStorageAdapters} from 'infra/storage/createNativeStorageAdapters';
-import {createSkiaImageScaler} from 'infra/images/skiaImageScaler';
+import {createSkiaImageScaler} from 'infra/images/createSkiaImageScaler';
 
 /** @returns {object} The phone's adapters by port name. */
 export function createNativeAdapters() {

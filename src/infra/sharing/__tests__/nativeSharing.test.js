@@ -4,7 +4,7 @@ import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
 import {nativeFilePicker} from '../nativeFilePicker';
 import {nativeFileSharer} from '../nativeFileSharer';
-import {createNativeIncomingLinks} from '../nativeIncomingLinks';
+import {createNativeIncomingLinks} from 'infra/sharing/createNativeIncomingLinks';
 
 jest.mock('@react-native-documents/picker', () => ({pick: jest.fn(), keepLocalCopy: jest.fn(), errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'}}));
 jest.mock('react-native-share', () => ({open: jest.fn()}));

@@ -1,4 +1,4 @@
-import {BEZEL_BORDER, BEZEL_FOOTER_HEIGHT, fitScreen, HEADER_HEIGHT, roundToPixel, SYSTEM_BUTTONS_HEIGHT} from './geometry';
+import {BEZEL_BORDER, BEZEL_FOOTER_HEIGHT, fitScreen, HEADER_HEIGHT, MAX_KEYBOARD_HEIGHT, roundToPixel, SYSTEM_BUTTONS_HEIGHT} from './geometry';
 
 const MARGIN = 4;
 const MIN_COLUMN_WIDTHS = {gamepad: 116, keyboard: 156, none: 96};
@@ -6,7 +6,6 @@ const MIN_COLUMN_SHARES = {gamepad: 0.175, keyboard: 0.21, none: 0.11};
 const MAX_PAD_SIZE = 200;
 const PAD_COLUMN_SHARE = 0.92;
 const PAD_HEIGHT_SHARE = 0.46;
-const MAX_KEYBOARD_HEIGHT = 304;
 const THIN_BEZEL = {top: BEZEL_BORDER, side: BEZEL_BORDER, bottom: BEZEL_BORDER};
 
 function computeControls({columnLefts: [leftColumn, rightColumn], columnWidth, top, bottom}) {

@@ -1,10 +1,9 @@
-import {BEZEL_BORDER, BEZEL_FOOTER_HEIGHT, fitScreen, HEADER_HEIGHT, NOTICE_HEIGHT, roundToPixel, SYSTEM_BUTTONS_HEIGHT} from './geometry';
+import {BEZEL_BORDER, BEZEL_FOOTER_HEIGHT, fitScreen, HEADER_HEIGHT, MAX_KEYBOARD_HEIGHT, NOTICE_HEIGHT, roundToPixel, SYSTEM_BUTTONS_HEIGHT} from './geometry';
 import {clamp} from 'core/clamp';
 
 const MAX_BEZEL_SIDE = 20;
 const MIN_CONTROLS_HEIGHT = 196;
 const MIN_CONTROLS_SHARE = 0.3;
-const MAX_KEYBOARD_HEIGHT = 304;
 const MAX_NOTICE_WIDTH = 480;
 const MIN_PAD_SIZE = 128;
 const MAX_PAD_SIZE = 220;

@@ -17,6 +17,9 @@ export const NOTICE_HEIGHT = 66;
 /** The height of the Start and Pause buttons, with their captions. */
 export const SYSTEM_BUTTONS_HEIGHT = 56;
 
+/** The largest height of a keyboard panel. */
+export const MAX_KEYBOARD_HEIGHT = 304;
+
 /**
  * @param {number} points
  * @param {number} pixelRatio

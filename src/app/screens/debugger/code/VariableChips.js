@@ -1,12 +1,11 @@
 import {List} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
 import {formatValue, formatVariableName, getVariableKey, hasValueChanged} from 'core/debugger/variables';
-import {Text, Touchable} from 'app/components';
+import {CHIP_HEIGHT, Text, Touchable} from 'app/components';
 import {createStyleHook, TOUCH_TARGET, useTheme} from 'app/theme';
 import {ChipRow} from '../ChipRow';
 
 const MAX_CHIP_COUNT = 10;
-const CHIP_HEIGHT = 36;
 const HIT_SLOP = (TOUCH_TARGET - CHIP_HEIGHT) / 2;
 
 /** @typedef {import('core/basic/runtime/inspection').VariableView} VariableView */

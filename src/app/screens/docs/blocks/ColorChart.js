@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {SYSTEM_PALETTE} from 'core/machine/frame';
 import {Card, Text} from 'app/components';
 import {createStyleHook} from 'app/theme';
+import {formatSystemColor} from 'core/image/formatSystemColor';
 
 /**
  * The console's 64 colors with their numbers.
@@ -12,9 +13,9 @@ export function ColorChart({block}) {
 
     return (
         <Card accessible role="img" aria-label={block.caption} style={styles.chart}>
-            {SYSTEM_PALETTE.map(([red, green, blue], color) => (
+            {SYSTEM_PALETTE.map((_, color) => (
                 <View key={color} style={styles.cell}>
-                    <View style={[styles.swatch, {backgroundColor: `rgb(${red}, ${green}, ${blue})`}]} />
+                    <View style={[styles.swatch, {backgroundColor: formatSystemColor(color)}]} />
                     <Text variant="footnote" color="textSecondary" align="center">
                         {color}
                     </Text>

@@ -1,6 +1,6 @@
 import {FilterMode, MipmapMode, Skia} from '@shopify/react-native-skia';
-import {toByteArray} from 'base64-js';
 import QuickLRU from 'quick-lru';
+import {decodeDataUri, formatPngUri} from 'core/image/dataUri';
 
 const CACHED_IMAGE_COUNT = 120;
 const MAX_SIDE = 2048;
@@ -8,7 +8,7 @@ const MAX_SIDE = 2048;
 // React Native's fetch reads file and HTTP URIs, but on Android no data URIs.
 async function readImageBytes(uri) {
     if (uri.startsWith('data:')) {
-        return toByteArray(uri.slice(uri.indexOf(',') + 1));
+        return decodeDataUri(uri);
     }
     const response = await fetch(uri);
     return new Uint8Array(await response.arrayBuffer());
@@ -24,7 +24,7 @@ function drawEnlarged(image, pixelWidth) {
     const snapshot = surface.makeImageSnapshot();
     const base64 = snapshot.encodeToBase64();
     [snapshot, surface, image].forEach((resource) => resource.dispose());
-    return `data:image/png;base64,${base64}`;
+    return formatPngUri(base64);
 }
 
 /** @returns {import('core/ports/imageScaler').ImageScaler} */
