@@ -4,6 +4,6 @@ export function createFakeSharingAdapters() {
         filePicker: {pickFile: jest.fn(async () => null)},
         fileSharer: {shareFile: jest.fn(async () => {}), shareLink: jest.fn(async () => {})},
         incomingLinks: {subscribe: jest.fn(() => () => {}), readFile: jest.fn()},
-        clipboard: {readText: jest.fn(async () => ''), writeText: jest.fn(async () => {})},
+        clipboard: {readText: jest.fn(async () => '')},
     };
 }

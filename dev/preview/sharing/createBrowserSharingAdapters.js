@@ -31,6 +31,10 @@ const incomingLinks = {
 
 /** @returns {object} The adapters of core/ports/sharing by port name. A shared file is downloaded and a shared link is copied. */
 export function createBrowserSharingAdapters() {
-    const clipboard = {readText: () => navigator.clipboard.readText(), writeText: (text) => navigator.clipboard.writeText(text)};
-    return {filePicker: {pickFile}, fileSharer: {shareFile: downloadFile, shareLink: clipboard.writeText}, incomingLinks, clipboard};
+    return {
+        filePicker: {pickFile},
+        fileSharer: {shareFile: downloadFile, shareLink: (url) => navigator.clipboard.writeText(url)},
+        incomingLinks,
+        clipboard: {readText: () => navigator.clipboard.readText()},
+    };
 }

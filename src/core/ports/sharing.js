@@ -29,7 +29,6 @@
  * `services.clipboard`
  * @typedef {object} Clipboard
  * @property {() => Promise<string>} readText
- * @property {(text: string) => Promise<void>} writeText
  */
 
 export {};

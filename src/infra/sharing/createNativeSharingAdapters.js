@@ -9,6 +9,6 @@ export function createNativeSharingAdapters() {
         filePicker: nativeFilePicker,
         fileSharer: nativeFileSharer,
         incomingLinks: createNativeIncomingLinks(),
-        clipboard: {readText: () => Clipboard.getString(), writeText: async (text) => Clipboard.setString(text)},
+        clipboard: {readText: () => Clipboard.getString()},
     };
 }
