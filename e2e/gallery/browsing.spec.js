@@ -10,7 +10,7 @@ async function publishItems(author, count) {
     }
 }
 
-async function scrollUntilVisible(page, locator) {
+async function expectVisibleAfterScrolling(page, locator) {
     await expect(async () => {
         await page.getByTestId('gallery-grid').evaluate((grid) => (grid.scrollTop = grid.scrollHeight));
         expect(await locator.isVisible()).toBe(true);
@@ -54,18 +54,18 @@ test.describe('browsing', {tag: '@gallery'}, () => {
         await publishItems(author, 2 * PAGE_SIZE);
         await openGallery(page);
 
-        await scrollUntilVisible(page, getItemCards(page, 'Hop Hill'));
+        await expectVisibleAfterScrolling(page, getItemCards(page, 'Hop Hill'));
     });
 
     test('a page that failed loads on Try again', async ({page, author}) => {
         await publishItems(author, PAGE_SIZE);
         await page.route(/cursor=/, (route) => route.abort(), {times: 1});
         await openGallery(page);
-        await scrollUntilVisible(page, getText(page, "Couldn't load more."));
+        await expectVisibleAfterScrolling(page, getText(page, "Couldn't load more."));
 
         await getButton(page.getByTestId('gallery-grid'), 'Try again').click();
 
-        await scrollUntilVisible(page, getItemCards(page, 'Hop Hill'));
+        await expectVisibleAfterScrolling(page, getItemCards(page, 'Hop Hill'));
     });
 
     test("an author's handle leads to their items", async ({page, author, item}) => {

@@ -35,7 +35,7 @@ function selectCheckpoints(versions, reason) {
 }
 
 /**
- * Thins a version history: it keeps the latest versions, fewer as they age, and each recent checkpoint save with the version before it.
+ * Prunes a version history: it keeps the latest versions, fewer as they age, and each recent checkpoint save with the version before it.
  * @template {{savedAtMs: number, reason: string}} Version
  * @param {Version[]} versions Newest first.
  * @returns {Version[]} Newest first.

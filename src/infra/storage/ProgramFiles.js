@@ -84,7 +84,7 @@ export class ProgramFiles {
         await this.#writeProgram(program, this.#describeFile(current.file.generation + 1, 'sync'));
     }
 
-    /** Thins the history. */
+    /** Prunes the history. */
     async removeObsoleteFiles(id) {
         await this.#removeFiles(id, selectObsoleteFileNames(await this.#listFileNames(id)));
     }
@@ -125,7 +125,7 @@ export class ProgramFiles {
         }
     }
 
-    // Every file newer than `current` failed its checksum. Left in place, it would count as a version during thinning.
+    // Every file newer than `current` failed its checksum. Left in place, it would count as a version during pruning.
     async #removeDamagedFiles(id, current) {
         const newerFiles = (await this.#listFiles(id)).filter((file) => current === null || compareGenerationFiles(file, current.file) < 0);
         await this.#removeFiles(id, newerFiles.map(getGenerationFileName));

@@ -1,7 +1,7 @@
 import {selectRetainedVersions} from 'core/program/retention';
 
 /**
- * What a generation file's name says. The name carries all that thinning needs, so a save reads no older file.
+ * What a generation file's name says. The name carries all that pruning needs, so a save reads no older file.
  * @typedef {object} GenerationFile
  * @property {number} generation Incremented when the content changes. Each generation is one version in the history.
  * @property {number} amendment Incremented when only metadata changes, such as the sync state or an automatic thumbnail.

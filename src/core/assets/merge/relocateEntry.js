@@ -6,7 +6,7 @@ const GENERAL_INDICES = [4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14];
 const TYPE_WORDS = {font: 'FONT', palettes: 'PALETTES', characters: 'CHARS', map: 'BG', sound: 'SOUND', custom: ''};
 const MAX_PREFIX_LENGTH = 12;
 // With the longest type word, a name of this length fills a comment.
-const MAX_NAME_LENGTH = 22;
+const MAX_ASSET_NAME_LENGTH = 22;
 
 function listCandidateIndices(entry) {
     const type = getAssetType(entry);
@@ -30,7 +30,7 @@ function buildComment(entry, sourceName) {
     const asciiName = sourceName.normalize('NFD').replace(/[\u0300-\u036f']/g, '');
     const prefix = shortenName(asciiName.replace(/^the |[^a-z0-9]/gi, ' '), MAX_PREFIX_LENGTH) || 'ADDED';
     const ownName = getAssetName(entry.comment) || (GENERAL_INDICES.includes(entry.index) ? entry.index : '');
-    const name = isMainEntry(entry) ? prefix : shortenName(`${prefix} ${ownName}`, MAX_NAME_LENGTH);
+    const name = isMainEntry(entry) ? prefix : shortenName(`${prefix} ${ownName}`, MAX_ASSET_NAME_LENGTH);
     return `${name} ${TYPE_WORDS[getAssetType(entry)]}`.trim();
 }
 

@@ -23,7 +23,7 @@ const MAX_DISTINCT_CELL_COUNT = 2 * CHARACTER_COUNT;
  * @property {boolean} isBackgroundRemoved Whether an opaque color became transparent.
  */
 
-function deduplicate(arrays) {
+function deduplicateArrays(arrays) {
     const indicesByKey = new Map();
     const distinctArrays = [];
     const indices = arrays.map((array) => {
@@ -50,7 +50,7 @@ function layOutAsSheet({columnCount, rowCount}, cellValues) {
 }
 
 function layOutAsTiles(cellValues) {
-    const {distinctArrays, indices} = deduplicate([BLANK_CHARACTER, ...cellValues]);
+    const {distinctArrays, indices} = deduplicateArrays([BLANK_CHARACTER, ...cellValues]);
     return {characters: distinctArrays, indices: indices.slice(1)};
 }
 
@@ -81,7 +81,7 @@ function checkCharacterCount(count, maxCount, {width, height}) {
 export function convertPicture(bytes, {maxPaletteCount}) {
     const picture = readPictureCells(bytes);
     const {width, height, scale, background, columnCount, rowCount} = picture;
-    const distinctCells = deduplicate(picture.cells);
+    const distinctCells = deduplicateArrays(picture.cells);
     checkCharacterCount(distinctCells.distinctArrays.length, MAX_DISTINCT_CELL_COUNT, picture);
     const {palettes, convertedCells} = convertCells(distinctCells.distinctArrays, {background, maxPaletteCount});
     const cells = distinctCells.indices.map((index) => convertedCells[index]);

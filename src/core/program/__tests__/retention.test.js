@@ -8,7 +8,7 @@ function buildSaves(count, {startMs = 0, intervalMs = 2000, reason = 'edit'} = {
     return Array.from({length: count}, (_, index) => ({savedAtMs: startMs + index * intervalMs, reason}));
 }
 
-function thinAfterEachSave(saves) {
+function pruneAfterEachSave(saves) {
     return saves.reduce((versions, save) => selectRetainedVersions([save, ...versions]), []);
 }
 
@@ -17,7 +17,7 @@ it('bounds any history and keeps its newest version', () => {
 
     fc.assert(
         fc.property(fc.array(saveArbitrary, {minLength: 1, maxLength: 300, size: 'max'}), (saves) => {
-            const versions = thinAfterEachSave(saves);
+            const versions = pruneAfterEachSave(saves);
 
             expect(versions.length).toBeLessThanOrEqual(MAX_RETAINED_VERSIONS);
             expect(versions[0]).toBe(saves.at(-1));
@@ -26,14 +26,14 @@ it('bounds any history and keeps its newest version', () => {
     );
 });
 
-it('thins an hour of autosaves to fewer than 20 versions', () => {
-    expect(thinAfterEachSave(buildSaves(1800)).length).toBeLessThan(20);
+it('prunes an hour of autosaves to fewer than 20 versions', () => {
+    expect(pruneAfterEachSave(buildSaves(1800)).length).toBeLessThan(20);
 });
 
 it('keeps the last version of the previous day through a day of edits', () => {
     const previousDay = buildSaves(50);
 
-    const versions = thinAfterEachSave([...previousDay, ...buildSaves(1000, {startMs: DAY_MS, intervalMs: 60000})]);
+    const versions = pruneAfterEachSave([...previousDay, ...buildSaves(1000, {startMs: DAY_MS, intervalMs: 60000})]);
 
     expect(versions).toContain(previousDay.at(-1));
 });
@@ -41,7 +41,7 @@ it('keeps the last version of the previous day through a day of edits', () => {
 it.each(['tool', 'sync', 'restore', 'conflict'])('keeps the version before a save with reason %s through later edits', (reason) => {
     const earlierSaves = buildSaves(3);
 
-    const versions = thinAfterEachSave([...earlierSaves, {savedAtMs: 7000, reason}, ...buildSaves(2000, {startMs: 8000, intervalMs: DAY_MS / 4})]);
+    const versions = pruneAfterEachSave([...earlierSaves, {savedAtMs: 7000, reason}, ...buildSaves(2000, {startMs: 8000, intervalMs: DAY_MS / 4})]);
 
     expect(versions).toContain(earlierSaves.at(-1));
 });
@@ -49,7 +49,7 @@ it.each(['tool', 'sync', 'restore', 'conflict'])('keeps the version before a sav
 it('keeps the version before a tool save through many downloads', () => {
     const [edit] = buildSaves(1);
 
-    const versions = thinAfterEachSave([edit, {savedAtMs: 1, reason: 'tool'}, ...buildSaves(100, {startMs: 2, reason: 'sync'})]);
+    const versions = pruneAfterEachSave([edit, {savedAtMs: 1, reason: 'tool'}, ...buildSaves(100, {startMs: 2, reason: 'sync'})]);
 
     expect(versions).toContain(edit);
 });

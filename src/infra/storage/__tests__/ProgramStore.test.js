@@ -149,7 +149,7 @@ describe('history', () => {
         await expect(store.restoreVersion(id, 9)).rejects.toThrow('VERSION_NOT_FOUND');
     });
 
-    it('thins autosaves but keeps the version before a tool save', async () => {
+    it('prunes autosaves but keeps the version before a tool save', async () => {
         await store.updateProgram(id, {dataDisk: [buildEntry(2)]}, {reason: 'tool'});
 
         for (let editCount = 0; editCount < 300; editCount++) {
