@@ -51,13 +51,13 @@ def create_client(app):
     """Return a function that makes a client, signed in to a new account if it is given a handle."""
     with ExitStack() as stack:
 
-        def create(handle=None, address="192.0.2.1"):
+        def build_client(handle=None, address="192.0.2.1"):
             client = stack.enter_context(TestClient(app, client=(address, 50000)))
             if handle:
                 client.headers.update(build_auth_header(register_account(client, handle).json()["token"]))
             return client
 
-        yield create
+        yield build_client
 
 
 @pytest.fixture

@@ -9,11 +9,11 @@ from tests.support.builders import SOURCE_CODE, build_archive
 
 @pytest.fixture
 def write_file(tmp_path):
-    def write(file_name, data):
+    def write_temporary_file(file_name, data):
         (tmp_path / file_name).write_bytes(data)
         return str(tmp_path / file_name)
 
-    return write
+    return write_temporary_file
 
 
 def test_reports_lists_the_item_and_each_reason(run_admin, anonymous, item):

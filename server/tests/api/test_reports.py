@@ -8,11 +8,11 @@ pytestmark = pytest.mark.settings(reporter_min_age_days=0)
 
 @pytest.fixture
 def send_reports(create_client, item):
-    def send(account_count):
+    def send_from_accounts(account_count):
         for index in range(account_count):
             report_item(create_client(f"reporter_{index}"), item).raise_for_status()
 
-    return send
+    return send_from_accounts
 
 
 @pytest.mark.parametrize(("account_count", "expected_status"), [(2, "published"), (3, "hidden")])
