@@ -141,6 +141,11 @@ export class HeadlessConsole {
         return this.cachedColors[y * SCREEN_WIDTH + x];
     }
 
+    /** @returns {boolean} Whether the latest frame's audio has a sample other than 0. */
+    isAudible() {
+        return this.emulator.audioLeft.some((sample) => sample !== 0);
+    }
+
     /** @returns {object} The Emulator's status. */
     getStatus() {
         return this.emulator.getStatus();

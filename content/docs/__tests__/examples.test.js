@@ -2,7 +2,7 @@ import {convertFrameToColors} from 'core/machine/frame';
 import {readScreenText} from 'core/machine/screenText';
 import {GamepadButton} from 'test/HeadlessConsole';
 import {runSample} from '../../../scripts/generators/docs/runSample';
-import {buildProgram, isAudible, listBlocks, startExample} from './support/compiledDocs';
+import {buildProgram, listBlocks, startExample} from './support/compiledDocs';
 
 const EXAMPLES = listBlocks('example');
 const FRAME_COUNT = 300;
@@ -38,8 +38,8 @@ describe('the examples', () => {
     it.each(EXAMPLES.filter(({sourceCode}) => UNCONDITIONAL_SOUND.test(sourceCode)))('$label is audible', ({label}) => {
         const headlessConsole = startExample(label);
 
-        headlessConsole.runUntil(() => isAudible(headlessConsole), {input: {gamepads: [GamepadButton.A, 0]}});
+        headlessConsole.runUntil(() => headlessConsole.isAudible(), {input: {gamepads: [GamepadButton.A, 0]}});
 
-        expect(isAudible(headlessConsole)).toBe(true);
+        expect(headlessConsole.isAudible()).toBe(true);
     });
 });

@@ -2,7 +2,7 @@ import {CYCLES_PER_FRAME} from 'core/basic/limits';
 import {getEntry} from 'core/program/dataDisk';
 import {GamepadButton} from 'test/HeadlessConsole';
 import {BUILT_IN_PROGRAMS, runSample} from '../../../scripts/generators/docs/runSample';
-import {isAudible, startExample} from './support/compiledDocs';
+import {startExample} from './support/compiledDocs';
 
 const SPRITE_REGISTERS = 0xfe00;
 const SPRITE_OFFSET = 32;
@@ -53,7 +53,7 @@ describe('the steps that use a tool', () => {
 
         headlessConsole.holdButtons(GamepadButton.A, 4);
 
-        expect(isAudible(headlessConsole)).toBe(true);
+        expect(headlessConsole.isAudible()).toBe(true);
     });
 
     it('store a wall of the maze editor at the stated offset', () => {

@@ -40,11 +40,3 @@ export function startExample(label, emulatorOptions) {
     headlessConsole.runFrames(4);
     return headlessConsole;
 }
-
-/**
- * @param {HeadlessConsole} headlessConsole
- * @returns {boolean} Whether the latest frame has a non-zero sample.
- */
-export function isAudible({emulator}) {
-    return emulator.audioLeft.some((sample) => sample !== 0);
-}

@@ -2,7 +2,6 @@ import {HeadlessConsole} from 'test/HeadlessConsole';
 import {
     getListPoint,
     getRollPoint,
-    isAudible,
     NO_TRACK,
     Note,
     openSong,
@@ -49,7 +48,7 @@ it('stops at the second tap on Play', () => {
 
     composer.tapRepeatedly(ToolbarButton.PLAY, 2);
 
-    expect(isAudible(composer)).toBe(false);
+    expect(composer.isAudible()).toBe(false);
 });
 
 it('repeats the track, with the notes added since Play', () => {
@@ -58,7 +57,7 @@ it('repeats the track, with the notes added since Play', () => {
 
     composer.runFrames(FRAMES_PER_PATTERN);
 
-    expect(isAudible(composer)).toBe(true);
+    expect(composer.isAudible()).toBe(true);
 });
 
 it('leaves the tracks unchanged', () => {

@@ -4,7 +4,6 @@ import {
     getListPoint,
     getSliderPoint,
     getSound,
-    isAudible,
     ListButton,
     SOUND_ENTRY,
     SoundButton,
@@ -71,16 +70,16 @@ describe('feedback', () => {
     it('plays the sound after an edit', () => {
         composer.tapScreen(SoundButton.TRIANGLE);
 
-        expect(isAudible(composer)).toBe(true);
+        expect(composer.isAudible()).toBe(true);
     });
 
     it('ends a sustained sound within a second', () => {
         composer.tapScreen(ToolbarButton.PLAY);
-        composer.runUntil(() => isAudible(composer));
+        composer.runUntil(() => composer.isAudible());
 
         composer.runFrames(60);
 
-        expect(isAudible(composer)).toBe(false);
+        expect(composer.isAudible()).toBe(false);
     });
 
     it('draws a lower envelope for a lower sustain', () => {

@@ -160,8 +160,3 @@ export function createSoundEntry({patterns = [[0, NO_TRACK, NO_TRACK, NO_TRACK]]
     });
     return createEntry(SOUND_ENTRY, bytes);
 }
-
-/** Returns whether the latest frame's audio has a sample other than 0. */
-export function isAudible(composer) {
-    return composer.emulator.audioLeft.some((sample) => sample !== 0);
-}
