@@ -106,7 +106,7 @@ test.describe('typing', {tag: '@editor'}, () => {
         await expectEditorText(page, 'CLS');
     });
 
-    // scripts/benchEditor.js measures the time. This checks its cause: the DOM does not grow with the text.
+    // scripts/bench/editor.js measures the time. This checks its cause: the DOM does not grow with the text.
     for (const [size, sourceCode] of Object.entries(SOURCES_BY_SIZE)) {
         test(`typing in ${size} renders only a window of the text`, async ({page}) => {
             await startTyping(page, sourceCode);

@@ -48,7 +48,7 @@ export async function readConsolePixels(page) {
  * @param {Page} page
  * @returns {Promise<string>}
  */
-export async function readConsoleText(page) {
+async function readConsoleText(page) {
     return decodeConsoleText(await readConsolePixels(page));
 }
 
