@@ -1,4 +1,4 @@
-import {submitCredentials} from '../support/account';
+import {signIn, submitCredentials} from '../support/account';
 import {expectConsoleText} from '../support/console';
 import {chooseEditorMenuItem, createProgram, getActiveLine, setEditorText} from '../support/editor';
 import {chooseProgramAction, receiveProgram} from '../support/library';
@@ -143,6 +143,24 @@ test.describe('publishing', {tag: '@gallery'}, () => {
 
         const [{webUrl}] = await user.listOwnItems();
         await expect.poll(() => readClipboard(page)).toBe(webUrl);
+    });
+
+    test('Send offers no address once the account is deleted', async ({page}) => {
+        const credentials = {handle: 'former_author', password: 'test-password'};
+        await signIn(page, credentials, 'Create account');
+        await publishGreeter(page);
+        await getButton(page, 'Settings').click();
+        await getButton(page, /former_author/).click();
+
+        await getButton(page, 'Delete account').click();
+        await page.getByLabel('Password', {exact: true}).fill(credentials.password);
+        await pressSheetButton(page, 'Delete account');
+        await getHeading(page, 'Settings').waitFor();
+        await getButton(page, 'Back').click();
+        await chooseProgramAction(page, 'Greeter', 'Send');
+
+        await expect(getButton(page, /^Publish to the Gallery/)).toBeVisible();
+        await expect(getButton(page, /^Send the Gallery link/)).toBeHidden();
     });
 
     test('deleting the local program leaves the gallery item', async ({page, user}) => {
