@@ -6,7 +6,7 @@ import {createAnalysis} from './analysis';
 import {createBasicLanguage} from './basicLanguage';
 import {breakpointGutter, setBreakpoints} from './breakpoints';
 import {EDITOR_COMMANDS, goToLine, insertText, replaceText} from './commands';
-import {errorMarker, setError} from './errorMarker';
+import {errorField, errorMarker, setError} from './errorMarker';
 import {highlighting} from './highlighting';
 import {createInput} from './input';
 import {PageEvent, PageRequest} from './protocol';
@@ -91,7 +91,9 @@ export function createEditor({parent, analysisWorker, postEvent}) {
     return {
         handleRequest: (request) => requestHandlers[request.type](request),
         revealCursor() {
-            if (view.hasFocus || searchPanelOpen(view.state)) {
+            // The error bar shrinks the page, and must not hide the line that it describes.
+            const isOnErrorLine = view.state.field(errorField, false)?.line === view.state.doc.lineAt(view.state.selection.main.head).number;
+            if (view.hasFocus || searchPanelOpen(view.state) || isOnErrorLine) {
                 view.dispatch({scrollIntoView: true});
             }
         },

@@ -67,7 +67,7 @@ function SymbolKeys({page}) {
 export const SymbolRow = memo(SymbolKeys);
 
 const useStyles = createStyleHook(({colors}) => ({
-    keys: {paddingHorizontal: 4},
+    keys: {paddingHorizontal: 2},
     key: {width: TOUCH_TARGET, height: TOUCH_TARGET, padding: 2},
     keyCap: {flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 8, backgroundColor: colors.control},
     symbol: {fontSize: 17},
