@@ -2,11 +2,11 @@
 import {execFileSync} from 'node:child_process';
 import path from 'node:path';
 import concurrently from 'concurrently';
+import {PROJECT_DIRECTORY} from '../scripts/projectDirectory';
 import {getServerPython} from '../scripts/serverPython';
 import {startPreviewServer} from './preview/server';
 import testLogins from './server/test_logins.json';
 import {writeSeedFiles} from './writeSeedFiles';
-import {PROJECT_DIRECTORY} from '../scripts/projectDirectory';
 
 const SEED_DIRECTORY = 'build/seed';
 const API_PORT = 8000;

@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import generateBuiltInPrograms from '../scripts/generators/builtInPrograms';
 import {encodeArchive} from 'core/program/archive';
 import {parseNxText} from 'core/program/nxFormat';
+import generateBuiltInPrograms from '../scripts/generators/builtInPrograms';
 
 function writeArchive(outputDirectory, {id, name, kind, description, nxText, thumbnailBase64}) {
     const fileName = `${id}.dotcade`;

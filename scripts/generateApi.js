@@ -5,8 +5,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {highlightLine} from 'core/basic/highlight';
 import {KEYWORDS} from 'core/basic/lexer/keywords';
-import {getServerPython} from './serverPython';
 import {PROJECT_DIRECTORY} from './projectDirectory';
+import {getServerPython} from './serverPython';
 
 const TYPE_GENERATOR = path.join(PROJECT_DIRECTORY, 'node_modules', 'openapi-typescript', 'bin', 'cli.js');
 

@@ -1,8 +1,8 @@
 import {Emulator, NO_INPUT} from 'core/emulator/Emulator';
 import {convertFrameToColors, SCREEN_WIDTH} from 'core/machine/frame';
+import {Button} from 'core/machine/registers';
 import {readScreenText} from 'core/machine/screenText';
 import {parseNxText} from 'core/program/nxFormat';
-import {Button} from 'core/machine/registers';
 
 /** @typedef {{x: number, y: number}} Point A position in console pixels. */
 

@@ -1,9 +1,9 @@
+import 'app/i18n';
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {render, screen, userEvent} from '@testing-library/react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {createServices} from 'app/composition/createServices';
-import 'app/i18n';
 import {AppProviders} from 'app/providers/AppProviders';
 import {createFakeAdapters} from './createFakeAdapters';
 

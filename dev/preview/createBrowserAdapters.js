@@ -1,10 +1,10 @@
+import {createSkiaImageScaler} from 'infra/images/createSkiaImageScaler';
 import {createBrowserApiAdapters} from './api/createBrowserApiAdapters';
 import {createBrowserConsoleAdapters} from './console/createBrowserConsoleAdapters';
 import {createBrowserEditorAdapters} from './editor/createBrowserEditorAdapters';
 import {createBrowserGalleryAdapters} from './gallery/createBrowserGalleryAdapters';
 import {createBrowserSharingAdapters} from './sharing/createBrowserSharingAdapters';
 import {createBrowserStorageAdapters} from './storage/createBrowserStorageAdapters';
-import {createSkiaImageScaler} from 'infra/images/createSkiaImageScaler';
 
 /** @returns {object} The preview's adapters by port name. */
 export function createBrowserAdapters() {

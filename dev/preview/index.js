@@ -1,7 +1,7 @@
+import './page.css';
 import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web';
 import {AppRegistry} from 'react-native';
 import {App} from 'app/App';
-import './page.css';
 
 async function startPreview() {
     await LoadSkiaWeb({locateFile: (fileName) => `/${fileName}`});

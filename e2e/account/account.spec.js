@@ -1,8 +1,8 @@
 import {buildCredentials} from 'test/api/buildCredentials';
-import {GREETER} from '../support/ApiAccount';
 import {goBack} from '../gallery/galleryActions';
 import {expect, test} from '../gallery/galleryTest';
 import {submitCredentials} from '../support/account';
+import {GREETER} from '../support/ApiAccount';
 import {getProgramCards, receiveProgram} from '../support/library';
 import {getButton, getField, getText, pressSheetButton} from '../support/locators';
 

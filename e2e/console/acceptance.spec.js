@@ -1,8 +1,8 @@
 import {expectConsolePixel, expectConsoleText, getConsoleScreen, readConsolePixels} from '../support/console';
 import {createAndRunProgram, createProgram, focusCode, getCodeField, runProgram} from '../support/editor';
+import {getButton, pressSheetButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {MOVING_SPRITE, SPRITE_COLOR} from './programs';
-import {getButton, pressSheetButton} from '../support/locators';
 
 // A vertical stripe at x = 80, which the raster handler shifts by a sine of the line number.
 const WAVY_STRIPE = `FILL $8010,8,255

@@ -1,9 +1,9 @@
 import {expectConsoleText, holdButtons, playProgram, tapConsole, waitForTicks} from '../support/console';
+import {setFileWritesFailing} from '../support/device';
 import {readExample, receiveProgram, waitForImportToastToClose} from '../support/library';
+import {getButton, pressSheetButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {RUN_COUNTER} from './programs';
-import {getButton, pressSheetButton} from '../support/locators';
-import {setFileWritesFailing} from '../support/device';
 
 async function playAfterToast(page, fields) {
     await playProgram(page, fields);

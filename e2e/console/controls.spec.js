@@ -1,7 +1,7 @@
 import {dragOnConsole, expectConsoleText, holdButtons, locateButton, locateConsolePixel, playProgram, startTouches} from '../support/console';
+import {getButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {BUTTON_MONITOR, TOUCH_MONITOR} from './programs';
-import {getButton} from '../support/locators';
 
 async function locateMidpoint(page, firstName, secondName) {
     const [first, second] = [await locateButton(page, firstName), await locateButton(page, secondName)];

@@ -1,7 +1,7 @@
 import {expectConsoleText, getConsoleScreen, locateButton, playProgram, startTouches} from '../support/console';
+import {getButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {TWO_QUESTIONS} from './programs';
-import {getButton} from '../support/locators';
 
 async function tapKeys(page, names) {
     for (const name of names) {

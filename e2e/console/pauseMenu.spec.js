@@ -2,11 +2,11 @@ import {Emulator} from 'core/emulator/Emulator';
 import {encodeFramePng} from 'core/image/png';
 import {convertFrameToRgba} from 'core/machine/frame';
 import {expectConsoleText, playProgram} from '../support/console';
+import {receiveSharedFile} from '../support/device';
 import {chooseProgramAction, getProgramCards} from '../support/library';
+import {getButton, pressSheetButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {RUN_COUNTER} from './programs';
-import {getButton, pressSheetButton} from '../support/locators';
-import {receiveSharedFile} from '../support/device';
 
 const TWO_SCENES = 'PRINT "ONE"\nREPEAT\nWAIT VBL\nUNTIL BUTTON(0)\nPRINT "TWO"';
 

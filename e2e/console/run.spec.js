@@ -2,9 +2,9 @@ import {encodeProgramLink} from 'core/program/programLink';
 import {expectConsoleText, getConsoleScreen, holdButtons, playProgram, readConsolePixels} from '../support/console';
 import {createAndRunProgram, getActiveLine} from '../support/editor';
 import {getProgramCards, receiveUrl} from '../support/library';
+import {getButton, pressSheetButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {BUTTON_MONITOR, RUN_COUNTER} from './programs';
-import {getButton, pressSheetButton} from '../support/locators';
 
 const FAILING_SOURCE = 'X=1\nIF X THEN\nPOKE 70000,1\nEND IF\nPRINT "UNREACHED"';
 

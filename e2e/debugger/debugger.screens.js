@@ -1,9 +1,9 @@
 import {playProgram, waitForTicks} from '../support/console';
 import {readExample, waitForImportToastToClose} from '../support/library';
+import {getButton, pressSheetButton, selectTab} from '../support/locators';
 import {expect, test} from '../support/test';
 import {COUNTDOWN, COUNTER, GREETER, SLOW_HANDLERS} from './programs';
 import {debugFromStart, expectText, getSourceLine, playInDebugger, pressButtons, selectChip} from './support';
-import {getButton, pressSheetButton, selectTab} from '../support/locators';
 
 test('a game in each tab @layout', async ({page, captureScreen}) => {
     test.slow();

@@ -1,10 +1,10 @@
 import {expectConsoleText, getConsoleScreen, holdButtons, playProgram, tapConsole} from '../support/console';
 import {chooseEditorMenuItem, createProgram, focusCode, getActiveLine, getBreakpoints, toggleBreakpoint} from '../support/editor';
 import {readExample} from '../support/library';
+import {getButton, pressSheetButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {COUNTDOWN, COUNTER, GREETER, TOUCH_PRINTER} from './programs';
 import {debugFromStart, expectText, getGroup, getSourceLine, playInDebugger, pressButtons} from './support';
-import {getButton, pressSheetButton} from '../support/locators';
 
 test.describe('opening the debugger @debugger', () => {
     test('the bug button opens it on the running game', async ({page}) => {

@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 import {playProgram} from '../support/console';
-import {getButton} from '../support/locators';
 import {waitForImportToastToClose} from '../support/library';
+import {getButton} from '../support/locators';
 
 /** @typedef {import('@playwright/test').Page} Page */
 

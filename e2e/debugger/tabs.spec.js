@@ -1,9 +1,9 @@
 import {decode} from 'fast-png';
 import {expectConsolePixel, expectConsoleText} from '../support/console';
+import {getButton, selectTab} from '../support/locators';
 import {expect, test} from '../support/test';
 import {COUNTDOWN, COUNTER, LAYERS, SLOW_HANDLERS} from './programs';
 import {debugFromStart, expectText, getGroup, getSourceLine, playInDebugger, pressButtons, selectChip} from './support';
-import {getButton, selectTab} from '../support/locators';
 
 test.describe('Code @debugger', () => {
     test('stops at a breakpoint and steps into a SUB', async ({page}) => {

@@ -1,7 +1,7 @@
 import {createProgram} from '../support/editor';
+import {getButton, getHeading, pressSheetButton, selectTab} from '../support/locators';
 import {expect, test} from '../support/test';
 import {finishChapters, openByTitle} from './support';
-import {getButton, getHeading, pressSheetButton, selectTab} from '../support/locators';
 
 test.describe('the docs from the Editor @docs', () => {
     test.beforeEach(async ({page}) => {

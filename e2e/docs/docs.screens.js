@@ -1,6 +1,6 @@
+import {getButton, getHeading, selectTab} from '../support/locators';
 import {test} from '../support/test';
 import {finishChapters, getResults, openByTitle, searchDocs} from './support';
-import {getButton, getHeading, selectTab} from '../support/locators';
 
 const TITLES_BY_SCREEN_NAME = {
     'docs-topic': 'Sprites',

@@ -1,6 +1,6 @@
+import {getButton, getHeading} from '../support/locators';
 import {expect, test} from '../support/test';
 import {getResults, openByTitle, searchDocs} from './support';
-import {getButton, getHeading} from '../support/locators';
 
 test.describe('searching the docs @docs', () => {
     test.beforeEach(({page}) => getButton(page, 'Docs').click());

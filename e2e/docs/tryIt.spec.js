@@ -1,10 +1,10 @@
 import {expectConsolePixel, expectConsoleText} from '../support/console';
+import {setFileWritesFailing} from '../support/device';
 import {createProgram, expectEditorText, getCodeField, runProgram} from '../support/editor';
 import {getProgramCards} from '../support/library';
+import {getButton, getHeading} from '../support/locators';
 import {expect, test} from '../support/test';
 import {openByTitle} from './support';
-import {getButton, getHeading} from '../support/locators';
-import {setFileWritesFailing} from '../support/device';
 
 const HOP_HILL_BACKDROP = 27;
 

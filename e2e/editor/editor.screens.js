@@ -1,9 +1,9 @@
+import {setFileWritesFailing} from '../support/device';
 import {chooseEditorMenuItem, createProgram, getCodeField, pasteText, toggleBreakpoint} from '../support/editor';
 import {getProgramCards, receiveProgram, waitForImportToastToClose} from '../support/library';
+import {getButton, pressSheetButton} from '../support/locators';
 import {openApp, test} from '../support/test';
 import {GAME_SOURCE, openExampleSource, openSource} from './programs';
-import {getButton, pressSheetButton} from '../support/locators';
-import {setFileWritesFailing} from '../support/device';
 
 const ORIGIN = {originId: '7b0c2f6e-52a1-4c58-9d0e-3f1a6b8c9d20', originTitle: 'Hill Runner', originHandle: 'test_author'};
 

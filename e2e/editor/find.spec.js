@@ -1,7 +1,7 @@
 import {expectEditorText, focusCode, getActiveLine, getEditorFrame} from '../support/editor';
+import {getButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {openSource, SOURCES_BY_SIZE} from './programs';
-import {getButton} from '../support/locators';
 
 const SOURCE = 'lives=3\nLIVES=LIVES-1';
 

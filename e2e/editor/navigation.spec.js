@@ -1,7 +1,7 @@
 import {chooseEditorMenuItem, expectEditorText, focusCode, getActiveLine, getBreakpoints, getCodeField, toggleBreakpoint} from '../support/editor';
+import {getButton, pressSheetButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {GAME_SOURCE, openSource, SOURCES_BY_SIZE} from './programs';
-import {getButton, pressSheetButton} from '../support/locators';
 
 async function goToLine(page, input) {
     await chooseEditorMenuItem(page, 'Go to line');

@@ -1,8 +1,8 @@
 import {expectEditorText, focusCode, getCodeField, pasteText} from '../support/editor';
 import {readExample} from '../support/library';
+import {getButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {openExampleSource} from './programs';
-import {getButton} from '../support/locators';
 
 const {sourceCode} = readExample('raster-wave');
 

@@ -10,9 +10,9 @@ import {
     runProgram,
     toggleBreakpoint,
 } from '../support/editor';
+import {getButton, pressSheetButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {openSource} from './programs';
-import {getButton, pressSheetButton} from '../support/locators';
 
 async function exitConsole(page) {
     await getConsoleScreen(page).waitFor();

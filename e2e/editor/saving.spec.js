@@ -1,8 +1,8 @@
+import {setFileWritesFailing} from '../support/device';
 import {chooseEditorMenuItem, expectEditorText, focusCode, pasteText, setEditorText} from '../support/editor';
+import {getButton, pressSheetButton} from '../support/locators';
 import {expect, openApp, test} from '../support/test';
 import {openProgram, openSource} from './programs';
-import {getButton, pressSheetButton} from '../support/locators';
-import {setFileWritesFailing} from '../support/device';
 
 const NX_TEXT = 'PRINT SIZE(2)\r\n#1:PALETTES\r\n003F\r\n\r\n#2:HERO\r\nFF00FF\r\n';
 

@@ -1,8 +1,8 @@
 import {MAX_SOURCE_BYTES} from 'core/program/limits';
 import {createProgram, expectEditorText, focusCode, getActiveLine, getCodeField, pasteText} from '../support/editor';
+import {getButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {GAME_SOURCE, openSource, SOURCES_BY_SIZE} from './programs';
-import {getButton} from '../support/locators';
 
 async function startTyping(page, sourceCode = '') {
     await openSource(page, sourceCode);

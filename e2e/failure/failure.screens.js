@@ -1,6 +1,6 @@
 import {getProgramCards} from '../support/library';
-import {expect, test} from '../support/test';
 import {getButton} from '../support/locators';
+import {expect, test} from '../support/test';
 
 test('failed start-up', {tag: '@layout'}, async ({page, captureScreen}) => {
     await page.addInitScript(() => {

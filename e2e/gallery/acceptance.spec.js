@@ -1,9 +1,9 @@
 import {signIn} from '../support/account';
 import {getProgramCards, readExample} from '../support/library';
+import {getButton, getHeading, getText} from '../support/locators';
 import {startRealServer} from '../support/servers';
 import {getItemCards, goBack, openGallery, openPublishForm, submitPublishForm, waitForScreenshots} from './galleryActions';
 import {expect, test} from './galleryTest';
-import {getButton, getHeading, getText} from '../support/locators';
 
 const realServerTest = test.extend({
     async server({}, provide) {

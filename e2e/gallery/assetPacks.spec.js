@@ -1,9 +1,9 @@
+import {GREETER} from '../support/ApiAccount';
 import {readEditorText} from '../support/editor';
 import {getProgramCards, readExample, receiveProgram} from '../support/library';
-import {GREETER} from '../support/ApiAccount';
+import {getButton, getText, pressSheetButton} from '../support/locators';
 import {goBack, openItem} from './galleryActions';
 import {expect, test} from './galleryTest';
-import {getButton, getText, pressSheetButton} from '../support/locators';
 
 test.describe("an asset pack's detail", {tag: '@gallery'}, () => {
     test.beforeEach(async ({page, author}) => {

@@ -1,6 +1,6 @@
+import {getButton, getHeading, getText} from '../support/locators';
 import {getItemCards, openGallery, openItem} from './galleryActions';
 import {expect, test} from './galleryTest';
-import {getButton, getHeading, getText} from '../support/locators';
 
 const PAGE_SIZE = 24;
 

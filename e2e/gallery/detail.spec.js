@@ -1,9 +1,9 @@
 import {expectConsoleText} from '../support/console';
 import {expectEditorText} from '../support/editor';
 import {getProgramCards} from '../support/library';
+import {getButton, getField, getHeading, getText, pressSheetButton} from '../support/locators';
 import {getItemCards, goBack, openGallery, openItem} from './galleryActions';
 import {expect, test} from './galleryTest';
-import {getButton, getField, getHeading, getText, pressSheetButton} from '../support/locators';
 
 const RUN_COUNTER = 'POKE $E000,PEEK($E000)+1\nPRINT "RUN "+STR$(PEEK($E000))';
 

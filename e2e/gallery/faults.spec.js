@@ -1,8 +1,8 @@
 import {submitCredentials} from '../support/account';
 import {GREETER} from '../support/ApiAccount';
+import {getButton, getField, getHeading, getText} from '../support/locators';
 import {getItemCards, goBack, openGallery, openItem, openPublishForm, sendComment, submitPublishForm} from './galleryActions';
 import {expect, test} from './galleryTest';
-import {getButton, getField, getHeading, getText} from '../support/locators';
 
 // Longer than the app's timeout of 15 s.
 const LONG_DELAY_MS = 16000;

@@ -1,8 +1,8 @@
 import {signIn} from '../support/account';
 import {readExample, receiveUrl} from '../support/library';
+import {getButton, getField, getHeading, getText, pressSheetButton} from '../support/locators';
 import {getItemCards, goBack, openGallery, openItem, waitForScreenshots} from './galleryActions';
 import {expect, test} from './galleryTest';
-import {getButton, getField, getHeading, getText, pressSheetButton} from '../support/locators';
 
 const LONG_TITLE = 'The Very Long Adventures of a Rabbit Who Went Over the Hills';
 const LONG_HANDLE = 'a_handle_of_20_chars';

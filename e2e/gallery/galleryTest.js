@@ -1,7 +1,7 @@
 import {signIn} from '../support/account';
-import {startFakeServer} from '../support/servers';
 import {ApiAccount} from '../support/ApiAccount';
 import {createServerTest} from '../support/createServerTest';
+import {startFakeServer} from '../support/servers';
 
 const SERVER_OPTIONS = {isSeeded: true, environment: {REPORTS_TO_HIDE: 1, REPORTER_MIN_AGE_DAYS: 0}};
 

@@ -1,8 +1,8 @@
 import {expectConsoleText, playProgram} from '../support/console';
 import {receiveUrl} from '../support/library';
+import {getButton, getHeading, pressSheetButton} from '../support/locators';
 import {goBack} from './galleryActions';
 import {expect, test} from './galleryTest';
-import {getButton, getHeading, pressSheetButton} from '../support/locators';
 
 const UNSAVED_TOOL = {kind: 'tool', sourceCode: 'SYSTEM 1,1\nPRINT "EDITED"\nDO\nWAIT VBL\nLOOP'};
 

@@ -1,8 +1,8 @@
 import {randomBytes} from 'node:crypto';
 import {readExample, receiveProgram, waitForImportToastToClose} from '../support/library';
+import {getButton, getField, getHeading, getText, pressSheetButton} from '../support/locators';
 import {openGallery, openPublishForm, submitPublishForm} from './galleryActions';
 import {test} from './galleryTest';
-import {getButton, getField, getHeading, getText, pressSheetButton} from '../support/locators';
 
 const SLOW_UPLOAD_BYTES_PER_SECOND = 20000;
 

@@ -1,11 +1,11 @@
 import {signIn, submitCredentials} from '../support/account';
+import {GREETER} from '../support/ApiAccount';
 import {expectConsoleText} from '../support/console';
 import {chooseEditorMenuItem, createProgram, getActiveLine, setEditorText} from '../support/editor';
 import {chooseProgramAction, receiveProgram} from '../support/library';
-import {GREETER} from '../support/ApiAccount';
+import {getButton, getField, getHeading, getText, pressSheetButton} from '../support/locators';
 import {getItemCards, goBack, openPublishForm, submitPublishForm} from './galleryActions';
 import {expect, test} from './galleryTest';
-import {getButton, getField, getHeading, getText, pressSheetButton} from '../support/locators';
 
 const readClipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 

@@ -1,7 +1,7 @@
 import {submitCredentials} from '../support/account';
+import {getButton, getField, getHeading, getText, pressSheetButton} from '../support/locators';
 import {getItemCards, goBack, openGallery, openItem, sendComment} from './galleryActions';
 import {expect, test} from './galleryTest';
-import {getButton, getField, getHeading, getText, pressSheetButton} from '../support/locators';
 
 const getComments = (page) => page.getByTestId('comment');
 const openCommentMenu = (page, {handle}) => getButton(page, `Actions for the comment by @${handle}`).click();

@@ -1,10 +1,10 @@
 import {strToU8, zipSync} from 'fflate';
 import {decodeArchive} from 'core/program/archive';
 import {encodeProgramLink} from 'core/program/programLink';
-import {chooseProgramAction, getProgramCards, pickFile, receiveProgram, receiveUrl} from '../support/library';
-import {expect, test} from '../support/test';
-import {getButton, pressSheetButton} from '../support/locators';
 import {receiveSharedFile, setFileWritesFailing} from '../support/device';
+import {chooseProgramAction, getProgramCards, pickFile, receiveProgram, receiveUrl} from '../support/library';
+import {getButton, pressSheetButton} from '../support/locators';
+import {expect, test} from '../support/test';
 
 const MAZE = {name: 'Maze', sourceCode: 'PRINT "MAZE"\n', dataDisk: [{index: 1, comment: 'MAIN PALETTES', bytes: Uint8Array.of(1, 2, 3, 4)}]};
 

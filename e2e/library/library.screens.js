@@ -1,7 +1,7 @@
 import {chooseProgramAction, pickFile, readExample, receiveProgram} from '../support/library';
+import {getButton, pressSheetButton} from '../support/locators';
 import {test} from '../support/test';
 import {damageStoredPrograms, openHistoryAfterEdit} from './scenarios';
-import {getButton, pressSheetButton} from '../support/locators';
 
 const EXAMPLE_IDS = ['meadow-tiles', 'the-lighthouse', 'brick-out', 'raster-wave', 'star-patrol', 'hop-hill'];
 

@@ -1,8 +1,8 @@
 import {expectConsoleText} from '../support/console';
 import {createProgram, expectEditorText} from '../support/editor';
 import {getProgramCards, receiveProgram} from '../support/library';
-import {expect, test} from '../support/test';
 import {getButton, pressSheetButton} from '../support/locators';
+import {expect, test} from '../support/test';
 
 const MAZE = {name: 'Maze', sourceCode: 'PRINT "MAZE"'};
 

@@ -1,7 +1,7 @@
-import {chooseProgramAction, getProgramCards, receiveProgram} from '../support/library';
-import {expect, test} from '../support/test';
-import {getButton, pressSheetButton} from '../support/locators';
 import {setFileWritesFailing} from '../support/device';
+import {chooseProgramAction, getProgramCards, receiveProgram} from '../support/library';
+import {getButton, pressSheetButton} from '../support/locators';
+import {expect, test} from '../support/test';
 
 async function deleteProgram(page, name) {
     await chooseProgramAction(page, name, 'Delete');

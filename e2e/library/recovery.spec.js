@@ -1,8 +1,8 @@
 import {chooseEditorMenuItem, expectEditorText} from '../support/editor';
 import {getProgramCards, receiveProgram} from '../support/library';
+import {getButton, pressSheetButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {damageStoredPrograms, openHistoryAfterEdit} from './scenarios';
-import {getButton, pressSheetButton} from '../support/locators';
 
 const MAZE = {name: 'Maze', sourceCode: 'PRINT "OLD"'};
 

@@ -1,5 +1,5 @@
-import {test} from '../support/test';
 import {getButton} from '../support/locators';
+import {test} from '../support/test';
 
 test.beforeEach(({page}) => getButton(page, 'Settings').click());
 

@@ -1,5 +1,5 @@
-import {expect, test} from '../support/test';
 import {getButton, pressSheetButton} from '../support/locators';
+import {expect, test} from '../support/test';
 
 async function pressKeyForButtonA(page, key) {
     await getButton(page, /^Key mapping/).click();

@@ -1,6 +1,6 @@
+import {listIndices} from 'core/arrays';
 import {DEFAULT_FONT, FIRST_FONT_CODE} from 'core/machine/defaultFont';
 import {SCREEN_COLUMNS, SCREEN_ROWS} from 'core/machine/frame';
-import {listIndices} from 'core/arrays';
 
 const CELL_SIZE = 8;
 const GLYPH_BYTES = 16;

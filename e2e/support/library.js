@@ -2,8 +2,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {encodeArchive} from 'core/program/archive';
 import {parseNxText} from 'core/program/nxFormat';
-import {getButton, pressSheetButton} from './locators';
 import {chooseFile} from './device';
+import {getButton, pressSheetButton} from './locators';
 
 const EXAMPLE_DIRECTORY = path.join(__dirname, '..', '..', 'content', 'examples');
 

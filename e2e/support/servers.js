@@ -7,8 +7,8 @@ import readline from 'node:readline';
 import axios from 'axios';
 import testLogins from '../../dev/server/test_logins.json';
 import {writeSeedFiles} from '../../dev/writeSeedFiles';
-import {getServerPython} from '../../scripts/serverPython';
 import {PROJECT_DIRECTORY} from '../../scripts/projectDirectory';
+import {getServerPython} from '../../scripts/serverPython';
 
 /**
  * @typedef {object} ServerOptions

@@ -1,4 +1,4 @@
-import {test as base, expect} from '@playwright/test';
+import {expect, test as base} from '@playwright/test';
 import {listAccessibilityViolations} from './accessibility';
 
 // Notices of the browser and of React Native for Web that say nothing about the app.

@@ -1,11 +1,11 @@
 import {expectConsoleText} from '../support/console';
+import {setFileWritesFailing} from '../support/device';
 import {expectEditorText, runProgram, setEditorText} from '../support/editor';
 import {chooseProgramAction, getProgramCards} from '../support/library';
+import {getButton, pressSheetButton} from '../support/locators';
 import {expect} from '../support/test';
 import {addSyncedDevice, editOfflineOnBoth} from './devicePair';
 import {editProgram, expectBadge, realServerTest as test, returnToApp} from './syncTest';
-import {getButton, pressSheetButton} from '../support/locators';
-import {setFileWritesFailing} from '../support/device';
 
 const NAME = 'Maze';
 

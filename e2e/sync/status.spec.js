@@ -1,7 +1,7 @@
 import {receiveProgram} from '../support/library';
+import {getButton, pressSheetButton} from '../support/locators';
 import {expect} from '../support/test';
 import {editProgram, expectBadge, fakeServerTest as test, restartWithAccount, returnToApp} from './syncTest';
-import {getButton, pressSheetButton} from '../support/locators';
 
 test.describe('sync status', {tag: '@sync'}, () => {
     test.beforeEach(async ({page, createAccount}) => {

@@ -1,7 +1,7 @@
 import {readExample, receiveProgram} from '../support/library';
+import {getButton, pressSheetButton} from '../support/locators';
 import {addSyncedDevice, editOfflineOnBoth} from './devicePair';
 import {editProgram, expectBadge, fakeServerTest as test, restartWithAccount, returnToApp} from './syncTest';
-import {getButton, pressSheetButton} from '../support/locators';
 
 async function addSyncedExamples(page, account) {
     for (const id of ['raster-wave', 'brick-out', 'star-patrol', 'hop-hill']) {

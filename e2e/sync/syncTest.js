@@ -1,9 +1,9 @@
+import {createServerTest} from '../support/createServerTest';
 import {setEditorText} from '../support/editor';
 import {getProgramCards} from '../support/library';
+import {getButton} from '../support/locators';
 import {startFakeServer, startRealServer} from '../support/servers';
 import {expect} from '../support/test';
-import {getButton} from '../support/locators';
-import {createServerTest} from '../support/createServerTest';
 
 /** `test` on the real server and PostgreSQL. */
 export const realServerTest = createServerTest(startRealServer);

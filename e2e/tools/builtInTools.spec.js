@@ -3,11 +3,11 @@ import {getEntry} from 'core/program/dataDisk';
 import {parseNxText} from 'core/program/nxFormat';
 import {Color} from 'test/assets/assetBuilders';
 import {dragOnConsole, expectConsolePixel, tapConsole} from '../support/console';
+import {receiveSharedFile} from '../support/device';
 import {createProgram, runProgram} from '../support/editor';
+import {getButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {Control, createAssetPack, expectToolText, fillCharacter, openTool, saveAndExit} from './support';
-import {getButton} from '../support/locators';
-import {receiveSharedFile} from '../support/device';
 
 const CHORD = [49, 53, 56, 61];
 

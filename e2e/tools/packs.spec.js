@@ -1,11 +1,11 @@
 import {buildSheetEntry, Color} from 'test/assets/assetBuilders';
 import {expectConsolePixel, getConsoleScreen, tapConsole} from '../support/console';
+import {receiveSharedFile} from '../support/device';
 import {chooseEditorMenuItem, createProgram, readEditorText, runProgram} from '../support/editor';
 import {getProgramCards, readExample, receiveProgram} from '../support/library';
+import {getButton, pressSheetButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {Control, createAssetPack, fillCharacter, openAddSheet, openProgram, saveAndExit} from './support';
-import {getButton, pressSheetButton} from '../support/locators';
-import {receiveSharedFile} from '../support/device';
 
 const MEADOW_TILES = readExample('meadow-tiles');
 // The middle of the pond on the map of Meadow Tiles, and the colour of its water.

@@ -3,9 +3,9 @@ import {buildEntry} from 'test/storage/programBuilders';
 import {expectConsolePixel, expectConsoleText, tapConsole} from '../support/console';
 import {chooseEditorMenuItem, createProgram, readEditorText, runProgram, setEditorText} from '../support/editor';
 import {getProgramCards, receiveProgram} from '../support/library';
+import {getButton, pressSheetButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {BYTE_TOOL, Control, expectToolText, fillCharacter, openProgram, openTool, saveAndExit} from './support';
-import {getButton, pressSheetButton} from '../support/locators';
 
 const MAZE = {name: 'Maze', dataDisk: [buildEntry(5, [1, 2, 3, 4, 5, 6, 7])]};
 

@@ -1,11 +1,11 @@
 import {decode} from 'fast-png';
 import {buildPng, buildSheetEntry, Color} from 'test/assets/assetBuilders';
 import {expectConsolePixel} from '../support/console';
+import {chooseFile, receiveSharedFile} from '../support/device';
 import {chooseEditorMenuItem, runProgram} from '../support/editor';
+import {getButton, pressSheetButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {openAddSheet, openProgram} from './support';
-import {getButton, pressSheetButton} from '../support/locators';
-import {chooseFile, receiveSharedFile} from '../support/device';
 
 test.describe('Pictures @tools', () => {
     test.beforeEach(async ({page}) => {

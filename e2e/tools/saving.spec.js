@@ -2,12 +2,12 @@ import {encodeProgramLink} from 'core/program/programLink';
 import {Color} from 'test/assets/assetBuilders';
 import {buildEntry, buildFields} from 'test/storage/programBuilders';
 import {expectConsolePixel, tapConsole} from '../support/console';
+import {setFileWritesFailing} from '../support/device';
 import {createProgram} from '../support/editor';
 import {getProgramCards, receiveProgram, receiveUrl} from '../support/library';
+import {getButton, pressSheetButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {Control, fillCharacter, openProgram, openTool} from './support';
-import {getButton, pressSheetButton} from '../support/locators';
-import {setFileWritesFailing} from '../support/device';
 
 const getDiscardSheet = (page) => page.getByRole('dialog', {name: 'Discard your changes?'});
 

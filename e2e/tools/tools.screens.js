@@ -1,12 +1,12 @@
 import {buildPng, buildSheetEntry, Color} from 'test/assets/assetBuilders';
 import {buildEntry} from 'test/storage/programBuilders';
 import {getConsoleScreen, tapConsole, waitForTicks} from '../support/console';
+import {chooseFile} from '../support/device';
 import {chooseEditorMenuItem, runProgram} from '../support/editor';
 import {readExample, receiveProgram, waitForImportToastToClose} from '../support/library';
+import {getButton, pressSheetButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {BYTE_TOOL, Control, createAssetPack, expectToolText, openAddSheet, openProgram} from './support';
-import {getButton, pressSheetButton} from '../support/locators';
-import {chooseFile} from '../support/device';
 
 const MEADOW_TILES = readExample('meadow-tiles');
 const HOP_HILL = readExample('hop-hill');

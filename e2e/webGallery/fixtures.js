@@ -1,7 +1,7 @@
 import {renderThumbnail} from 'core/emulator/renderThumbnail';
+import {ApiAccount} from '../support/ApiAccount';
 import {startFakeServer, TEST_LOGINS} from '../support/servers';
 import {test as base} from '../support/test';
-import {ApiAccount} from '../support/ApiAccount';
 
 /** The program that the `item` fixture publishes. */
 export const PROGRAM = {

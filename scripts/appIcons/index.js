@@ -2,8 +2,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {encode} from 'fast-png';
-import {getIconColor, getMarkColor, getSilhouetteColor} from './artwork';
 import {PROJECT_DIRECTORY} from '../projectDirectory';
+import {getIconColor, getMarkColor, getSilhouetteColor} from './artwork';
 
 const IOS_CATALOG = 'ios/Dotcade/Images.xcassets';
 const ANDROID_RESOURCES = 'android/app/src/main/res';

@@ -1,5 +1,5 @@
 import {RangeSet, StateEffect, StateField} from '@codemirror/state';
-import {GutterMarker, gutterLineClass, lineNumbers} from '@codemirror/view';
+import {gutterLineClass, GutterMarker, lineNumbers} from '@codemirror/view';
 import {toggleBreakpointLine} from 'core/editing/breakpointLines';
 import {getCodeStart} from './positions';
 

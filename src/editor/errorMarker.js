@@ -1,5 +1,5 @@
 import {RangeSet, StateEffect, StateField} from '@codemirror/state';
-import {Decoration, EditorView, GutterMarker, gutterLineClass} from '@codemirror/view';
+import {Decoration, EditorView, gutterLineClass, GutterMarker} from '@codemirror/view';
 import {getOffset} from './positions';
 
 class ErrorGutterMarker extends GutterMarker {

@@ -1,9 +1,9 @@
 import {loadNativeApp} from 'test/nativeApp';
+import {temporaryDirectory} from 'test/storage/nativeStorageModules';
 import fs from 'node:fs';
 import {pathToFileURL} from 'node:url';
 import {render, screen} from '@testing-library/react-native';
 import {NativeModules} from 'react-native';
-import {temporaryDirectory} from 'test/storage/nativeStorageModules';
 
 const WAIT_OPTIONS = {timeout: 30000};
 

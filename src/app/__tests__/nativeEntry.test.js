@@ -1,3 +1,4 @@
+import {nativeAudio} from 'test/console/nativeConsoleModules';
 import {loadNativeApp} from 'test/nativeApp';
 import {act, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import {Commands} from 'react-native-webview/lib/RNCWebViewNativeComponent';
@@ -5,7 +6,6 @@ import {SCREEN_HEIGHT, SCREEN_WIDTH} from 'core/machine/frame';
 import {createNativeStorageAdapters} from 'infra/storage/createNativeStorageAdapters';
 import {createStores} from 'infra/storage/createStores';
 import {setJsiProperty} from 'test/console/loadSkiaWithCanvas';
-import {nativeAudio} from 'test/console/nativeConsoleModules';
 import {FakeEditorPage} from 'test/editor/FakeHtmlView';
 
 const WAIT_OPTIONS = {timeout: 30000};

@@ -1,8 +1,8 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 import {createFakeAdapters} from 'test/createFakeAdapters';
 import {App} from '../App';
 import {loadServices} from '../composition/loadServices';
-import {Platform} from 'react-native';
 
 const WAIT_OPTIONS = {timeout: 30000};
 

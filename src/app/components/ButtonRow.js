@@ -1,6 +1,6 @@
 import {Children, cloneElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {Button} from './Button';
 
 /**

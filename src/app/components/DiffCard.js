@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'app/theme';
+import {Card} from './Card';
 import {CodeText} from './CodeBlock';
 import {Text} from './Text';
-import {Card} from './Card';
 
 const MAX_LINE_COUNT = 40;
 

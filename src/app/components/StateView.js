@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {createStyleHook, RADIUS, useTheme} from 'app/theme';
-import {Text} from './Text';
 import {Button} from './Button';
+import {Text} from './Text';
 
 /**
  * A centred empty or error state that says what to do next.

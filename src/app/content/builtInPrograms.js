@@ -1,7 +1,7 @@
 import {toByteArray} from 'base64-js';
+import {formatPngUri} from 'core/image/dataUri';
 import {parseNxText} from 'core/program/nxFormat';
 import builtInPrograms from 'generated/builtInPrograms.json';
-import {formatPngUri} from 'core/image/dataUri';
 
 /**
  * @typedef {object} BuiltInProgramSummary

@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {findUnusedName} from 'core/library/findUnusedName';
-import {useStorageAction} from './useStorageAction';
 import {useServices} from 'app/providers/ServicesProvider';
+import {useStorageAction} from './useStorageAction';
 
 /**
  * The Library's actions on programs. Each takes a `ProgramSummary`, except `createProgram`, which takes a kind and optional `ProgramFields`.

@@ -1,6 +1,6 @@
+import {findMinimum} from 'core/arrays';
 import {EntryIndex} from 'core/machine/Rom';
 import {getEntry, getEntryType} from 'core/program/dataDisk';
-import {findMinimum} from 'core/arrays';
 import {decodeMap, listCharacterUses} from './maps';
 import {decodePalettes} from './palettes';
 

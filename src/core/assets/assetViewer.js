@@ -1,8 +1,8 @@
+import {listIndices} from 'core/arrays';
 import {DEFAULT_FONT_BASE} from 'core/machine/defaultFont';
 import {CHARACTER_BYTES} from 'core/machine/registers';
-import {listIndices} from 'core/arrays';
 import {createPaletteLookup, findRelatedEntry, getAssetName, getAssetType} from './assetEntries';
-import {SHEET_COLUMNS, listDrawnCharacters} from './characters';
+import {listDrawnCharacters, SHEET_COLUMNS} from './characters';
 import {decodeMap, listCharacterUses} from './maps';
 import {listEntriesForDisplay} from './packThumbnail';
 import {listClips} from './sound/clips';

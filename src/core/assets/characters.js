@@ -1,5 +1,5 @@
-import {CHARACTER_BYTES} from 'core/machine/registers';
 import {listIndices} from 'core/arrays';
+import {CHARACTER_BYTES} from 'core/machine/registers';
 
 // A sheet is the bytes of a characters entry. Characters past its end are blank.
 

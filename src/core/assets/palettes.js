@@ -1,6 +1,6 @@
+import {listIndices} from 'core/arrays';
 import {SYSTEM_PALETTE} from 'core/machine/frame';
 import {DEFAULT_COLORS} from 'core/machine/startUp';
-import {listIndices} from 'core/arrays';
 
 /** @typedef {number[]} Palette Four indices of SYSTEM_PALETTE. The first shows only in palette 0, as the backdrop. */
 

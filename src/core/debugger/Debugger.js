@@ -1,7 +1,7 @@
+import {clamp} from 'core/clamp';
 import {Profiler} from './Profiler';
 import {RewindHistory} from './RewindHistory';
 import {Stepper} from './Stepper';
-import {clamp} from 'core/clamp';
 
 /** @typedef {'continue' | 'entry' | 'line' | 'over' | 'frame'} DebugCommand How far to run. 'entry' stops before the main program's next statement. */
 /** @typedef {'pause' | 'step' | 'breakpoint' | 'rewind' | 'ended' | 'failed'} StopReason */

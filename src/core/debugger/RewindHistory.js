@@ -1,5 +1,5 @@
-import {FRAMES_PER_SECOND} from 'core/playback/timing';
 import {clamp} from 'core/clamp';
+import {FRAMES_PER_SECOND} from 'core/playback/timing';
 
 /** How far back a run can be rewound: 10 seconds. */
 export const HISTORY_FRAME_COUNT = 10 * FRAMES_PER_SECOND;

@@ -1,6 +1,6 @@
 import {Mutex} from 'async-mutex';
-import {applyTextChanges} from './textChanges';
 import {Observable} from 'core/Observable';
+import {applyTextChanges} from './textChanges';
 
 /** Time from the last edit to its save. */
 export const AUTOSAVE_DELAY_MS = 1000;

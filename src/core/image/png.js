@@ -1,5 +1,5 @@
 import {encode} from 'fast-png';
-import {SCREEN_HEIGHT, SCREEN_WIDTH, SYSTEM_PALETTE, convertFrameToColors} from 'core/machine/frame';
+import {convertFrameToColors, SCREEN_HEIGHT, SCREEN_WIDTH, SYSTEM_PALETTE} from 'core/machine/frame';
 
 /**
  * Encodes an indexed frame as a PNG file of 160 × 128 pixels times the integer `scale`.

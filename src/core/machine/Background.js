@@ -1,4 +1,4 @@
-import {Attribute, PLANES_START, PLANE_BYTES, PLANE_SIDE} from './registers';
+import {Attribute, PLANE_BYTES, PLANE_SIDE, PLANES_START} from './registers';
 import {CLEAR_TAG, getFillTag} from './rowTags';
 
 const COORDINATE_MASK = 31;

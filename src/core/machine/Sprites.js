@@ -1,4 +1,4 @@
-import {SPRITES_START, SPRITE_BYTES, SPRITE_OFFSET, SpriteRegister} from './registers';
+import {SPRITE_BYTES, SPRITE_OFFSET, SpriteRegister, SPRITES_START} from './registers';
 import {findCollision} from './spriteCollision';
 
 const {X, Y, CHARACTER, ATTRIBUTES} = SpriteRegister;

@@ -1,6 +1,6 @@
 // A sprite word is a sprite's four registers read as one little-endian 32-bit value.
 import {SCREEN_HEIGHT, SCREEN_WIDTH} from './frame';
-import {SPRITES_START, SPRITE_OFFSET} from './registers';
+import {SPRITE_OFFSET, SPRITES_START} from './registers';
 
 /** Index of the word of sprite 0 in `Memory.words`. */
 export const FIRST_SPRITE_WORD = SPRITES_START >> 2;

@@ -1,15 +1,15 @@
 import {DEFAULT_FONT_BASE} from './defaultFont';
 import {
-    CHARACTERS_START,
     CHARACTER_BYTES,
+    CHARACTERS_START,
     COLORS_START,
     DISPLAY_REGISTER,
     DisplayFlag,
     PERSISTENT_RAM_END,
     PERSISTENT_RAM_START,
-    VOICES_START,
     VOICE_BYTES,
     VOICE_COUNT,
+    VOICES_START,
 } from './registers';
 import {EntryIndex} from './Rom';
 

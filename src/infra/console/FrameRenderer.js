@@ -1,5 +1,5 @@
 import {AlphaType, ColorType, FilterMode, MipmapMode, Skia, TileMode} from '@shopify/react-native-skia';
-import {COLOR_REGISTER_COUNT, SCREEN_HEIGHT, SCREEN_WIDTH, getFrameLayout} from 'core/machine/frame';
+import {COLOR_REGISTER_COUNT, getFrameLayout, SCREEN_HEIGHT, SCREEN_WIDTH} from 'core/machine/frame';
 
 // The GPU's equivalent of convertFrameToRgba. Runtime SkSL has no bit operators, hence floor and mod.
 const buildPaletteLookupShader = ({width, height, stride}) => `

@@ -1,5 +1,5 @@
-import {memo, useEffect, useState} from 'react';
 import {Canvas, useCanvasRef} from '@shopify/react-native-skia';
+import {memo, useEffect, useState} from 'react';
 import {FrameRenderer} from './FrameRenderer';
 
 function FramePresenter({canvasRef, frameSource, width, height, frameWidth, frameHeight}) {

@@ -1,6 +1,6 @@
+import {decodeDataUri} from 'core/image/dataUri';
 import {decodeDiskBase64} from 'infra/storage/base64';
 import {keepFirstPage, QUERY_KEYS} from './galleryQueries';
-import {decodeDataUri} from 'core/image/dataUri';
 
 /** Reads the cached gallery data, and keeps every list and detail in step after a change. */
 export class GalleryCache {

@@ -1,7 +1,7 @@
 import Clipboard from '@react-native-clipboard/clipboard';
+import {createNativeIncomingLinks} from './createNativeIncomingLinks';
 import {nativeFilePicker} from './nativeFilePicker';
 import {nativeFileSharer} from './nativeFileSharer';
-import {createNativeIncomingLinks} from './createNativeIncomingLinks';
 
 /** @returns {object} The adapters of core/ports/sharing by port name. */
 export function createNativeSharingAdapters() {

@@ -1,6 +1,6 @@
 import {ErrorCode} from 'core/basic/BasicError';
-import {runProgram} from 'test/runProgram';
 import {checkSource} from 'core/basic/checkSource';
+import {runProgram} from 'test/runProgram';
 import {i18n} from '..';
 import {describeBasicError} from '../describeBasicError';
 

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ButtonRow, Card, Text, Thumbnail, Touchable} from 'app/components';
 import {listBuiltInPrograms} from 'app/content/builtInPrograms';
+import {useIsLandscape} from 'app/hooks/useIsLandscape';
 import {useToolRunner} from 'app/screens/tools/useToolRunner';
 import {useTheme} from 'app/theme';
-import {useIsLandscape} from 'app/hooks/useIsLandscape';
 
 const LABEL_KEYS = {'graphics-designer': 'data.draw', 'sound-composer': 'data.compose'};
 

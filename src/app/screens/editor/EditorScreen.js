@@ -1,9 +1,9 @@
 import {FileX} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
+import {getProgramKey} from 'core/program/programRef';
 import {Header, LoadStateView, Screen} from 'app/components';
 import {EditorWorkspace} from './EditorWorkspace';
 import {useOpenProgram} from './hooks/useOpenProgram';
-import {getProgramKey} from 'core/program/programRef';
 
 function ProgramEditor({programRef}) {
     const {t} = useTranslation('editor');

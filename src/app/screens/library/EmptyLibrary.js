@@ -3,9 +3,9 @@ import {Globe, Plus} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button, CartridgeShell, ScrollContent, StateView, Thumbnail} from 'app/components';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 import {useSyncRefresh} from 'app/screens/sync/useSyncRefresh';
 import {ExampleList} from './ExampleList';
-import {useProgramActions} from 'app/hooks/useProgramActions';
 
 // In a shorter window the illustration would push the buttons out of view.
 const MIN_HEIGHT_FOR_ILLUSTRATION = 500;

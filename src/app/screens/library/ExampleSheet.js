@@ -3,9 +3,9 @@ import {Code, CopyPlus, Play} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, ButtonRow, Sheet, Tag, Text, Thumbnail} from 'app/components';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 import {useProgramCopier} from 'app/hooks/useProgramCopier';
 import {useStorageAction} from 'app/hooks/useStorageAction';
-import {useProgramActions} from 'app/hooks/useProgramActions';
 
 /**
  * Introduces a built-in example. Only "Try it" adds it to the Library.

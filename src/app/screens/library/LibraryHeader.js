@@ -3,9 +3,9 @@ import {BookOpen, Ellipsis, Palette, Settings, Trash2} from 'lucide-react-native
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ActionSheet, IconButton, Wordmark} from 'app/components';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 import {useSheetState} from 'app/hooks/useSheetState';
 import {SCREEN_PADDING} from 'app/theme';
-import {useProgramActions} from 'app/hooks/useProgramActions';
 
 /** The wordmark, with the ways to Docs, Settings and the Library's rarer actions. */
 export function LibraryHeader() {

@@ -2,6 +2,7 @@ import {Download, Globe, Plus} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {BottomBar, Button, ButtonRow, Screen} from 'app/components';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 import {useProgramSummaries} from 'app/hooks/useProgramSummaries';
 import {useSheetState} from 'app/hooks/useSheetState';
 import {ImportSheets} from 'app/screens/import/ImportSheets';
@@ -11,7 +12,6 @@ import {EmptyLibrary} from './EmptyLibrary';
 import {LibraryHeader} from './LibraryHeader';
 import {ProgramGrid} from './ProgramGrid';
 import {ProgramMenu} from './ProgramMenu';
-import {useProgramActions} from 'app/hooks/useProgramActions';
 
 /** The home screen: the user's programs as cartridges. */
 export function LibraryScreen({navigation}) {

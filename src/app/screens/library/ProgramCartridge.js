@@ -2,11 +2,11 @@ import {Ellipsis, Play} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Cartridge, IconButton, Touchable} from 'app/components';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 import {formatRelativeDate} from 'app/i18n/format';
 import {useSyncPrompts} from 'app/screens/sync/SyncPrompts';
 import {createStyleHook, RADIUS, THUMBNAIL_ASPECT_RATIO, TOUCH_TARGET, useTheme} from 'app/theme';
 import {StatusBadge} from './StatusBadge';
-import {useProgramActions} from 'app/hooks/useProgramActions';
 
 /**
  * One program of the Library. A tap opens it; it also has a play button and a menu button.

@@ -5,9 +5,9 @@ import {StyleSheet, View} from 'react-native';
 import {filterPrograms} from 'core/library/filterPrograms';
 import {PROGRAM_KINDS} from 'core/program/program';
 import {Button, CartridgeGrid, Chip, SearchField, StateView} from 'app/components';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 import {useSyncRefresh} from 'app/screens/sync/useSyncRefresh';
 import {ProgramCartridge} from './ProgramCartridge';
-import {useProgramActions} from 'app/hooks/useProgramActions';
 
 const NO_FILTER = {query: '', kind: null};
 

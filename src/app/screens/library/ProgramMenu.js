@@ -3,13 +3,13 @@ import {Copy, FolderOpen, Gamepad2, History, Palette, Pencil, Play, Shapes, Shar
 import {useTranslation} from 'react-i18next';
 import {PROGRAM_KINDS} from 'core/program/program';
 import {ActionSheet} from 'app/components';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 import {useSheetState} from 'app/hooks/useSheetState';
 import {useStorageAction} from 'app/hooks/useStorageAction';
 import {useServices} from 'app/providers/ServicesProvider';
 import {SendSheet} from 'app/screens/send/SendSheet';
 import {DeleteSheet} from './DeleteSheet';
 import {RenameSheet} from './RenameSheet';
-import {useProgramActions} from 'app/hooks/useProgramActions';
 
 const KIND_ICONS = {game: Gamepad2, tool: Wrench, asset: Palette};
 

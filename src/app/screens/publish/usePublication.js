@@ -1,6 +1,6 @@
 import {useCallback} from 'react';
-import {convertPngToUri} from 'core/image/dataUri';
 import {preparePublication} from 'core/gallery/preparePublication';
+import {convertPngToUri} from 'core/image/dataUri';
 import {useAsyncResult} from 'app/hooks/useAsyncResult';
 import {useServices} from 'app/providers/ServicesProvider';
 

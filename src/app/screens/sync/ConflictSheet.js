@@ -2,15 +2,15 @@ import {RefreshCw} from 'lucide-react-native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {ConflictChoice} from 'core/sync/conflictChoice';
 import {Banner, Button, ButtonRow, Sheet, Text} from 'app/components';
+import {useIsLandscape} from 'app/hooks/useIsLandscape';
 import {useStorageAction} from 'app/hooks/useStorageAction';
 import {useServices} from 'app/providers/ServicesProvider';
 import {useToast} from 'app/providers/ToastProvider';
 import {RADIUS} from 'app/theme';
-import {ConflictChoice} from 'core/sync/conflictChoice';
 import {ConflictVersions} from './ConflictVersions';
 import {useConflict} from './useConflict';
-import {useIsLandscape} from 'app/hooks/useIsLandscape';
 
 function ChoiceButtons({conflict}) {
     const {t} = useTranslation('sync');

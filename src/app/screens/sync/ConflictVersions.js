@@ -2,13 +2,13 @@ import {Smartphone, Tablet} from 'lucide-react-native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {convertPngToUri} from 'core/image/dataUri';
+import {comparePrograms} from 'core/program/programDiff';
 import {Card, DiffCard, Text, Thumbnail} from 'app/components';
+import {useIsLandscape} from 'app/hooks/useIsLandscape';
 import {joinParts, listDiffParts} from 'app/i18n/describeProgramDiff';
 import {formatDateTime} from 'app/i18n/format';
 import {useTheme} from 'app/theme';
-import {convertPngToUri} from 'core/image/dataUri';
-import {comparePrograms} from 'core/program/programDiff';
-import {useIsLandscape} from 'app/hooks/useIsLandscape';
 
 function VersionCard({icon: Icon, label, program, diff}) {
     const {t} = useTranslation();

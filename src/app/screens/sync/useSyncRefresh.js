@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import {usePullToRefresh} from 'app/hooks/usePullToRefresh';
 import {useServices} from 'app/providers/ServicesProvider';
 import {useToast} from 'app/providers/ToastProvider';
 import {describeSyncError} from './describeSyncStatus';
 import {useSyncStatus} from './useSyncStatus';
-import {usePullToRefresh} from 'app/hooks/usePullToRefresh';
 
 const REFRESHABLE_STATES = ['idle', 'syncing', 'offline', 'failed'];
 

@@ -3,9 +3,9 @@ import {Code, CopyPlus} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
 import {ActionSheet} from 'app/components';
 import {loadBuiltInProgram} from 'app/content/builtInPrograms';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 import {useStorageAction} from 'app/hooks/useStorageAction';
 import {useServices} from 'app/providers/ServicesProvider';
-import {useProgramActions} from 'app/hooks/useProgramActions';
 
 /**
  * The ways to a tool's source. Other props go to `ActionSheet`.

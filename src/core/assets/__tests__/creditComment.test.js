@@ -1,6 +1,6 @@
+import {listIndices} from 'core/arrays';
 import {buildMapEntry, buildPalettesEntry, buildSheetEntry, Color, SONG_ENTRY} from 'test/assets/assetBuilders';
 import {HeadlessConsole} from 'test/HeadlessConsole';
-import {listIndices} from 'core/arrays';
 import {appendComment, listUsageStatements} from '../merge/creditComment';
 import {planMerge} from '../merge/planMerge';
 

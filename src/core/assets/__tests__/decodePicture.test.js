@@ -1,7 +1,7 @@
 import {encode} from 'fast-png';
 import {zlibSync} from 'fflate';
 import {buildPng, Color} from 'test/assets/assetBuilders';
-import {TRANSPARENT, decodePicture} from '../picture/decodePicture';
+import {decodePicture, TRANSPARENT} from '../picture/decodePicture';
 
 const {BLACK, RED, WHITE} = Color;
 

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
+import {listIndices} from 'core/arrays';
 import {getEntry} from 'core/program/dataDisk';
 import {buildMapEntry, buildPalettesEntry, buildSheetEntry, SONG_ENTRY} from 'test/assets/assetBuilders';
 import {createPropertyOptions} from 'test/propertyOptions';
 import {createDiskArbitrary} from 'test/storage/programArbitraries';
 import {buildEntry} from 'test/storage/programBuilders';
-import {listIndices} from 'core/arrays';
 import {getAssetType} from '../assetEntries';
 import {planMerge} from '../merge/planMerge';
 import {renderEntry} from '../preview/renderEntry';

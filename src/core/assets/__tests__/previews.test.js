@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import {decode} from 'fast-png';
+import {listIndices} from 'core/arrays';
 import {convertFrameToColors} from 'core/machine/frame';
 import {buildMapEntry, buildPalettesEntry, buildSheetEntry, Color, SONG_ENTRY} from 'test/assets/assetBuilders';
 import {HeadlessConsole} from 'test/HeadlessConsole';
 import {createPropertyOptions} from 'test/propertyOptions';
 import {createDiskArbitrary} from 'test/storage/programArbitraries';
 import {buildEntry} from 'test/storage/programBuilders';
-import {listIndices} from 'core/arrays';
 import {buildDiskPatch, renderPackThumbnail} from '../packThumbnail';
 import {renderEntry} from '../preview/renderEntry';
 

@@ -4,7 +4,7 @@ import {DEFAULT_COLORS} from 'core/machine/startUp';
 import {getAssetType} from '../assetEntries';
 import {decodeMap} from '../maps';
 import {decodePalettes} from '../palettes';
-import {PRESET_PITCH, listClips} from '../sound/clips';
+import {listClips, PRESET_PITCH} from '../sound/clips';
 
 const LOAD_ADDRESSES = {font: '$8C00', characters: '$8000', palettes: '$FF00'};
 

@@ -3,7 +3,7 @@ import {CHARACTER_BYTES} from 'core/machine/registers';
 import {EntryIndex} from 'core/machine/Rom';
 import {getEntry} from 'core/program/dataDisk';
 import {getAssetType, listMapUses} from '../assetEntries';
-import {CHARACTER_COUNT, SHEET_COLUMNS, getCharacterBytes, listDrawnCharacters} from '../characters';
+import {CHARACTER_COUNT, getCharacterBytes, listDrawnCharacters, SHEET_COLUMNS} from '../characters';
 import {decodeMap} from '../maps';
 
 function getMainSheet(disk) {

@@ -1,8 +1,8 @@
+import {findMinimum, listIndices} from 'core/arrays';
 import {EntryIndex} from 'core/machine/Rom';
 import {getEntry} from 'core/program/dataDisk';
-import {findMinimum, listIndices} from 'core/arrays';
 import {listMapUses} from '../assetEntries';
-import {PALETTE_COUNT, PALETTE_SIZE, decodePalettes, getColorDistances} from '../palettes';
+import {decodePalettes, getColorDistances, PALETTE_COUNT, PALETTE_SIZE} from '../palettes';
 
 const ALL_PALETTES = listIndices(PALETTE_COUNT);
 const DEFAULT_PALETTES = decodePalettes();

@@ -3,7 +3,7 @@ import {EntryIndex} from 'core/machine/Rom';
 import {DEFAULT_COLORS} from 'core/machine/startUp';
 import {getEntry, setEntry} from 'core/program/dataDisk';
 import {listMapUses, listRelatedMaps} from '../assetEntries';
-import {SHEET_COLUMNS, decodeCharacter, encodeSheet, listDrawnCharacters} from '../characters';
+import {decodeCharacter, encodeSheet, listDrawnCharacters, SHEET_COLUMNS} from '../characters';
 import {renumberMap} from '../maps';
 import {PALETTE_SIZE} from '../palettes';
 

@@ -1,13 +1,13 @@
+import {findMinimum, listIndices} from 'core/arrays';
 import {EntryIndex} from 'core/machine/Rom';
 import {DEFAULT_COLORS} from 'core/machine/startUp';
-import {findMinimum, listIndices} from 'core/arrays';
-import {CHARACTER_COUNT, CHARACTER_SIDE, SHEET_COLUMNS, SHEET_SIDE, encodeSheet} from '../characters';
+import {MAIN_COMMENTS} from '../assetEntries';
+import {CHARACTER_COUNT, CHARACTER_SIDE, encodeSheet, SHEET_COLUMNS, SHEET_SIDE} from '../characters';
 import {convertCellToValues, countCellColors, measurePaletteError} from './cellColors';
 import {choosePalettes} from './choosePalettes';
 import {TRANSPARENT} from './decodePicture';
 import {PictureError, PictureErrorCode} from './PictureError';
 import {readPictureCells} from './readPictureCells';
-import {MAIN_COMMENTS} from '../assetEntries';
 
 const BLANK_CHARACTER = new Uint8Array(CHARACTER_SIDE * CHARACTER_SIDE);
 // Cells that differ only in color share a character, but seldom more than two on average. This refuses a photo before the slow steps.

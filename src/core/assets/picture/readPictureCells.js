@@ -1,6 +1,6 @@
 import {findMinimum, listIndices} from 'core/arrays';
 import {CHARACTER_SIDE} from '../characters';
-import {TRANSPARENT, decodePicture} from './decodePicture';
+import {decodePicture, TRANSPARENT} from './decodePicture';
 import {PictureError, PictureErrorCode} from './PictureError';
 
 /**

@@ -1,8 +1,8 @@
+import {findMinimum} from 'core/arrays';
 import {CHARACTER_BYTES} from 'core/machine/registers';
 import {EntryIndex} from 'core/machine/Rom';
-import {findMinimum} from 'core/arrays';
 import {createPaletteLookup, getRelatedPalettes} from '../assetEntries';
-import {CHARACTER_COUNT, CHARACTER_SIDE, SHEET_COLUMNS, SHEET_SIDE, decodeCharacter, encodeSheet} from '../characters';
+import {CHARACTER_COUNT, CHARACTER_SIDE, decodeCharacter, encodeSheet, SHEET_COLUMNS, SHEET_SIDE} from '../characters';
 import {convertCellToValues, countCellColors, measurePaletteError} from './cellColors';
 import {PictureError, PictureErrorCode} from './PictureError';
 import {readPictureCells} from './readPictureCells';

@@ -1,9 +1,9 @@
+import {findMinimum, listIndices} from 'core/arrays';
 import {DEFAULT_FONT_BASE} from 'core/machine/defaultFont';
 import {Attribute, CHARACTER_BYTES} from 'core/machine/registers';
 import {Rom} from 'core/machine/Rom';
-import {findMinimum, listIndices} from 'core/arrays';
 import {findRelatedEntry, getRelatedPalettes} from '../assetEntries';
-import {CHARACTER_SIDE, SHEET_COLUMNS, decodeCharacter} from '../characters';
+import {CHARACTER_SIDE, decodeCharacter, SHEET_COLUMNS} from '../characters';
 import {decodeMap, getCell} from '../maps';
 import {Raster} from './Raster';
 

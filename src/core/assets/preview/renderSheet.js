@@ -1,7 +1,7 @@
-import {SYSTEM_PALETTE} from 'core/machine/frame';
 import {listIndices} from 'core/arrays';
+import {SYSTEM_PALETTE} from 'core/machine/frame';
 import {createPaletteLookup, getRelatedPalettes} from '../assetEntries';
-import {CHARACTER_SIDE, SHEET_COLUMNS, decodeCharacter, listDrawnCharacters} from '../characters';
+import {CHARACTER_SIDE, decodeCharacter, listDrawnCharacters, SHEET_COLUMNS} from '../characters';
 import {PALETTE_SIZE} from '../palettes';
 import {Raster} from './Raster';
 

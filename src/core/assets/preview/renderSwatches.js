@@ -1,4 +1,4 @@
-import {PALETTE_SIZE, countPalettes, decodePalettes} from '../palettes';
+import {countPalettes, decodePalettes, PALETTE_SIZE} from '../palettes';
 import {Raster} from './Raster';
 
 /**

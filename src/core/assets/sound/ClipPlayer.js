@@ -2,7 +2,7 @@ import {ROW_COUNT} from 'core/machine/audio/soundLayout';
 import {Machine} from 'core/machine/Machine';
 import {VOICE_COUNT} from 'core/machine/registers';
 import {EntryIndex} from 'core/machine/Rom';
-import {PRESET_PITCH, listClips} from './clips';
+import {listClips, PRESET_PITCH} from './clips';
 
 const PRESET_FRAME_COUNT = 20;
 const GAP_FRAME_COUNT = 20;

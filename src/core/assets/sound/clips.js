@@ -1,19 +1,19 @@
+import {listIndices} from 'core/arrays';
 import {
-    NOTE_OFF,
     NO_NOTE,
-    PATTERNS_OFFSET,
+    NOTE_OFF,
     PATTERN_COUNT,
+    PatternFlag,
+    PATTERNS_OFFSET,
     PRESET_BYTES,
     PRESET_COUNT,
-    PatternFlag,
     ROW_BYTES,
     ROW_COUNT,
-    TRACKS_OFFSET,
     TRACK_COUNT,
     TRACK_MASK,
+    TRACKS_OFFSET,
 } from 'core/machine/audio/soundLayout';
 import {VOICE_COUNT} from 'core/machine/registers';
-import {listIndices} from 'core/arrays';
 
 /** The note that a preset is played at: C4. */
 export const PRESET_PITCH = 49;

@@ -1,5 +1,5 @@
-import {CYCLES_PER_FRAME, MAX_WORK_PER_FRAME} from '../limits';
 import {runProgram} from 'test/runProgram';
+import {CYCLES_PER_FRAME, MAX_WORK_PER_FRAME} from '../limits';
 
 const EARN_CYCLES = 'FILL 0,-2000000000';
 const BUILD_HALF_MEGABYTE = 'S$="A": FOR I=1 TO 19: S$=S$+S$: NEXT';

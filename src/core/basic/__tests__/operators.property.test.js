@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {createPropertyOptions} from 'test/propertyOptions';
-import {findSubstring} from '../runtime/findSubstring';
 import {runProgram} from 'test/runProgram';
+import {findSubstring} from '../runtime/findSubstring';
 
 const {fround, trunc} = Math;
 const toInt = (value) => (Math.abs(value) < 2 ** 31 ? trunc(value) : -(2 ** 31));

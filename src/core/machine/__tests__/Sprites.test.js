@@ -1,5 +1,5 @@
 import {Machine} from '../Machine';
-import {Attribute, CHARACTERS_START, CHARACTER_BYTES, SIZE_SHIFT} from '../registers';
+import {Attribute, CHARACTER_BYTES, CHARACTERS_START, SIZE_SHIFT} from '../registers';
 
 // Only the top-left pixel of this character is opaque.
 const DOT = 1;

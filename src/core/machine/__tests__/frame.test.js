@@ -1,4 +1,4 @@
-import {COLOR_REGISTER_COUNT, SCREEN_LAYOUT, SCREEN_WIDTH, convertFrameToColors, convertFrameToRgba} from '../frame';
+import {COLOR_REGISTER_COUNT, convertFrameToColors, convertFrameToRgba, SCREEN_LAYOUT, SCREEN_WIDTH} from '../frame';
 
 const createFrame = () => new Uint8Array(SCREEN_LAYOUT.byteCount);
 

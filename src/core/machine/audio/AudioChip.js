@@ -1,4 +1,4 @@
-import {VOICES_START, VOICE_BYTES, VOICE_COUNT} from '../registers';
+import {VOICE_BYTES, VOICE_COUNT, VOICES_START} from '../registers';
 import {Channel} from './Channel';
 import {Voice} from './Voice';
 

@@ -1,5 +1,5 @@
 import {VOICE_COUNT} from '../registers';
-import {NOTE_OFF, NO_NOTE, PATTERNS_OFFSET, PATTERN_COUNT, PatternFlag, ROW_BYTES, ROW_COUNT, TRACKS_OFFSET, TRACK_COUNT, TRACK_MASK} from './soundLayout';
+import {NO_NOTE, NOTE_OFF, PATTERN_COUNT, PatternFlag, PATTERNS_OFFSET, ROW_BYTES, ROW_COUNT, TRACK_COUNT, TRACK_MASK, TRACKS_OFFSET} from './soundLayout';
 import {applyTrackCommand} from './trackCommands';
 
 const DEFAULT_SPEED = 8;

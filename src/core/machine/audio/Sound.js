@@ -1,4 +1,4 @@
-import {VOICES_START, VOICE_BYTES, VoiceRegister, VoiceShape, VoiceStatus} from '../registers';
+import {VOICE_BYTES, VoiceRegister, VOICES_START, VoiceShape, VoiceStatus} from '../registers';
 import {EntryIndex} from '../Rom';
 import {PRESET_BYTES} from './soundLayout';
 

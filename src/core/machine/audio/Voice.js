@@ -1,5 +1,5 @@
 import {LfoFlag, VoiceRegister, VoiceShape, VoiceStatus} from '../registers';
-import {EnvelopeStage, advanceEnvelope, countSteadySamples} from './envelope';
+import {advanceEnvelope, countSteadySamples, EnvelopeStage} from './envelope';
 import {advanceLfo} from './lfo';
 import {Oscillator} from './Oscillator';
 import {SAMPLES_PER_FRAME} from './sampleRate';

@@ -3,7 +3,7 @@ import {SCREEN_LAYOUT} from '../frame';
 import {Attribute, PLANE_SIDE} from '../registers';
 import {Bitmap} from './Bitmap';
 import {findStartBit} from './bitMasks';
-import {CHARACTERS_PER_ROW, Coverage, TILE_SIDE, getRowUserBit} from './TileCache';
+import {CHARACTERS_PER_ROW, Coverage, getRowUserBit, TILE_SIDE} from './TileCache';
 
 const {HAS_OPAQUE, HAS_TRANSPARENT} = Coverage;
 const CELL_PRIORITY = Attribute.PRIORITY << 8;

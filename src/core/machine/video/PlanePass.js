@@ -1,8 +1,8 @@
 import {SCREEN_HEIGHT, SCREEN_LAYOUT} from '../frame';
-import {PLANES_START, PLANE_BYTES} from '../registers';
+import {PLANE_BYTES, PLANES_START} from '../registers';
 import {Bitmap} from './Bitmap';
 import {PlaneViewport} from './PlaneViewport';
-import {ALL_LINES, ScanlinePass, getLineMask} from './ScanlinePass';
+import {ALL_LINES, getLineMask, ScanlinePass} from './ScanlinePass';
 
 const STRIDE = SCREEN_LAYOUT.stride;
 

@@ -2,7 +2,7 @@ import {Attribute, SPRITE_COUNT} from '../registers';
 import {createDecodedSprite, decodeSprite} from '../spriteWord';
 import {MAX_COPIED_ROWS} from './Bitmap';
 import {blendRectangle} from './blend';
-import {ALL_LINES, ScanlinePass, getLineMask} from './ScanlinePass';
+import {ALL_LINES, getLineMask, ScanlinePass} from './ScanlinePass';
 import {STRIP_COPY_WORDS, STRIP_ROW_WORDS, StripCache} from './StripCache';
 
 const {FLIP_Y, PRIORITY} = Attribute;

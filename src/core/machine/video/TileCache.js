@@ -1,4 +1,4 @@
-import {Attribute, CHARACTERS_START, CHARACTER_BYTES} from '../registers';
+import {Attribute, CHARACTER_BYTES, CHARACTERS_START} from '../registers';
 import {REVERSED_BYTES} from '../reversedBytes';
 import {Bitmap} from './Bitmap';
 

@@ -1,5 +1,5 @@
-import {DeviceEventEmitter} from 'react-native';
 import 'test/api/nativeApiModules';
+import {DeviceEventEmitter} from 'react-native';
 import {createNativeApiAdapters} from '../createNativeApiAdapters';
 
 global.fetch = jest.fn(() => new Promise(() => {}));

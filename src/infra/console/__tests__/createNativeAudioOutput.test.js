@@ -1,5 +1,5 @@
-import {NativeModules} from 'react-native';
 import {nativeAudio} from 'test/console/nativeConsoleModules';
+import {NativeModules} from 'react-native';
 import {SAMPLES_PER_FRAME} from 'core/machine/audio/sampleRate';
 import {createNativeAudioOutput} from '../createNativeAudioOutput';
 

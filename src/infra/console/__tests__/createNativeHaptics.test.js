@@ -1,5 +1,5 @@
-import {NativeModules} from 'react-native';
 import 'test/console/nativeConsoleModules';
+import {NativeModules} from 'react-native';
 import {HapticFeedbackTypes} from 'react-native-haptic-feedback';
 import {createNativeHaptics} from '../createNativeHaptics';
 

@@ -1,5 +1,5 @@
-import {DeviceEventEmitter, NativeModules} from 'react-native';
 import 'test/console/nativeConsoleModules';
+import {DeviceEventEmitter, NativeModules} from 'react-native';
 import {createNativeHardwareInput} from '../createNativeHardwareInput';
 import {CODES_BY_HID_USAGE, CODES_BY_SCAN_CODE} from '../keyCodes';
 

@@ -1,5 +1,5 @@
-import {NativeModules} from 'react-native';
 import 'test/console/nativeConsoleModules';
+import {NativeModules} from 'react-native';
 import {createNativeWakeLock} from '../createNativeWakeLock';
 
 const {activate, deactivate} = NativeModules.ReactNativeKCKeepAwake;

@@ -2,9 +2,9 @@ import {keepLocalCopy, pick} from '@react-native-documents/picker';
 import {Linking} from 'react-native';
 import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
+import {createNativeIncomingLinks} from 'infra/sharing/createNativeIncomingLinks';
 import {nativeFilePicker} from '../nativeFilePicker';
 import {nativeFileSharer} from '../nativeFileSharer';
-import {createNativeIncomingLinks} from 'infra/sharing/createNativeIncomingLinks';
 
 jest.mock('@react-native-documents/picker', () => ({pick: jest.fn(), keepLocalCopy: jest.fn(), errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'}}));
 jest.mock('react-native-share', () => ({open: jest.fn()}));

@@ -1,6 +1,6 @@
+import {temporaryDirectory} from 'test/storage/nativeStorageModules';
 import {fileURLToPath} from 'node:url';
 import {createFakeStorageAdapters} from 'test/storage/createFakeStorageAdapters';
-import {temporaryDirectory} from 'test/storage/nativeStorageModules';
 import {createNativeStorageAdapters} from '../createNativeStorageAdapters';
 
 describe.each([

@@ -1,9 +1,9 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Profiler} from 'react';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
+import {getControllerCode} from 'core/input/gamepad';
 import {addLibraryProgram} from 'test/console/openTestSession';
 import {createTestServices, pressButton, renderScreen} from 'test/renderScreen';
-import {getControllerCode} from 'core/input/gamepad';
 import {ConsoleScreen} from '../ConsoleScreen';
 
 const ANIMATION = 'DO\nTEXT 0,0,STR$(TIMER)\nWAIT VBL\nLOOP';

@@ -1,9 +1,9 @@
 import {Plus} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
 import {ListCard, ListRow, Sheet} from 'app/components';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 import {useSheetState} from 'app/hooks/useSheetState';
 import {useToast} from 'app/providers/ToastProvider';
-import {useProgramActions} from 'app/hooks/useProgramActions';
 import {IconTile} from '../entries/EntryTile';
 import {LibraryProgramList} from '../LibraryProgramList';
 import {MergeSheet} from './MergeSheet';

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {clamp} from 'core/clamp';
 import {CYCLE_BUDGETS, findLatestOverrun} from 'core/debugger/timingReport';
 import {SCREEN_HEIGHT} from 'core/machine/frame';
 import {Card, Text} from 'app/components';
 import {createStyleHook, useTheme} from 'app/theme';
 import {usePartColors} from './usePartColors';
-import {clamp} from 'core/clamp';
 
 const MAX_NAMED_RANGE_COUNT = 4;
 

@@ -1,10 +1,10 @@
 import {StyleSheet} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {listIndices} from 'core/arrays';
+import {clamp} from 'core/clamp';
 import {getGridSide} from 'core/debugger/video/imageGrids';
 import {THEMES} from 'app/theme';
 import {GridCanvas} from './GridCanvas';
-import {clamp} from 'core/clamp';
 
 // The outlines lie on the program's colours, so in both themes they are bright with a dark edge.
 const {warning: WINDOW_COLOR, textPrimary: SELECTION_COLOR, textSecondary: GRID_COLOR, canvas: SHADE_COLOR} = THEMES.dark.colors;

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {decodePalettes} from 'core/assets/palettes';
+import {formatSystemColor} from 'core/image/formatSystemColor';
 import {COLORS_START} from 'core/machine/registers';
 import {Card, Text} from 'app/components';
 import {createStyleHook, RADIUS} from 'app/theme';
-import {formatSystemColor} from 'core/image/formatSystemColor';
 
 /**
  * The eight palettes, with the number of each colour.

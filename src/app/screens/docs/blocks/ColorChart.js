@@ -1,8 +1,8 @@
 import {View} from 'react-native';
+import {formatSystemColor} from 'core/image/formatSystemColor';
 import {SYSTEM_PALETTE} from 'core/machine/frame';
 import {Card, Text} from 'app/components';
 import {createStyleHook} from 'app/theme';
-import {formatSystemColor} from 'core/image/formatSystemColor';
 
 /**
  * The console's 64 colors with their numbers.

@@ -3,13 +3,13 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Header, IconButton, ListCard, Screen, ScrollContent, SectionLabel} from 'app/components';
+import {useScreenPusher} from 'app/hooks/useScreenPusher';
 import {Block} from '../blocks/Block';
 import {listPages} from '../docsContent';
 import {PageRow} from '../PageRow';
 import {ChapterFooter} from './ChapterFooter';
 import {PageTitle} from './PageTitle';
 import {RelatedLinks} from './RelatedLinks';
-import {useScreenPusher} from 'app/hooks/useScreenPusher';
 
 function TopicCommands({topicId}) {
     const {t} = useTranslation('docs');

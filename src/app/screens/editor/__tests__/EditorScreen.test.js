@@ -1,12 +1,12 @@
+import 'app/i18n';
 import {createNavigationContainerRef, NavigationContainer, StackActions} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AppState, Button, DeviceEventEmitter, Platform} from 'react-native';
 import {AUTOSAVE_DELAY_MS} from 'core/editing/SourceBuffer';
-import 'app/i18n';
+import {PageEvent, PageRequest} from 'editor/protocol';
 import {AppProviders} from 'app/providers/AppProviders';
 import {useBreakpoints} from 'app/providers/BreakpointsProvider';
-import {PageEvent, PageRequest} from 'editor/protocol';
 import {createTestServices} from 'test/renderScreen';
 import {EditorScreen} from '../EditorScreen';
 

@@ -3,9 +3,9 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {replaceSmartPunctuation} from 'core/editing/textChanges';
+import {PageEvent, PageRequest} from 'editor/protocol';
 import {Button, IconButton, Text, TextField} from 'app/components';
 import {TYPOGRAPHY} from 'app/theme';
-import {PageEvent, PageRequest} from 'editor/protocol';
 import {usePageEvent} from '../page/usePageEvent';
 import {KeyboardBar} from './KeyboardBar';
 

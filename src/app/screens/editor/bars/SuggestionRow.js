@@ -1,9 +1,9 @@
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
+import {PageRequest} from 'editor/protocol';
 import {Chip, Text} from 'app/components';
 import {TOUCH_TARGET} from 'app/theme';
-import {PageRequest} from 'editor/protocol';
 import {useCursorContext} from '../page/useCursorContext';
 
 // The best completion has the look of a selected chip, but is no radio button.

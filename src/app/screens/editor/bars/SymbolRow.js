@@ -2,9 +2,9 @@ import {ArrowLeft, ArrowRight, ListIndentDecrease, ListIndentIncrease, MessageSq
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
+import {PageRequest} from 'editor/protocol';
 import {Text, Touchable} from 'app/components';
 import {createStyleHook, TOUCH_TARGET, useTheme} from 'app/theme';
-import {PageRequest} from 'editor/protocol';
 
 const SYMBOLS = [...':"()=<>$#', ...",+-*/;.'_%\\^"];
 const COMMAND_ICONS = {

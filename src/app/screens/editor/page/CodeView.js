@@ -2,13 +2,13 @@ import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {MAX_SOURCE_BYTES} from 'core/program/limits';
+import {PageEvent, PageRequest} from 'editor/protocol';
 import {formatSize} from 'app/i18n/format';
 import {useBreakpoints} from 'app/providers/BreakpointsProvider';
 import {useServices} from 'app/providers/ServicesProvider';
 import {useSettings} from 'app/providers/SettingsProvider';
 import {useToast} from 'app/providers/ToastProvider';
 import {useTheme} from 'app/theme';
-import {PageEvent, PageRequest} from 'editor/protocol';
 import editorPage from 'generated/editorPage.json';
 import {usePageEvent} from './usePageEvent';
 

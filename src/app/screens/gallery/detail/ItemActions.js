@@ -5,10 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ApiError} from 'infra/api/ApiError';
 import {Button, ButtonRow} from 'app/components';
+import {useProgramActions} from 'app/hooks/useProgramActions';
 import {useProgramCopier} from 'app/hooks/useProgramCopier';
 import {describeApiError} from 'app/i18n/describeApiError';
 import {useToast} from 'app/providers/ToastProvider';
-import {useProgramActions} from 'app/hooks/useProgramActions';
 
 /**
  * Play, View Source and Save Copy, which then opens that copy.

@@ -3,10 +3,10 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CartridgeGrid, LoadingView} from 'app/components';
+import {usePullToRefresh} from 'app/hooks/usePullToRefresh';
 import {formatDateTime, formatTime} from 'app/i18n/format';
 import {LoadFailureRow, LoadFailureView, StaleContentBanner} from '../LoadFailure';
 import {ItemCartridge} from './ItemCartridge';
-import {usePullToRefresh} from 'app/hooks/usePullToRefresh';
 
 const renderCartridge = (item) => <ItemCartridge item={item} />;
 

@@ -1,5 +1,5 @@
 import {Machine} from '../../Machine';
-import {LfoFlag, VOICES_START, VoiceRegister, VoiceStatus} from '../../registers';
+import {LfoFlag, VoiceRegister, VOICES_START, VoiceStatus} from '../../registers';
 
 const [SAWTOOTH, TRIANGLE, PULSE, NOISE] = [0, 1, 2, 3];
 const A4 = 58;

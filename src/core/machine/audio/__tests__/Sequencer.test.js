@@ -1,5 +1,5 @@
 import {Machine} from '../../Machine';
-import {VOICES_START, VoiceRegister, VoiceStatus, WORKING_RAM_START} from '../../registers';
+import {VoiceRegister, VOICES_START, VoiceStatus, WORKING_RAM_START} from '../../registers';
 
 const [PATTERN_FIELD, ROW_FIELD, , SPEED_FIELD] = [0, 1, 2, 3];
 const NO_TRACK = 64;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {createPropertyOptions} from 'test/propertyOptions';
-import {SCREEN_HEIGHT, SCREEN_WIDTH, convertFrameToColors} from '../../frame';
+import {convertFrameToColors, SCREEN_HEIGHT, SCREEN_WIDTH} from '../../frame';
 import {Machine} from '../../Machine';
 import {Memory} from '../../Memory';
 import {CHARACTERS_START, COLORS_START, DISPLAY_REGISTER, PLANES_START, RASTER_REGISTER, SPRITES_START, WORKING_RAM_START} from '../../registers';

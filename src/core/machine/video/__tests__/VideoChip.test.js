@@ -1,6 +1,6 @@
-import {SCREEN_HEIGHT, SCREEN_WIDTH, convertFrameToColors} from '../../frame';
+import {convertFrameToColors, SCREEN_HEIGHT, SCREEN_WIDTH} from '../../frame';
 import {Machine} from '../../Machine';
-import {Attribute, CHARACTERS_START, CHARACTER_BYTES, DisplayFlag} from '../../registers';
+import {Attribute, CHARACTER_BYTES, CHARACTERS_START, DisplayFlag} from '../../registers';
 
 const {FLIP_X, FLIP_Y, PRIORITY} = Attribute;
 // Character DOT has color 1 in its top-left pixel, and SOLID in all pixels. Color 1 of palette `p` is `p`.
