@@ -31,25 +31,21 @@ export class Background {
         this.state = {plane: 0, attributes: 0};
     }
 
-    selectPlane(plane) {
+    selectPlane = (plane) => {
         this.state.plane = plane;
-    }
+    };
 
     /** Replaces the bits of the current attributes that `mask` selects. */
-    setAttributes(mask, bits) {
+    setAttributes = (mask, bits) => {
         this.state.attributes = (this.state.attributes & ~mask) | (bits & mask);
-    }
+    };
 
-    getCharacter(x, y) {
-        return this.memory.bytes[getCellAddress(this.state.plane, x, y)];
-    }
+    getCharacter = (x, y) => this.memory.bytes[getCellAddress(this.state.plane, x, y)];
 
-    getAttributes(x, y) {
-        return this.memory.bytes[getCellAddress(this.state.plane, x, y) + 1];
-    }
+    getAttributes = (x, y) => this.memory.bytes[getCellAddress(this.state.plane, x, y) + 1];
 
     /** Stores the current attributes, and `character` unless it is undefined. */
-    setCell(x, y, character) {
+    setCell = (x, y, character) => {
         const address = getCellAddress(this.state.plane, x, y);
         const {cells} = this.memory;
         const previousCell = cells[address >> 1];
@@ -58,7 +54,7 @@ export class Background {
             cells[address >> 1] = cell;
             this.memory.dirtyBlocks.addSpan(address, address + 2);
         }
-    }
+    };
 
     /** Replaces the bits of a cell's attributes that `mask` selects, apart from the size field. */
     tintCell(x, y, mask, bits) {

@@ -19,7 +19,7 @@ export class Display {
     }
 
     /** Stores the colors that are not undefined. */
-    setPalette(palette, color0, color1, color2, color3) {
+    setPalette = (palette, color0, color1, color2, color3) => {
         const {bytes, words} = this.memory;
         const address = COLORS_START + palette * PALETTE_BYTES;
         const previousWord = words[address >> 2];
@@ -38,14 +38,14 @@ export class Display {
         if (words[address >> 2] !== previousWord) {
             this.memory.dirtyBlocks.addSpan(address, address + PALETTE_BYTES);
         }
-    }
+    };
 
     getColor(palette, index) {
         return this.memory.bytes[COLORS_START + palette * PALETTE_BYTES + index];
     }
 
     /** Stores both offsets modulo 512. */
-    setScroll(plane, x, y) {
+    setScroll = (plane, x, y) => {
         const {bytes, dirtyBlocks} = this.memory;
         const index = plane * 2;
         const highBits = ((x >> 8) & 1) | ((y >> 7) & 2);
@@ -53,15 +53,11 @@ export class Display {
         bytes[SCROLL_START + index + 1] = y;
         bytes[SCROLL_HIGH_REGISTER] = (bytes[SCROLL_HIGH_REGISTER] & ~(3 << index)) | (highBits << index);
         dirtyBlocks.addSpan(SCROLL_START, RASTER_REGISTER);
-    }
+    };
 
-    getScrollX(plane) {
-        return readScrollOffset(this.memory.bytes, plane * 2);
-    }
+    getScrollX = (plane) => readScrollOffset(this.memory.bytes, plane * 2);
 
-    getScrollY(plane) {
-        return readScrollOffset(this.memory.bytes, plane * 2 + 1);
-    }
+    getScrollY = (plane) => readScrollOffset(this.memory.bytes, plane * 2 + 1);
 
     /** Replaces the `DisplayFlag` bits that `mask` selects. */
     setFlags(mask, bits) {
@@ -72,7 +68,5 @@ export class Display {
         return this.memory.bytes[DISPLAY_REGISTER];
     }
 
-    getRasterLine() {
-        return this.memory.bytes[RASTER_REGISTER];
-    }
+    getRasterLine = () => this.memory.bytes[RASTER_REGISTER];
 }

@@ -45,14 +45,10 @@ export class TileMap {
     }
 
     /** Returns the character of a cell, or -1 outside the map. */
-    getCharacter(x, y) {
-        return this.readCellByte(x, y, 0);
-    }
+    getCharacter = (x, y) => this.readCellByte(x, y, 0);
 
     /** Returns the attributes of a cell, or -1 outside the map. */
-    getAttributes(x, y) {
-        return this.readCellByte(x, y, 1);
-    }
+    getAttributes = (x, y) => this.readCellByte(x, y, 1);
 
     /** Stores the current attributes, and `character` unless it is undefined. */
     setCell(x, y, character) {

@@ -8,7 +8,7 @@ const CURRENT_ATTRIBUTE_STATEMENTS = [
     ...CELL_ATTRIBUTES,
     {syntax: 'ATTR attributes:0..255', masks: [WHOLE_BYTE]},
     {syntax: `ATTR ${ATTRIBUTE_LIST}`, masks: ATTRIBUTE_LIST_MASKS},
-].map((definition) => defineBitFieldStatement({...definition, write: ({machine}, mask, bits) => machine.background.setAttributes(mask, bits)}));
+].map((definition) => defineBitFieldStatement({...definition, bind: ({background}) => background.setAttributes}));
 
 // A rectangle of any size writes each cell of the plane at most once.
 function chargeRectangle(meter, cycles) {
@@ -23,13 +23,13 @@ function setMapCell({machine: {map}}, x, y, character) {
 export const BACKGROUND_COMMANDS = {
     topic: 'backgrounds',
     statements: [
-        {syntax: 'BG bg:0..1', run: ({machine}, plane) => machine.background.selectPlane(plane)},
+        {syntax: 'BG bg:0..1', bind: ({background}) => background.selectPlane},
         ...CURRENT_ATTRIBUTE_STATEMENTS,
-        {syntax: 'CELL x:floor, y:floor, character?:0..255', run: ({machine}, x, y, character) => machine.background.setCell(x, y, character)},
+        {syntax: 'CELL x:floor, y:floor, character?:0..255', bind: ({background}) => background.setCell},
         defineBitFieldStatement({
             syntax: 'TINT x:floor, y:floor attributes:attributes',
             signature: `TINT x, y ${ATTRIBUTES_SIGNATURE}`,
-            write: ({machine}, x, y, mask, bits) => machine.background.tintCell(x, y, mask, bits),
+            run: ({machine}, x, y, mask, bits) => machine.background.tintCell(x, y, mask, bits),
         }),
         {
             syntax: `BG FILL ${RECTANGLE} [CHAR character:0..255]`,
@@ -38,7 +38,7 @@ export const BACKGROUND_COMMANDS = {
         defineBitFieldStatement({
             syntax: `BG TINT ${RECTANGLE} attributes:attributes`,
             signature: `BG TINT x1, y1 TO x2, y2 ${ATTRIBUTES_SIGNATURE}`,
-            write: ({machine, meter}, x1, y1, x2, y2, mask, bits) => chargeRectangle(meter, machine.background.tint(x1, y1, x2, y2, mask, bits)),
+            run: ({machine, meter}, x1, y1, x2, y2, mask, bits) => chargeRectangle(meter, machine.background.tint(x1, y1, x2, y2, mask, bits)),
         }),
         {
             syntax: 'BG SCROLL x1:0..31, y1:0..31 TO x2:0..31, y2:0..31 STEP dx:trunc, dy:trunc',
@@ -55,9 +55,9 @@ export const BACKGROUND_COMMANDS = {
         {syntax: 'MCELL x, y, character?:0..255', run: setMapCell},
     ],
     functions: [
-        {syntax: 'CELL.C(x:floor, y:floor)', isInteger: true, run: ({machine}, x, y) => machine.background.getCharacter(x, y)},
-        {syntax: 'CELL.A(x:floor, y:floor)', isInteger: true, run: ({machine}, x, y) => machine.background.getAttributes(x, y)},
-        {syntax: 'MCELL.C(x:floor, y:floor)', isInteger: true, run: ({machine}, x, y) => machine.map.getCharacter(x, y)},
-        {syntax: 'MCELL.A(x:floor, y:floor)', isInteger: true, run: ({machine}, x, y) => machine.map.getAttributes(x, y)},
+        {syntax: 'CELL.C(x:floor, y:floor)', isInteger: true, bind: ({background}) => background.getCharacter},
+        {syntax: 'CELL.A(x:floor, y:floor)', isInteger: true, bind: ({background}) => background.getAttributes},
+        {syntax: 'MCELL.C(x:floor, y:floor)', isInteger: true, bind: ({map}) => map.getCharacter},
+        {syntax: 'MCELL.A(x:floor, y:floor)', isInteger: true, bind: ({map}) => map.getAttributes},
     ],
 };

@@ -1,6 +1,7 @@
 import {Attribute} from 'core/machine/registers';
 import {compileArgument} from '../compiler/arguments';
 import {compileStatementRun} from '../compiler/invokers';
+import {createConstant, createOperand} from '../compiler/operand';
 import {parseSyntax} from './syntax';
 
 /**
@@ -36,33 +37,42 @@ export const ATTRIBUTE_CLAUSES = new Map(
 );
 
 function compileField(compiler, {parameter, mask, node}) {
-    const evaluate = compileArgument(compiler, node, parameter);
+    const operand = compileArgument(compiler, node, parameter);
+    const {constant, evaluate} = operand;
     const lowestBit = mask & -mask;
-    return () => (evaluate() * lowestBit) & mask;
+    if (parameter.min === 0 && parameter.max === mask) {
+        return operand;
+    }
+    return constant === undefined ? createOperand(() => (evaluate() * lowestBit) & mask) : createConstant((constant * lowestBit) & mask);
 }
 
-function combineFields(getEarlierBits, getBits) {
-    return () => getEarlierBits() | getBits();
+function combineFields(earlierBits, bits) {
+    if (earlierBits.constant !== undefined && bits.constant !== undefined) {
+        return createConstant(earlierBits.constant | bits.constant);
+    }
+    const getEarlierBits = earlierBits.evaluate;
+    const getBits = bits.evaluate;
+    return createOperand(() => getEarlierBits() | getBits());
 }
 
 /**
  * Defines a statement whose last arguments are fields of one register. An omitted field keeps its bits.
- * @param {object} definition The other properties are those of a CommandDefinition.
+ * @param {object} definition The other properties are those of a CommandDefinition. Its `run` or `bind` function receives
+ *   the leading arguments, the mask of the given fields, and their bits.
  * @param {number[]} [definition.masks] The mask of each of the last parameters. Without it, the last parameter has the type `attributes`.
- * @param {Function} definition.write Receives the runtime, the leading arguments, the mask of the given fields, and their bits.
  * @returns {import('.').CommandDefinition}
  */
-export function defineBitFieldStatement({masks, write, ...definition}) {
+export function defineBitFieldStatement({masks, run, bind, ...definition}) {
     const compile = (compiler, ...args) => {
         const {parameters} = compiler.statement.command;
         const leadingCount = args.length - (masks?.length ?? 1);
-        const leadingEvaluators = args.slice(0, leadingCount).map((node, index) => compileArgument(compiler, node, parameters[index]));
+        const leadingOperands = args.slice(0, leadingCount).map((node, index) => compileArgument(compiler, node, parameters[index]));
         const fields =
             masks?.map((mask, index) => ({parameter: parameters[leadingCount + index], mask, node: args[leadingCount + index]})) ?? args[leadingCount];
         const givenFields = fields.filter((field) => field.node !== undefined);
         const givenMask = givenFields.reduce((union, field) => union | field.mask, 0);
-        const getBits = givenMask === 0 ? () => 0 : givenFields.map((field) => compileField(compiler, field)).reduce(combineFields);
-        return compileStatementRun(compiler, write, [...leadingEvaluators, () => givenMask, getBits]);
+        const bits = givenMask === 0 ? createConstant(0) : givenFields.map((field) => compileField(compiler, field)).reduce(combineFields);
+        return compileStatementRun(compiler, {run, bind}, [...leadingOperands, createConstant(givenMask), bits]);
     };
     return {...definition, compile};
 }

@@ -78,7 +78,7 @@ function compileEnd({runtime, instruction}) {
 }
 
 /** A label is a statement, because running into one costs a cycle. */
-export const LABEL = {name: 'LABEL', compile: compileNoOperation};
+export const LABEL = {name: 'LABEL', isReadOnly: true, compile: compileNoOperation};
 
 /** The statement after the last one of the source. */
 export const END_OF_CODE = {name: 'END OF CODE', compile: compileEnd};
@@ -87,19 +87,19 @@ export const END_OF_CODE = {name: 'END OF CODE', compile: compileEnd};
 export const CONTROL_FLOW_COMMANDS = {
     topic: 'controlFlow',
     statements: [
-        {syntax: 'IF condition THEN', isPrefix: true, compile: compileBranch},
-        {syntax: 'ELSE', signature: 'ELSE [IF condition THEN]', isPrefix: true, compile: compileJump},
-        {syntax: 'END IF', compile: compileNoOperation},
+        {syntax: 'IF condition THEN', isPrefix: true, isReadOnly: true, compile: compileBranch},
+        {syntax: 'ELSE', signature: 'ELSE [IF condition THEN]', isPrefix: true, isReadOnly: true, compile: compileJump},
+        {syntax: 'END IF', isReadOnly: true, compile: compileNoOperation},
         {syntax: 'FOR counter:numberTarget = start TO limit [STEP step]', compile: compileFor},
         {syntax: 'NEXT [counter:numberTarget]', compile: compileNext},
-        {syntax: 'DO', compile: compileNoOperation},
-        {syntax: 'LOOP', compile: compileJump},
-        {syntax: 'REPEAT', compile: compileNoOperation},
-        {syntax: 'UNTIL condition', compile: compileBranch},
-        {syntax: 'WHILE condition', compile: compileBranch},
-        {syntax: 'WEND', compile: compileJump},
-        {syntax: 'EXIT', compile: compileJump},
-        {syntax: 'GOTO label:label', compile: compileGoto},
+        {syntax: 'DO', isReadOnly: true, compile: compileNoOperation},
+        {syntax: 'LOOP', isReadOnly: true, compile: compileJump},
+        {syntax: 'REPEAT', isReadOnly: true, compile: compileNoOperation},
+        {syntax: 'UNTIL condition', isReadOnly: true, compile: compileBranch},
+        {syntax: 'WHILE condition', isReadOnly: true, compile: compileBranch},
+        {syntax: 'WEND', isReadOnly: true, compile: compileJump},
+        {syntax: 'EXIT', isReadOnly: true, compile: compileJump},
+        {syntax: 'GOTO label:label', isReadOnly: true, compile: compileGoto},
         {syntax: 'GOSUB label:label', compile: compileGosub},
         {syntax: 'RETURN [label:label]', compile: compileReturn},
         {syntax: 'WAIT frames:1..65535', isForbiddenInHandler: true, run: (runtime, frameCount) => runtime.waitFrames(frameCount)},

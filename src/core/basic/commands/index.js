@@ -15,7 +15,7 @@ import {TEXT_COMMANDS} from './text';
 import {VARIABLE_COMMANDS} from './variables';
 
 /**
- * One form of a statement or function. It has either `run` or `compile`. Both receive one argument for each parameter of `syntax`.
+ * One form of a statement or function. It has one of `run`, `bind` and `compile`. The implementation receives one argument for each parameter of `syntax`.
  * A command costs one cycle plus its arguments; the implementation charges any extra cycles to `meter`.
  * @typedef {object} CommandDefinition
  * @property {string} syntax In the notation of `parseSyntax`.
@@ -23,11 +23,15 @@ import {VARIABLE_COMMANDS} from './variables';
  * @property {string} [signature] How the reference shows the syntax. Defaults to `syntax` without its types.
  * @property {(runtime: import('../runtime/Runtime').Runtime, ...values: *) => *} [run]
  *   Receives evaluated and checked values, `undefined` for an omitted one. A function returns its result.
+ * @property {(machine: import('core/machine/Machine').Machine) => Function} [bind]
+ *   Returns a function that is like `run` without its first parameter. For a frequent command, that saves a call and several lookups.
  * @property {(compiler: import('../compiler/StatementCompiler').StatementCompiler, ...nodes: *) => Function} [compile]
  *   Receives the parsed arguments and returns the closure that runs the command. A statement's closure returns the next instruction.
+ * @property {number} [constant] Replaces the implementation of a function that always has this value.
  * @property {boolean} [isForbiddenInHandler]
  * @property {boolean} [isPrefix] Whether another statement may follow without a separator.
  * @property {boolean} [isInteger] Whether a function's result is always an integer of at most 24 bits.
+ * @property {boolean} [isReadOnly] Whether running it again in the same frame changes nothing, unless it has charged extra cycles.
  * @property {number} [staticCycles] Replaces the cost that is charged before the statement runs.
  */
 

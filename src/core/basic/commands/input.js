@@ -8,11 +8,15 @@ function getButtonMask(button) {
     return button === undefined ? EITHER_BUTTON : BUTTON_A << button;
 }
 
+function defineInputFunction(syntax, bind) {
+    return {syntax, isInteger: true, isReadOnly: true, bind: ({input}) => bind(input)};
+}
+
 function defineDirectionFunctions(direction) {
     const mask = Button[direction];
     return [
-        {syntax: `${direction}(player:0..1)`, isInteger: true, run: ({machine}, player) => (machine.input.isButtonHeld(player, mask) ? -1 : 0)},
-        {syntax: `${direction} TAP(player:0..1)`, isInteger: true, run: ({machine}, player) => (machine.input.isButtonTapped(player, mask) ? -1 : 0)},
+        defineInputFunction(`${direction}(player:0..1)`, (input) => (player) => (input.isButtonHeld(player, mask) ? -1 : 0)),
+        defineInputFunction(`${direction} TAP(player:0..1)`, (input) => (player) => (input.isButtonTapped(player, mask) ? -1 : 0)),
     ];
 }
 
@@ -71,21 +75,13 @@ export const INPUT_COMMANDS = {
     ],
     functions: [
         ...['UP', 'DOWN', 'LEFT', 'RIGHT'].flatMap(defineDirectionFunctions),
-        {
-            syntax: 'BUTTON(player:0..1[, button:0..1])',
-            isInteger: true,
-            run: ({machine}, player, button) => (machine.input.isButtonHeld(player, getButtonMask(button)) ? -1 : 0),
-        },
-        {
-            syntax: 'BUTTON TAP(player:0..1[, button:0..1])',
-            isInteger: true,
-            run: ({machine}, player, button) => (machine.input.isButtonTapped(player, getButtonMask(button)) ? -1 : 0),
-        },
-        {syntax: 'TOUCH', isInteger: true, run: ({machine}) => (machine.input.isTouched() ? -1 : 0)},
-        {syntax: 'TAP', isInteger: true, run: ({machine}) => (machine.input.isTapped() ? -1 : 0)},
-        {syntax: 'TOUCH.X', isInteger: true, run: ({machine}) => machine.input.getTouchX()},
-        {syntax: 'TOUCH.Y', isInteger: true, run: ({machine}) => machine.input.getTouchY()},
-        {syntax: 'INKEY$', run: readKey},
+        defineInputFunction('BUTTON(player:0..1[, button:0..1])', (input) => (player, button) => (input.isButtonHeld(player, getButtonMask(button)) ? -1 : 0)),
+        defineInputFunction('BUTTON TAP(player:0..1[, button:0..1])', (input) => (player, button) => (input.isButtonTapped(player, getButtonMask(button)) ? -1 : 0)),
+        defineInputFunction('TOUCH', (input) => () => (input.isTouched() ? -1 : 0)),
+        defineInputFunction('TAP', (input) => () => (input.isTapped() ? -1 : 0)),
+        defineInputFunction('TOUCH.X', (input) => () => input.getTouchX()),
+        defineInputFunction('TOUCH.Y', (input) => () => input.getTouchY()),
+        {syntax: 'INKEY$', isReadOnly: true, run: readKey},
         {syntax: 'PAUSE', isInteger: true, run: readPauseRequest},
     ],
 };

@@ -1,20 +1,20 @@
 import {BasicError, ErrorCode} from '../BasicError';
 import {formatNumber} from '../runtime/numbers';
 
-const {fround, floor} = Math;
-const RANDOM_MODULUS = 2 ** 24;
+const {fround, floor, imul} = Math;
+const RANDOM_MODULUS = 0x1000000;
 const RANDOM_MULTIPLIER = 16598013;
 const RANDOM_INCREMENT = 12820163;
-const PI = fround(Math.PI);
 
 function rejectArgument(name, value, context) {
     throw new BasicError(ErrorCode.INVALID_ARGUMENT, {name, value: formatNumber(value), context});
 }
 
-function generateRandom({state}, max = -1) {
-    state.randomState = (Math.imul(state.randomState, RANDOM_MULTIPLIER) + RANDOM_INCREMENT) & (RANDOM_MODULUS - 1);
-    const fraction = state.randomState / RANDOM_MODULUS;
-    return max < 0 ? fraction : floor(fround(fraction * fround(max + 1)));
+function generateRandom({state}, max) {
+    const randomState = (imul(state.randomState, RANDOM_MULTIPLIER) + RANDOM_INCREMENT) & (RANDOM_MODULUS - 1);
+    const fraction = randomState / RANDOM_MODULUS;
+    state.randomState = randomState;
+    return max === undefined || max < 0 ? fraction : floor(fround(fraction * fround(max + 1)));
 }
 
 function seedRandom({state}, seed) {
@@ -24,16 +24,16 @@ function seedRandom({state}, seed) {
 // The closure calls `compute` directly, which saves the call that `run` would add.
 function defineFunction(name, compute) {
     const compile = (compiler, node) => {
-        const evaluate = compiler.compileValue(node);
-        return () => fround(compute(evaluate()));
+        const {cell, evaluate} = compiler.compileOperand(node);
+        return cell ? () => fround(compute(cell[0])) : () => fround(compute(evaluate()));
     };
     return {syntax: `${name}(x)`, compile};
 }
 
 function defineExactFunction(name, compute) {
     const compile = (compiler, node) => {
-        const evaluate = compiler.compileValue(node);
-        return () => compute(evaluate());
+        const {cell, evaluate} = compiler.compileOperand(node);
+        return cell ? () => compute(cell[0]) : () => compute(evaluate());
     };
     return {syntax: `${name}(x)`, compile};
 }
@@ -43,7 +43,7 @@ export const MATH_COMMANDS = {
     topic: 'math',
     statements: [{syntax: 'RANDOMIZE seed:trunc', run: seedRandom}],
     functions: [
-        {syntax: 'PI', run: () => PI},
+        {syntax: 'PI', constant: fround(Math.PI)},
         {syntax: 'RND[(max:trunc)]', run: generateRandom},
         {syntax: 'SGN(x)', isInteger: true, run: (_, x) => (x > 0) - (x < 0)},
         {syntax: 'MIN(a, b)', run: (_, a, b) => (a < b ? a : b)},

@@ -41,9 +41,9 @@ export const SCREEN_COMMANDS = {
     statements: [
         {
             syntax: 'PALETTE palette:0..7, c0?:0..63, c1?:0..63, c2?:0..63, c3?:0..63',
-            run: ({machine}, palette, color0, color1, color2, color3) => machine.display.setPalette(palette, color0, color1, color2, color3),
+            bind: ({display}) => display.setPalette,
         },
-        {syntax: 'SCROLL bg:0..1, x:trunc, y:trunc', run: ({machine}, plane, x, y) => machine.display.setScroll(plane, x, y)},
+        {syntax: 'SCROLL bg:0..1, x:trunc, y:trunc', bind: ({display}) => display.setScroll},
         ...defineViewStatements('ON', WHOLE_BYTE),
         ...defineViewStatements('OFF', 0),
         {
@@ -57,16 +57,16 @@ export const SCREEN_COMMANDS = {
                 syntax: 'DISPLAY (sprites?:-1..1[, bg0?:-1..1[, bg1?:-1..1[, size0?:-1..1[, size1?:-1..1]]]])',
                 masks: [SPRITES, BG0, BG1, BG0_LARGE_CELLS, BG1_LARGE_CELLS],
             },
-        ].map((definition) => defineBitFieldStatement({...definition, write: ({machine}, mask, bits) => machine.display.setFlags(mask, bits)})),
+        ].map((definition) => defineBitFieldStatement({...definition, run: ({machine}, mask, bits) => machine.display.setFlags(mask, bits)})),
         ...defineInterruptStatements('ON VBL', 'vblHandler'),
         ...defineInterruptStatements('ON RASTER', 'rasterHandler'),
     ],
     functions: [
         {syntax: 'COLOR(palette:0..7, index:0..3)', isInteger: true, run: ({machine}, palette, index) => machine.display.getColor(palette, index)},
-        {syntax: 'SCROLL.X(bg:0..1)', isInteger: true, run: ({machine}, plane) => machine.display.getScrollX(plane)},
-        {syntax: 'SCROLL.Y(bg:0..1)', isInteger: true, run: ({machine}, plane) => machine.display.getScrollY(plane)},
+        {syntax: 'SCROLL.X(bg:0..1)', isInteger: true, bind: ({display}) => display.getScrollX},
+        {syntax: 'SCROLL.Y(bg:0..1)', isInteger: true, bind: ({display}) => display.getScrollY},
         {syntax: 'DISPLAY', isInteger: true, run: ({machine}) => machine.display.getFlags()},
-        {syntax: 'RASTER', isInteger: true, run: ({machine}) => machine.display.getRasterLine()},
-        {syntax: 'TIMER', isInteger: true, run: ({state}) => state.timer},
+        {syntax: 'RASTER', isInteger: true, bind: ({display}) => display.getRasterLine},
+        {syntax: 'TIMER', isInteger: true, isReadOnly: true, run: ({state}) => state.timer},
     ],
 };

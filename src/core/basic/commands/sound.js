@@ -9,7 +9,7 @@ const LFO_FLAG_STATEMENTS = [
     {syntax: 'LFO WAVE voice:0..3, waveform?:0..3, invert?:flag, oneShot?:flag, retrigger?:flag', masks: LFO_MASKS},
     {syntax: 'LFO.A voice:0..3, flags:0..255', masks: [WHOLE_BYTE]},
     {syntax: 'LFO.A voice:0..3, (waveform?:0..3[, invert?:-1..1[, oneShot?:-1..1[, retrigger?:-1..1]]])', masks: LFO_MASKS},
-].map((definition) => defineBitFieldStatement({...definition, write: ({machine}, voice, mask, bits) => machine.sound.setLfoFlags(voice, mask, bits)}));
+].map((definition) => defineBitFieldStatement({...definition, run: ({machine}, voice, mask, bits) => machine.sound.setLfoFlags(voice, mask, bits)}));
 
 // The pitch is checked as an integer, but keeps its fraction.
 function playNote({machine, meter}, voice, pitch, length, preset) {
@@ -41,5 +41,5 @@ export const SOUND_COMMANDS = {
         {syntax: 'MUSIC [pattern:0..63]', run: ({machine}, pattern) => machine.sequencer.startMusic(pattern ?? 0)},
         {syntax: 'TRACK track:0..63, voice:0..3', run: ({machine}, track, voice) => machine.sequencer.startTrack(track, voice)},
     ],
-    functions: [{syntax: 'MUSIC(field:0..3)', isInteger: true, run: ({machine}, field) => machine.sequencer.getMusicField(field)}],
+    functions: [{syntax: 'MUSIC(field:0..3)', isInteger: true, isReadOnly: true, run: ({machine}, field) => machine.sequencer.getMusicField(field)}],
 };

@@ -98,7 +98,7 @@ function compileAdd(compiler, targetNode, amountNode, lowNode, highNode) {
 
 function compileUpperBound(compiler, arrayNode, dimensionNode) {
     const getArray = compileWholeArray(compiler, arrayNode);
-    const getDimension = compileArgument(compiler, dimensionNode, DIMENSION_PARAMETER);
+    const getDimension = compileArgument(compiler, dimensionNode, DIMENSION_PARAMETER).evaluate;
     return () => {
         const dimension = getDimension() ?? 1;
         return Math.fround((getArray().sizes[dimension - 1] ?? 0) - 1);

@@ -39,7 +39,7 @@ export class StatementCompiler {
     /** @returns {Execute} */
     compileStatement() {
         const {command, args} = this.statement;
-        const execute = command.compile ? command.compile(this, ...args) : compileStatementRun(this, command.run, this.compileArguments(command, args));
+        const execute = command.compile ? command.compile(this, ...args) : compileStatementRun(this, command, this.compileArguments(command, args));
         return addGuards(this.runtime, this.statement, execute);
     }
 
@@ -61,7 +61,7 @@ export class StatementCompiler {
             case NodeKind.UNARY:
                 return compileUnary(value, this.compileOperand(operands[0]));
             default:
-                return createOperand(this.compileFunction(value, operands), value.isInteger);
+                return value.constant === undefined ? createOperand(this.compileFunction(value, operands), value.isInteger) : createConstant(value.constant);
         }
     }
 
@@ -165,7 +165,7 @@ export class StatementCompiler {
     }
 
     compileFunction(command, args) {
-        return command.compile ? command.compile(this, ...args) : compileFunctionRun(this, command.run, this.compileArguments(command, args));
+        return command.compile ? command.compile(this, ...args) : compileFunctionRun(this, command, this.compileArguments(command, args));
     }
 
     compileArguments({parameters}, args) {

@@ -1,11 +1,9 @@
 import {createErrorAt, ErrorCode} from '../BasicError';
 import {formatNumber, MIN_INTEGER, toInteger} from '../runtime/numbers';
-import {truncateOperand} from './operand';
+import {OMITTED, createConstant, createOperand, truncateOperand} from './operand';
 
 const FLAG_RANGE = {min: -1, max: 1};
 const UNKNOWN_POSITION = {line: null, column: null};
-
-const getOmitted = () => undefined;
 
 function throwRangeError(position, {name, min, max}, value) {
     throw createErrorAt(position, ErrorCode.ARGUMENT_OUT_OF_RANGE, {name, min, max, value: formatNumber(value)});
@@ -17,63 +15,67 @@ function compileRangeCheck({constant, cell, evaluate}, node, parameter) {
     const lowerBound = min > 0 ? min * (1 - Number.EPSILON) : min - 1;
     const upperBound = max + 1;
     if (constant > lowerBound && constant < upperBound) {
-        const integer = constant | 0;
-        return () => integer;
+        return createConstant(constant | 0);
     }
-    return () => {
+    return createOperand(() => {
         const value = cell ? cell[0] : evaluate();
         return value > lowerBound && value < upperBound ? value | 0 : throwRangeError(node, parameter, value);
-    };
+    });
 }
 
-function compileFloor({cell, evaluate, isInteger}) {
+function compileFloor(operand) {
+    const {cell, evaluate, isInteger} = operand;
     if (isInteger) {
-        return evaluate;
+        return operand;
     }
     const min = MIN_INTEGER;
     const limit = -min;
-    return () => {
+    return createOperand(() => {
         const value = cell ? cell[0] : evaluate();
         if (value > min && value < limit) {
             const integer = value | 0;
             return integer > value ? integer - 1 : integer;
         }
         return min;
-    };
+    });
 }
 
-function compileFlag({evaluate}, node, {name}) {
-    return () => {
+function compileFlag(operand, node, {name}) {
+    const {constant, evaluate} = operand;
+    if (constant === 0 || constant === 1) {
+        return operand;
+    }
+    return createOperand(() => {
         const value = evaluate();
         if (value === 0) {
             return 0;
         }
         return value > -2 && value < 2 ? 1 : throwRangeError(node, {name, ...FLAG_RANGE}, value);
-    };
+    });
 }
 
 /**
  * @param {import('./StatementCompiler').StatementCompiler} compiler
  * @param {import('../parser/nodes').Expression | undefined} node
  * @param {import('../commands/syntax').Parameter} parameter
- * @returns {() => number | string | undefined} Evaluates the argument, then converts and checks it as its type says. A flag becomes 0 or 1.
+ * @returns {import('./operand').Operand} The argument, converted and checked as its type says. A flag becomes 0 or 1.
  */
 export function compileArgument(compiler, node, parameter) {
     if (node === undefined) {
-        return getOmitted;
+        return OMITTED;
     }
     const operand = compiler.compileOperand(node);
     switch (parameter.type) {
         case 'range':
             return compileRangeCheck(operand, node, parameter);
         case 'trunc':
-            return truncateOperand(operand).evaluate;
+            return truncateOperand(operand);
         case 'floor':
             return compileFloor(operand);
         case 'flag':
             return compileFlag(operand, node, parameter);
         default:
-            return operand.evaluate;
+            return operand;
     }
 }
 

@@ -1,4 +1,4 @@
-import {NodeKind} from '../parser/nodes';
+import {NodeKind, containsNode} from '../parser/nodes';
 import {compileVectorAssignment} from './elements';
 import {createCellOperand, specialize, specializeCommutative} from './operand';
 import {compileLeadingTarget} from './scalars';
@@ -64,6 +64,35 @@ function compileCellAssignment(compiler, target, node) {
     return cell ? COPYING_SHAPES.cell(cell, target, next) : COPYING_SHAPES.any(evaluate, target, next);
 }
 
+// The first assignment to a local creates it. Unless the value reads that local, it need not be set to 0 first.
+function canCreateByAssignment({runtime}, {name, isArray, isParameter}, valueNode) {
+    const isTarget = (node) => node.kind === NodeKind.SCALAR && node.value === name;
+    return !isArray && !isParameter && !runtime.program.arrayNames.has(name) && !containsNode(valueNode, isTarget);
+}
+
+function compileCreatingAssignment(compiler, variable, valueNode) {
+    const assign = compileCellAssignment(compiler, variable.cell, valueNode);
+    return () => {
+        const next = assign();
+        variable.isDefined = true;
+        return next;
+    };
+}
+
+function isSameLeaf(first, second) {
+    return (first.kind === NodeKind.SCALAR || first.kind === NodeKind.LITERAL) && first.kind === second.kind && first.value === second.value;
+}
+
+// Matches `X(I)=X(I)+…`, which need locate the element only once.
+function isElementIncrement({kind, value: name, operands: indices}, {kind: valueKind, value: operator, isString, operands}) {
+    if (kind !== NodeKind.ELEMENT || valueKind !== NodeKind.BINARY || operator !== '+' || isString) {
+        return false;
+    }
+    const augend = operands[0];
+    const isSameArray = augend.kind === kind && augend.value === name && augend.operands.length === indices.length;
+    return isSameArray && indices.every((index, position) => isSameLeaf(index, augend.operands[position]));
+}
+
 /**
  * @param {import('./StatementCompiler').StatementCompiler} compiler
  * @param {import('../parser/nodes').Expression} targetNode Resolved before the value is evaluated.
@@ -71,12 +100,18 @@ function compileCellAssignment(compiler, target, node) {
  * @returns {import('./CodeCache').Execute}
  */
 export function compileAssignment(compiler, targetNode, valueNode) {
+    if (isElementIncrement(targetNode, valueNode)) {
+        return compileIncrement(compiler, compiler.compileReference(targetNode), compiler.compileOperand(valueNode.operands[1]));
+    }
     if (targetNode.operands.length === 1) {
         return compileVectorAssignment(compiler, targetNode, valueNode);
     }
     const {variable, cell, locate} = compileLeadingTarget(compiler, targetNode);
     if (cell) {
         return compileCellAssignment(compiler, cell, valueNode);
+    }
+    if (canCreateByAssignment(compiler, variable, valueNode)) {
+        return compileCreatingAssignment(compiler, variable, valueNode);
     }
     const evaluate = compiler.compileValue(valueNode);
     const next = compiler.linkNext();

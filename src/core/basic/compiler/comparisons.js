@@ -1,6 +1,6 @@
 import {BYTES_PER_WORK_UNIT} from '../limits';
 import {NodeKind} from '../parser/nodes';
-import {createConstant, createOperand, shouldExchange, specialize} from './operand';
+import {createConstant, createOperand, shouldExchange, specialize, truncateOperand} from './operand';
 
 /** Each closure returns `yes` or `no`: -1 or 0 within an expression, and the instruction to continue with as a whole condition. */
 const SHAPES = {
@@ -35,6 +35,12 @@ const SHAPES = {
         anyConstant: (a, b, yes, no) => () => (a() >= b ? yes : no),
         anyAny: (a, b, yes, no) => () => (a() >= b() ? yes : no),
     },
+};
+
+// Both operands are always evaluated, since the second one may fail or have an effect.
+const LOGICAL_BRANCHES = {
+    AND: (a, b, yes, no) => () => (a() & b() ? yes : no),
+    OR: (a, b, yes, no) => () => (a() | b() ? yes : no),
 };
 
 const MIRRORED_OPERATORS = {'=': '=', '<>': '<>', '<': '>', '>': '<', '<=': '>=', '>=': '<='};
@@ -99,6 +105,10 @@ export function compileComparison({meter}, node, left, right, yes, no) {
  * @returns {() => import('./CodeCache').Instruction} Continues with the next statement if `condition` is true, else with the statement's target.
  */
 export function compileBranch(compiler, condition) {
+    if (condition.kind === NodeKind.BINARY && condition.value in LOGICAL_BRANCHES) {
+        const evaluators = condition.operands.map((node) => truncateOperand(compiler.compileOperand(node)).evaluate);
+        return LOGICAL_BRANCHES[condition.value](evaluators[0], evaluators[1], compiler.linkNext(), compiler.linkTarget());
+    }
     if (!isComparison(condition)) {
         return specializeComparison('<>', compiler.compileOperand(condition), createConstant(0), compiler.linkNext(), compiler.linkTarget());
     }

@@ -79,6 +79,30 @@ function compileFixedVectorRead(node, variable, {constant, cell, evaluate}) {
     };
 }
 
+// Programs use a matrix as a list of records, as in `ENEMY(I,2)`. With one constant index, it is a vector with a stride.
+function compileFixedMatrixRead(node, variable, indices) {
+    const {values, sizes} = variable;
+    const fixedDimension = indices.findIndex(({constant}, position) => constant >= 0 && constant < sizes[position]);
+    if (fixedDimension < 0) {
+        const locate = compileFixedMatrixOffset(node, variable, indices);
+        return () => values[locate()];
+    }
+    const strides = [sizes[1], 1];
+    const start = (indices[fixedDimension].constant | 0) * strides[fixedDimension];
+    const dimension = 1 - fixedDimension;
+    const {cell, evaluate} = indices[dimension];
+    const size = sizes[dimension];
+    const stride = strides[dimension];
+    return () => {
+        const index = cell ? cell[0] : evaluate();
+        return index >= 0 && index < size ? values[start + (index | 0) * stride] : throwIndexError(node, variable, dimension, index);
+    };
+}
+
+function isFixedMatrix(compiler, node, variable) {
+    return node.operands.length === 2 && variable.sizes.length === 2 && hasFixedSize(compiler, variable);
+}
+
 /**
  * @param {StatementCompiler} compiler
  * @param {Expression} node
@@ -90,8 +114,7 @@ export function compileElementReference(compiler, node) {
     if (indices.length === 1) {
         return {variable, cell: null, locate: compileVectorOffset(node, variable, indices[0])};
     }
-    const isFixedMatrix = indices.length === 2 && variable.sizes.length === 2 && hasFixedSize(compiler, variable);
-    return {variable, cell: null, locate: (isFixedMatrix ? compileFixedMatrixOffset : compileGeneralOffset)(node, variable, indices)};
+    return {variable, cell: null, locate: (isFixedMatrix(compiler, node, variable) ? compileFixedMatrixOffset : compileGeneralOffset)(node, variable, indices)};
 }
 
 /**
@@ -103,6 +126,9 @@ export function compileElementRead(compiler, node) {
     const variable = compiler.resolveVariable(node.value, true);
     if (node.operands.length === 1 && hasFixedSize(compiler, variable)) {
         return createOperand(compileFixedVectorRead(node, variable, compiler.compileOperand(node.operands[0])));
+    }
+    if (isFixedMatrix(compiler, node, variable)) {
+        return createOperand(compileFixedMatrixRead(node, variable, compileIndices(compiler, node, variable)));
     }
     const {locate} = compileElementReference(compiler, node);
     return createOperand(() => variable.values[locate()]);
@@ -119,6 +145,14 @@ export function compileVectorAssignment(compiler, node, valueNode) {
     const [{cell, evaluate: getIndex}] = compileIndices(compiler, node, variable);
     const getValue = compiler.compileValue(valueNode);
     const next = compiler.linkNext();
+    if (cell && hasFixedSize(compiler, variable)) {
+        const {values, vectorLength} = variable;
+        return () => {
+            const index = cell[0];
+            values[index >= 0 && index < vectorLength ? index | 0 : throwIndexError(node, variable, 0, index)] = getValue();
+            return next;
+        };
+    }
     return () => {
         const index = cell ? cell[0] : getIndex();
         if (index >= 0 && index < variable.vectorLength) {

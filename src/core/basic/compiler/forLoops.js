@@ -38,6 +38,13 @@ function compileAscendingNext(counter, {constant: limit, cell, evaluate}, step, 
     };
 }
 
+function compileDescendingNext(counter, {constant: limit, evaluate}, step, body, exit) {
+    return () => {
+        const currentLimit = limit ?? evaluate();
+        return (counter[0] += step) < currentLimit && counter[0] < currentLimit ? exit : body;
+    };
+}
+
 /**
  * @param {StatementCompiler} compiler
  * @param {Expression} counterNode
@@ -77,6 +84,9 @@ export function compileNext(compiler, counterNode) {
     const exit = compiler.linkNext();
     if (cell && step.constant > 0) {
         return compileAscendingNext(cell, limit, step.constant, body, exit);
+    }
+    if (cell && step.constant < 0) {
+        return compileDescendingNext(cell, limit, step.constant, body, exit);
     }
     const getLimit = limit.evaluate;
     const getStep = step.evaluate;

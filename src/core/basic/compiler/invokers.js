@@ -1,40 +1,75 @@
-/** @typedef {import('./StatementCompiler').StatementCompiler} StatementCompiler */
+import {OMITTED, createConstant} from './operand';
 
-// Both tables are indexed by argument count. Spreading an array instead would allocate on every call.
-const FUNCTION_INVOKERS = [
-    (run, runtime) => () => run(runtime),
-    (run, runtime, a) => () => run(runtime, a()),
-    (run, runtime, a, b) => () => run(runtime, a(), b()),
-    (run, runtime, a, b, c) => () => run(runtime, a(), b(), c()),
-];
+/** @typedef {import('./operand').Operand} Operand */
+/** @typedef {import('./StatementCompiler').StatementCompiler} StatementCompiler */
+/** @typedef {{run?: Function, bind?: Function}} Implementation See `CommandDefinition`. */
+
+// The closures that call an operation `f`. In each list, the index is the number of arguments after the first one.
+// Spreading an array instead would allocate on every call.
+const FUNCTION_INVOKERS = {
+    allConstant: (f, _, a, b, c, d) => () => f(a, b, c, d),
+    firstConstant: [null, (f, _, a, b) => () => f(a, b()), (f, _, a, b, c) => () => f(a, b(), c()), (f, _, a, b, c, d) => () => f(a, b(), c(), d())],
+    firstEvaluated: [(f, _, a) => () => f(a()), (f, _, a, b) => () => f(a(), b())],
+};
 
 // prettier-ignore
-const STATEMENT_INVOKERS = [
-    (run, runtime, next) => () => { run(runtime); return next; },
-    (run, runtime, next, a) => () => { run(runtime, a()); return next; },
-    (run, runtime, next, a, b) => () => { run(runtime, a(), b()); return next; },
-    (run, runtime, next, a, b, c) => () => { run(runtime, a(), b(), c()); return next; },
-    (run, runtime, next, a, b, c, d) => () => { run(runtime, a(), b(), c(), d()); return next; },
-    (run, runtime, next, a, b, c, d, e) => () => { run(runtime, a(), b(), c(), d(), e()); return next; },
-    (run, runtime, next, a, b, c, d, e, f) => () => { run(runtime, a(), b(), c(), d(), e(), f()); return next; },
-];
+const STATEMENT_INVOKERS = {
+    allConstant: (f, next, a, b, c, d, e, g, h) => () => { f(a, b, c, d, e, g, h); return next; },
+    firstConstant: [
+        null,
+        (f, next, a, b) => () => { f(a, b()); return next; },
+        (f, next, a, b, c) => () => { f(a, b(), c()); return next; },
+        (f, next, a, b, c, d) => () => { f(a, b(), c(), d()); return next; },
+        (f, next, a, b, c, d, e) => () => { f(a, b(), c(), d(), e()); return next; },
+        (f, next, a, b, c, d, e, g) => () => { f(a, b(), c(), d(), e(), g()); return next; },
+        (f, next, a, b, c, d, e, g, h) => () => { f(a, b(), c(), d(), e(), g(), h()); return next; },
+    ],
+    firstEvaluated: [
+        (f, next, a) => () => { f(a()); return next; },
+        (f, next, a, b) => () => { f(a(), b()); return next; },
+        (f, next, a, b, c) => () => { f(a(), b(), c()); return next; },
+        (f, next, a, b, c, d) => () => { f(a(), b(), c(), d()); return next; },
+        (f, next, a, b, c, d, e) => () => { f(a(), b(), c(), d(), e()); return next; },
+    ],
+};
 
-/**
- * @param {StatementCompiler} compiler
- * @param {Function} run Receives the runtime and the result of each evaluator.
- * @param {Function[]} evaluators
- * @returns {() => number | string} Returns the result of `run`.
- */
-export function compileFunctionRun({runtime}, run, evaluators) {
-    return FUNCTION_INVOKERS[evaluators.length](run, runtime, ...evaluators);
+function isKnown(operand) {
+    return operand.constant !== undefined || operand === OMITTED;
+}
+
+function compileInvocation(invokers, runtime, {run, bind}, operands, next) {
+    const operation = bind ? bind(runtime.machine) : run;
+    const args = bind ? operands.slice() : [createConstant(runtime)].concat(operands);
+    while (args.length > 0 && args[args.length - 1] === OMITTED) {
+        args.pop();
+    }
+    if (args.every(isKnown)) {
+        return invokers.allConstant(operation, next, ...args.map((operand) => operand.constant));
+    }
+    const first = args.shift();
+    const invoker = (isKnown(first) ? invokers.firstConstant : invokers.firstEvaluated)[args.length];
+    return invoker(operation, next, isKnown(first) ? first.constant : first.evaluate, ...args.map((operand) => operand.evaluate));
 }
 
 /**
  * @param {StatementCompiler} compiler
- * @param {Function} run Receives the runtime and the result of each evaluator.
- * @param {Function[]} evaluators
- * @returns {import('./CodeCache').Execute} Calls `run` and continues with the next statement.
+ * @param {Implementation} implementation
+ * @param {Operand[]} operands
+ * @returns {() => number | string} Returns the result of the implementation.
  */
-export function compileStatementRun(compiler, run, evaluators) {
-    return STATEMENT_INVOKERS[evaluators.length](run, compiler.runtime, compiler.linkNext(), ...evaluators);
+export function compileFunctionRun({runtime}, implementation, operands) {
+    if (implementation.bind && operands.length === 0) {
+        return implementation.bind(runtime.machine);
+    }
+    return compileInvocation(FUNCTION_INVOKERS, runtime, implementation, operands, null);
+}
+
+/**
+ * @param {StatementCompiler} compiler
+ * @param {Implementation} implementation
+ * @param {Operand[]} operands
+ * @returns {import('./CodeCache').Execute} Calls the implementation and continues with the next statement.
+ */
+export function compileStatementRun(compiler, implementation, operands) {
+    return compileInvocation(STATEMENT_INVOKERS, compiler.runtime, implementation, operands, compiler.linkNext());
 }

@@ -1,6 +1,7 @@
 import {MIN_INTEGER, toInteger} from '../runtime/numbers';
 
-const MAX_EXACT_INTEGER = 2 ** 24;
+/** Every integer of a smaller magnitude is a float32. */
+export const MAX_EXACT_INTEGER = 2 ** 24;
 
 /**
  * A compiled expression, with what is known of it. Hermes has no JIT, so a closure that reads a constant or a cell itself
@@ -10,6 +11,7 @@ const MAX_EXACT_INTEGER = 2 ** 24;
  * @property {number | string | undefined} constant
  * @property {Float32Array | string[] | null} cell If set, the value is `cell[0]`.
  * @property {boolean} isInteger Whether the value is always an integer of at most 24 bits, which needs neither truncation nor rounding.
+ * @property {Operand[]} [factors] The two operands of a product.
  */
 
 /**
@@ -26,6 +28,9 @@ const MAX_EXACT_INTEGER = 2 ** 24;
 export function createOperand(evaluate, isInteger) {
     return {evaluate, constant: undefined, cell: null, isInteger: isInteger === true};
 }
+
+/** The operand of an argument that the source leaves out. */
+export const OMITTED = createOperand(() => undefined);
 
 /**
  * @param {number | string} constant

@@ -1,7 +1,7 @@
 import {createErrorAt, ErrorCode} from '../BasicError';
 import {MIN_INTEGER, toInteger} from '../runtime/numbers';
 import {compileComparison, isComparison} from './comparisons';
-import {createConstant, createOperand, specialize, specializeCommutative, truncateOperand} from './operand';
+import {MAX_EXACT_INTEGER, createConstant, createOperand, specialize, specializeCommutative, truncateOperand} from './operand';
 
 /** @typedef {import('./operand').Operand} Operand */
 
@@ -45,6 +45,24 @@ const SHAPES = {
     XOR: {anyConstant: (a, b) => () => a() ^ b, anyAny: (a, b) => () => a() ^ b()},
 };
 
+// A product of `a` and `b` plus a constant or a cell `c`, in one closure.
+const MULTIPLY_ADD_SHAPES = {
+    constant: {
+        cellConstant: (a, b, c) => () => fround(fround(a[0] * b) + c),
+        cellCell: (a, b, c) => () => fround(fround(a[0] * b[0]) + c),
+        anyConstant: (a, b, c) => () => fround(fround(a() * b) + c),
+        anyCell: (a, b, c) => () => fround(fround(a() * b[0]) + c),
+        anyAny: (a, b, c) => () => fround(fround(a() * b()) + c),
+    },
+    cell: {
+        cellConstant: (a, b, c) => () => fround(fround(a[0] * b) + c[0]),
+        cellCell: (a, b, c) => () => fround(fround(a[0] * b[0]) + c[0]),
+        anyConstant: (a, b, c) => () => fround(fround(a() * b) + c[0]),
+        anyCell: (a, b, c) => () => fround(fround(a() * b[0]) + c[0]),
+        anyAny: (a, b, c) => () => fround(fround(a() * b()) + c[0]),
+    },
+};
+
 // C's pow is 1 in these cases, where JavaScript's is NaN.
 function raiseToPower(base, exponent) {
     return base === 1 || (base === -1 && Math.abs(exponent) === Infinity) ? 1 : base ** exponent;
@@ -76,16 +94,32 @@ function compileBitwise(operator, left, right) {
 // Hermes computes `%` with fmod, which is slower than a division.
 function compileConstantRemainder({cell, evaluate}, divisor) {
     const limit = -MIN_INTEGER;
+    const mask = divisor - 1;
+    if ((divisor & mask) === 0) {
+        return createOperand(() => {
+            const value = cell ? cell[0] : evaluate();
+            return value >= 0 && value < limit ? value & mask : (toInteger(value) % divisor) | 0;
+        }, true);
+    }
     return createOperand(() => {
         const value = cell ? cell[0] : evaluate();
         return value >= 0 && value < limit ? (value | 0) - ((value / divisor) | 0) * divisor : (toInteger(value) % divisor) | 0;
     }, true);
 }
 
+function compileConstantQuotient({cell, evaluate, isInteger}, divisor) {
+    const limit = MAX_EXACT_INTEGER;
+    const min = -limit;
+    return createOperand(() => {
+        const value = cell ? cell[0] : evaluate();
+        return value > min && value < limit ? (value / divisor) | 0 : fround((toInteger(value) / divisor) | 0);
+    }, isInteger);
+}
+
 function compileIntegerDivision({value: operator, operands}, left, right) {
     const divisor = checkDivisor(truncateOperand(right), operands[1]);
-    if (operator === 'MOD' && divisor.isInteger && divisor.constant > 0) {
-        return compileConstantRemainder(left, divisor.constant);
+    if (divisor.isInteger && divisor.constant > 0) {
+        return (operator === 'MOD' ? compileConstantRemainder : compileConstantQuotient)(left, divisor.constant);
     }
     return createOperand(specialize(SHAPES[operator], truncateOperand(left), divisor), left.isInteger);
 }
@@ -101,13 +135,21 @@ function compileConcatenation({meter, quota}, getLeft, getRight) {
     });
 }
 
+function compileMultiplyAdd({factors}, {constant, cell}) {
+    if (factors === undefined || (constant === undefined && cell === null)) {
+        return null;
+    }
+    return specializeCommutative(cell ? MULTIPLY_ADD_SHAPES.cell : MULTIPLY_ADD_SHAPES.constant, factors[0], factors[1], cell ?? constant);
+}
+
 function compileArithmetic(node, left, right) {
     const operator = node.value;
     const shapes = SHAPES[operator];
     switch (operator) {
         case '+':
+            return createOperand(compileMultiplyAdd(left, right) ?? compileMultiplyAdd(right, left) ?? specializeCommutative(shapes, left, right));
         case '*':
-            return createOperand(specializeCommutative(shapes, left, right));
+            return {...createOperand(specializeCommutative(shapes, left, right)), factors: [left, right]};
         case '-':
         case '^':
             return createOperand(specialize(shapes, left, right));

@@ -57,3 +57,20 @@ export function createNode(kind, position, value, isString, operands = NO_OPERAN
     }
     return {kind, value, operands, isString, cycles, height, line: position.line, column: position.column};
 }
+
+/**
+ * It recurses directly, because Hermes allows far fewer nested calls through a native method such as `some`.
+ * @param {Expression | undefined} node
+ * @param {(node: Expression) => boolean} predicate
+ * @returns {boolean} Whether `node` or one of its descendants satisfies `predicate`.
+ */
+export function containsNode(node, predicate) {
+    if (node === undefined) {
+        return false;
+    }
+    let isFound = predicate(node);
+    for (let index = 0; index < node.operands.length && !isFound; index++) {
+        isFound = containsNode(node.operands[index], predicate);
+    }
+    return isFound;
+}

@@ -1,6 +1,7 @@
 import {BasicError, ErrorCode} from '../BasicError';
 import {CodeCache} from '../compiler/CodeCache';
 import {CYCLES_PER_FRAME, MAX_WORK_PER_FRAME} from '../limits';
+import {skipIdleLoop} from './idleLoops';
 import {Runtime} from './Runtime';
 
 const TIMER_PERIOD = 5184000;
@@ -90,7 +91,11 @@ export class Interpreter {
         } else if (state.waitFrameCount > 0) {
             state.waitFrameCount--;
         } else {
+            if (state.isBusy && this.observer === null) {
+                skipIdleLoop(this);
+            }
             this.runStatements();
+            state.isBusy = !state.hasYielded;
         }
     }
 
@@ -113,10 +118,14 @@ export class Interpreter {
             this.runObservedStatements(observer, isResuming);
             return;
         }
-        while (!state.hasYielded && meter.cycles < CYCLES_PER_FRAME && meter.work < MAX_WORK_PER_FRAME) {
+        while (!state.hasYielded) {
             const freeCycles = CYCLES_PER_FRAME - meter.cycles;
             const freeWork = MAX_WORK_PER_FRAME - meter.work;
-            this.runSlice(freeCycles < freeWork ? freeCycles : freeWork);
+            const sliceLimit = freeCycles < freeWork ? freeCycles : freeWork;
+            if (sliceLimit <= 0) {
+                return;
+            }
+            this.runSlice(sliceLimit);
         }
     }
 

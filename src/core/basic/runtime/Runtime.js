@@ -10,6 +10,8 @@ function createState(timerStart) {
         instruction: null,
         /** Whether the running code has given up the rest of its frame, or has returned from its handler. */
         hasYielded: false,
+        /** Whether the main program used its whole budget when it last ran. */
+        isBusy: false,
         /** Whether an observer has stopped the program before `instruction`. */
         isSuspended: false,
         hasEnded: false,
