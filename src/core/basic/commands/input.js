@@ -76,7 +76,10 @@ export const INPUT_COMMANDS = {
     functions: [
         ...['UP', 'DOWN', 'LEFT', 'RIGHT'].flatMap(defineDirectionFunctions),
         defineInputFunction('BUTTON(player:0..1[, button:0..1])', (input) => (player, button) => (input.isButtonHeld(player, getButtonMask(button)) ? -1 : 0)),
-        defineInputFunction('BUTTON TAP(player:0..1[, button:0..1])', (input) => (player, button) => (input.isButtonTapped(player, getButtonMask(button)) ? -1 : 0)),
+        defineInputFunction(
+            'BUTTON TAP(player:0..1[, button:0..1])',
+            (input) => (player, button) => (input.isButtonTapped(player, getButtonMask(button)) ? -1 : 0),
+        ),
         defineInputFunction('TOUCH', (input) => () => (input.isTouched() ? -1 : 0)),
         defineInputFunction('TAP', (input) => () => (input.isTapped() ? -1 : 0)),
         defineInputFunction('TOUCH.X', (input) => () => input.getTouchX()),

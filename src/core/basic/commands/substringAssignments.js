@@ -9,14 +9,13 @@ function toUnsigned(value) {
     return value > -1 ? Math.trunc(value) : Infinity;
 }
 
-// `concat` copies the parts once, whereas two additions would copy the first one twice.
-function replacePart({meter, quota}, text, offset, part) {
+function replacePart({meter, quota, splicer}, text, offset, part) {
     if (text.startsWith(part, offset)) {
         return text;
     }
     quota.allocate(text.length);
     meter.chargeWork(text.length / UNCHANGED_BYTES_DISCOUNT);
-    return text.slice(0, offset).concat(part, text.slice(offset + part.length));
+    return splicer.replacePart(text, offset, part);
 }
 
 function compileOverwrite(compiler, {targetNode, positionNode, countNode, replacementNode, isRightAligned = false}) {

@@ -3,6 +3,7 @@ import {CallStack} from './CallStack';
 import {CycleMeter} from './CycleMeter';
 import {MemoryQuota} from './MemoryQuota';
 import {Scope} from './Scope';
+import {StringSplicer} from './StringSplicer';
 
 function createState(timerStart) {
     return {
@@ -53,6 +54,7 @@ export class Runtime {
         this.state = createState(timerStart);
         this.meter = new CycleMeter();
         this.callStack = new CallStack();
+        this.splicer = new StringSplicer();
         /** @type {Scope[]} */
         this.scopes = [];
         this.quota = new MemoryQuota(this.meter, this.scopes);
