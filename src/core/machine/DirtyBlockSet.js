@@ -1,10 +1,10 @@
-import {CHARACTERS_START, SPRITES_START, VOICES_START, WORKING_RAM_START} from './registers';
+import {CHARACTERS_START, COLORS_START, DISPLAY_REGISTER, SPRITES_START, WORKING_RAM_START} from './registers';
 
-const REGISTER_BLOCK_SHIFT = 5;
-const REGISTER_BLOCK_BYTES = 32;
+const SPRITE_BLOCK_SHIFT = 5;
+const SPRITE_BLOCK_BYTES = 32;
 const NO_TAG = 0;
 
-/** Bytes in a block of characters or cells: four characters, or one row of a plane. A block of registers is half as large. */
+/** Bytes in a block of characters or cells: four characters, or one row of a plane. A block of sprites is half as large. */
 export const GRAPHICS_BLOCK_BYTES = 64;
 
 /**
@@ -16,14 +16,17 @@ export const GRAPHICS_BLOCK_BYTES = 64;
  * @property {number} limit The address after the block.
  */
 
-/** The parts of video memory that were written since the video chip last read them, as one span for each block. */
+/** The parts of video memory that were written since the video chip last read them, as a span for each block and a flag for each group of registers. */
 export class DirtyBlockSet {
     constructor() {
         /** @type {Block | null} */
         this.first = null;
-        this.blocks = new Array(VOICES_START >> REGISTER_BLOCK_SHIFT).fill(null);
+        this.hasColorWrite = false;
+        /** Covers the display register and the scroll registers. */
+        this.hasDisplayWrite = false;
+        this.blocks = new Array(COLORS_START >> SPRITE_BLOCK_SHIFT).fill(null);
         this.createBlocks(CHARACTERS_START, WORKING_RAM_START, GRAPHICS_BLOCK_BYTES);
-        this.createBlocks(SPRITES_START, VOICES_START, REGISTER_BLOCK_BYTES);
+        this.createBlocks(SPRITES_START, COLORS_START, SPRITE_BLOCK_BYTES);
     }
 
     /**
@@ -33,7 +36,7 @@ export class DirtyBlockSet {
      * @param {number} [tag] A non-zero integer that identifies a write whose repetition would change nothing.
      */
     addSpan(start, end, tag) {
-        const block = this.blocks[start >> REGISTER_BLOCK_SHIFT];
+        const block = this.blocks[start >> SPRITE_BLOCK_SHIFT];
         const previousEnd = block.end;
         block.tag = tag ?? NO_TAG;
         if (previousEnd === 0) {
@@ -48,10 +51,14 @@ export class DirtyBlockSet {
         }
     }
 
-    /** Like `addSpan`, over any number of blocks. */
+    /** Like `addSpan`, over any number of blocks and registers. */
     addRange(start, end) {
-        for (let address = start; address < end;) {
-            const {limit} = this.blocks[address >> REGISTER_BLOCK_SHIFT];
+        if (end > COLORS_START && start < end) {
+            this.hasColorWrite ||= start < DISPLAY_REGISTER;
+            this.hasDisplayWrite ||= end > DISPLAY_REGISTER;
+        }
+        for (let address = start; address < end && address < COLORS_START;) {
+            const {limit} = this.blocks[address >> SPRITE_BLOCK_SHIFT];
             this.addSpan(address, end < limit ? end : limit);
             address = limit;
         }
@@ -59,9 +66,10 @@ export class DirtyBlockSet {
 
     /** Returns whether the latest write to the block of `address` had `tag`, so that it need not be repeated. Tags outlast `clear`. */
     hasTag(address, tag) {
-        return this.blocks[address >> REGISTER_BLOCK_SHIFT].tag === tag;
+        return this.blocks[address >> SPRITE_BLOCK_SHIFT].tag === tag;
     }
 
+    /** Removes all blocks. The flags stay. */
     clear() {
         for (let block = this.first; block !== null; block = block.next) {
             block.end = 0;
@@ -72,7 +80,7 @@ export class DirtyBlockSet {
     createBlocks(start, end, blockBytes) {
         for (let address = start; address < end; address += blockBytes) {
             const block = {start: 0, end: 0, next: null, tag: NO_TAG, limit: address + blockBytes};
-            this.blocks.fill(block, address >> REGISTER_BLOCK_SHIFT, block.limit >> REGISTER_BLOCK_SHIFT);
+            this.blocks.fill(block, address >> SPRITE_BLOCK_SHIFT, block.limit >> SPRITE_BLOCK_SHIFT);
         }
     }
 }

@@ -36,7 +36,7 @@ export class Display {
             bytes[address + 3] = color3;
         }
         if (words[address >> 2] !== previousWord) {
-            this.memory.dirtyBlocks.addSpan(address, address + PALETTE_BYTES);
+            this.memory.dirtyBlocks.hasColorWrite = true;
         }
     };
 
@@ -52,7 +52,7 @@ export class Display {
         bytes[SCROLL_START + index] = x;
         bytes[SCROLL_START + index + 1] = y;
         bytes[SCROLL_HIGH_REGISTER] = (bytes[SCROLL_HIGH_REGISTER] & ~(3 << index)) | (highBits << index);
-        dirtyBlocks.addSpan(SCROLL_START, RASTER_REGISTER);
+        dirtyBlocks.hasDisplayWrite = true;
     };
 
     getScrollX = (plane) => readScrollOffset(this.memory.bytes, plane * 2);

@@ -1,8 +1,8 @@
 import {BasicError, ErrorCode} from 'core/basic/BasicError';
 import {DirtyBlockSet} from './DirtyBlockSet';
-import {CHARACTERS_START, MAX_ADDRESS, PERSISTENT_RAM_END, REGISTERS_END, SPRITES_START, VOICES_START, WORKING_RAM_START} from './registers';
+import {CHARACTERS_START, COLORS_START, MAX_ADDRESS, PERSISTENT_RAM_END, REGISTERS_END, SPRITES_START, VOICES_START, WORKING_RAM_START} from './registers';
 
-// Hermes runs copyWithin byte by byte. From this length on, allocating a slice for `set`, which is a memcpy, is faster.
+// Hermes runs copyWithin element by element. From this length on, allocating a slice for `set`, which is a memcpy, is faster.
 const MIN_SLICED_COPY_LENGTH = 192;
 
 function createAddressError(address) {
@@ -55,18 +55,22 @@ export class Memory {
 
     /** Writes the low 8 bits of `value`. */
     writeByte = (address, value) => {
-        const previousValue = this.bytes[address];
+        const {bytes} = this;
+        const previousValue = bytes[address];
         if (previousValue === undefined) {
             throw createAddressError(address);
         }
         if (value === previousValue || address < CHARACTERS_START) {
             return;
         }
-        if (address < WORKING_RAM_START || (address >= SPRITES_START && address < VOICES_START)) {
-            this.bytes[address] = value;
+        if (address < WORKING_RAM_START || (address >= SPRITES_START && address < COLORS_START)) {
+            bytes[address] = value;
             this.dirtyBlocks.addSpan(address, address + 1);
-        } else if (isWritableRange(address, address + 1)) {
-            this.bytes[address] = value;
+        } else if (address < PERSISTENT_RAM_END) {
+            bytes[address] = value;
+        } else if (address >= COLORS_START && address < REGISTERS_END) {
+            this.markRangeDirty(address, address + 1);
+            bytes[address] = value;
         }
     };
 
@@ -126,12 +130,20 @@ export class Memory {
             this.copyChecked(source, length, destination);
             return;
         }
-        if (length < MIN_SLICED_COPY_LENGTH) {
-            this.bytes.copyWithin(destination, source, sourceEnd);
-        } else {
-            this.bytes.set(this.bytes.slice(source, sourceEnd), destination);
-        }
+        this.moveBytes(source, length, destination);
         this.markRangeDirty(destination, destination + length);
+    }
+
+    /** The unchecked part of `copy`, which marks nothing. The source is clipped to the end of memory. */
+    moveBytes(source, length, destination) {
+        const lowBits = source | length | destination;
+        if (length >= MIN_SLICED_COPY_LENGTH) {
+            this.bytes.set(this.bytes.slice(source, source + length), destination);
+        } else if (lowBits & 1) {
+            this.bytes.copyWithin(destination, source, source + length);
+        } else {
+            this.cells.copyWithin(destination / 2, source / 2, (source + length) / 2);
+        }
     }
 
     /** Adds all of video memory to `dirtyBlocks`. */

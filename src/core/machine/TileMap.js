@@ -86,11 +86,10 @@ export class TileMap {
 
     /** Copies in ascending order, so a destination within the source repeats bytes. */
     copyCells(source, count, destination) {
-        const {bytes} = this.memory;
         const length = count * CELL_BYTES;
         const chunkLength = source < destination && destination < source + length ? 1 : length;
         for (let offset = 0; offset < length; offset += chunkLength) {
-            bytes.copyWithin(destination + offset, source + offset, source + offset + chunkLength);
+            this.memory.moveBytes(source + offset, chunkLength, destination + offset);
         }
     }
 

@@ -41,9 +41,13 @@ export class Sound {
         }
         this.writeNibbles(voice, SHAPE, pulseWidth);
         if (length !== undefined) {
-            this.bytes[getVoiceAddress(voice) + LENGTH] = length;
-            this.writeBits(voice, SHAPE, VoiceShape.TIMEOUT, length > 0 ? VoiceShape.TIMEOUT : 0);
+            this.setLength(voice, length);
         }
+    }
+
+    setLength(voice, length) {
+        this.bytes[getVoiceAddress(voice) + LENGTH] = length;
+        this.writeBits(voice, SHAPE, VoiceShape.TIMEOUT, length > 0 ? VoiceShape.TIMEOUT : 0);
     }
 
     setVolume(voice, volume, mix) {
@@ -71,17 +75,20 @@ export class Sound {
     /** Starts a note at the unrounded `pitch` and returns the extra cycles. */
     play(voice, pitch, length, preset) {
         const cycles = preset === undefined ? 0 : this.loadPreset(voice, this.getSource(), preset);
-        this.setSound(voice, undefined, undefined, length);
+        if (length !== undefined) {
+            this.setLength(voice, length);
+        }
         this.startNote(voice, pitch);
         return cycles;
     }
 
     /** Copies a preset from the sound data at `source` and returns the extra cycles. A byte past the end of memory is 0. */
     loadPreset(voice, source, preset) {
+        const {bytes} = this;
         const presetAddress = source + preset * PRESET_BYTES;
         const destination = getVoiceAddress(voice) + SHAPE;
         for (let offset = 0; offset < PRESET_BYTES; offset++) {
-            this.bytes[destination + offset] = this.bytes[presetAddress + offset] ?? 0;
+            bytes[destination + offset] = bytes[presetAddress + offset] ?? 0;
         }
         return PRESET_BYTES;
     }

@@ -1,54 +1,69 @@
-import {COLOR_REGISTER_COUNT, SCREEN_LAYOUT} from '../frame';
-import {COLORS_START, DISPLAY_REGISTER} from '../registers';
-import {ALL_LINES, ScanlinePass} from './ScanlinePass';
+import {COLOR_REGISTER_COUNT, SCREEN_HEIGHT, SCREEN_LAYOUT} from '../frame';
+import {COLORS_START} from '../registers';
 
-const {colorsStart} = SCREEN_LAYOUT;
-const LINE_BYTES = COLOR_REGISTER_COUNT;
-const BATCH_BYTES = 8 * LINE_BYTES;
-const BLACK_COLORS = new Uint8Array(LINE_BYTES);
+const FIRST_WORD = SCREEN_LAYOUT.colorsStart / 4;
+const LINE_WORDS = COLOR_REGISTER_COUNT / 4;
+const BLACK_COLORS = new Int32Array(LINE_WORDS);
 
-/** Writes as many whole copies of `pattern` as fit from `start` up to `end`, and returns the offset after them. */
-function repeatPattern(target, start, end, pattern, patternLength) {
-    let offset = start;
-    for (; offset + patternLength <= end; offset += patternLength) {
-        target.set(pattern, offset);
-    }
-    return offset;
-}
-
-/** Writes the color registers of each line to the frame. A black line keeps its pixels and gets 32 black colors. */
-export class ColorPass extends ScanlinePass {
+/**
+ * Writes the color registers of each line to the frame. A line with new colors is written at once, and copied to the lines below it
+ * when the next such line or the end of the frame is reached. A black line keeps its pixels and gets 32 black colors.
+ */
+export class ColorPass {
     /**
-     * @param {Uint8Array} frameBytes
-     * @param {Uint8Array} memoryBytes
+     * @param {Int32Array} frameWords
+     * @param {Int32Array} memoryWords
      */
-    constructor(frameBytes, memoryBytes) {
-        super();
-        this.frameBytes = frameBytes;
-        this.registers = memoryBytes.subarray(COLORS_START, DISPLAY_REGISTER);
-        this.batch = new Uint8Array(BATCH_BYTES);
-        this.isBlack = false;
-        /** Set when a line is written. The owner resets it. */
+    constructor(frameWords, memoryWords) {
+        this.frameWords = frameWords;
+        this.registers = memoryWords.subarray(COLORS_START / 4, COLORS_START / 4 + LINE_WORDS);
+        this.latestLine = 0;
         this.hasWritten = false;
+        /** Whether all lines of the previous frame have the colors of line 0. If not, the owner must call `setColors` for line 0. */
+        this.isUniform = true;
     }
 
-    /** Makes the lines from `line` on black, or colored again. */
-    setBlack(line, isBlack) {
-        this.advanceTo(line);
-        this.isBlack = isBlack;
-        this.invalidate(ALL_LINES);
-    }
-
-    drawLines(top, bottom) {
-        const {frameBytes} = this;
-        const colors = this.isBlack ? BLACK_COLORS : this.registers;
-        const end = colorsStart + bottom * LINE_BYTES;
-        let offset = colorsStart + top * LINE_BYTES;
-        if (end - offset > 2 * BATCH_BYTES) {
-            repeatPattern(this.batch, 0, BATCH_BYTES, colors, LINE_BYTES);
-            offset = repeatPattern(frameBytes, offset, end, this.batch, BATCH_BYTES);
+    /** Gives the lines from `line` on the colors that the registers hold now, or black. */
+    setColors(line, isBlack) {
+        const colors = isBlack ? BLACK_COLORS : this.registers;
+        if (line === 0 && this.isUniform && this.hasFirstLine(colors)) {
+            return;
         }
-        repeatPattern(frameBytes, offset, end, colors, LINE_BYTES);
+        if (line > this.latestLine + 1) {
+            this.repeatLatestLine(line);
+        }
+        this.frameWords.set(colors, FIRST_WORD + line * LINE_WORDS);
+        this.latestLine = line;
         this.hasWritten = true;
+    }
+
+    /** Completes the colors, and returns whether any were written in this frame. */
+    finishFrame() {
+        if (!this.hasWritten) {
+            return false;
+        }
+        this.repeatLatestLine(SCREEN_HEIGHT);
+        this.isUniform = this.latestLine === 0;
+        this.latestLine = 0;
+        this.hasWritten = false;
+        return true;
+    }
+
+    hasFirstLine(colors) {
+        const {frameWords} = this;
+        let index = 0;
+        while (index < LINE_WORDS && frameWords[FIRST_WORD + index] === colors[index]) {
+            index++;
+        }
+        return index === LINE_WORDS;
+    }
+
+    /** Each copy doubles the lines that are done. */
+    repeatLatestLine(bottom) {
+        const start = FIRST_WORD + this.latestLine * LINE_WORDS;
+        const wordCount = (bottom - this.latestLine) * LINE_WORDS;
+        for (let doneCount = LINE_WORDS; doneCount < wordCount; doneCount *= 2) {
+            this.frameWords.copyWithin(start + doneCount, start, start + (2 * doneCount < wordCount ? doneCount : wordCount - doneCount));
+        }
     }
 }

@@ -13,11 +13,13 @@ export function getLineMask(top, bottom) {
 export const ALL_LINES = getLineMask(0, SCREEN_HEIGHT);
 
 /**
- * One stage of the renderer. It lags behind the raster until one of its inputs is about to change or the frame ends, and then draws
- * the stale lines in between. A subclass implements `drawLines(top, bottom)`.
+ * Decides when a pass draws which lines. The pass lags behind the raster until one of its inputs is about to change or the frame ends,
+ * and then draws the stale lines in between.
  */
-export class ScanlinePass {
-    constructor() {
+export class LineScheduler {
+    /** @param {(top: number, bottom: number) => void} drawLines */
+    constructor(drawLines) {
+        this.drawLines = drawLines;
         this.nextLine = 0;
         this.staleMask = ALL_LINES;
         this.nextFrameStaleMask = 0;

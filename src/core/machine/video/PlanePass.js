@@ -1,19 +1,20 @@
 import {SCREEN_HEIGHT, SCREEN_LAYOUT} from '../frame';
-import {PLANE_BYTES, PLANES_START} from '../registers';
+import {PLANES_START, PLANE_BYTES} from '../registers';
 import {Bitmap} from './Bitmap';
+import {readBackSettings, readFrontSettings} from './planeSettings';
 import {PlaneViewport} from './PlaneViewport';
-import {ALL_LINES, getLineMask, ScanlinePass} from './ScanlinePass';
+import {ALL_LINES, LineScheduler, getLineMask} from './LineScheduler';
 
 const STRIDE = SCREEN_LAYOUT.stride;
 
 /** Composes BG 0 and BG 1 into `bitmap`, and redraws only the bands whose cells or scroll offsets have changed. */
-export class PlanePass extends ScanlinePass {
+export class PlanePass {
     /**
      * @param {Uint16Array} memoryCells
      * @param {import('./TileCache').TileCache} tiles
      */
     constructor(memoryCells, tiles) {
-        super();
+        this.scheduler = new LineScheduler(this.drawLines);
         this.front = new PlaneViewport(memoryCells, tiles, 0);
         this.back = new PlaneViewport(memoryCells, tiles, 1);
         this.bitmap = new Bitmap(STRIDE, SCREEN_HEIGHT, STRIDE);
@@ -30,19 +31,19 @@ export class PlanePass extends ScanlinePass {
     /** Invalidates the cells in `columnMask` of the row that contains `address`. */
     invalidateCells(address, columnMask) {
         const viewport = address < PLANES_START + PLANE_BYTES ? this.front : this.back;
-        this.invalidate(viewport.invalidateCells((address >> 6) & 31, columnMask));
+        this.scheduler.invalidate(viewport.invalidateCells((address >> 6) & 31, columnMask));
     }
 
     /** Takes the `TileCache` users of changed characters. */
     invalidateUsers(userMask) {
-        this.invalidate(this.front.invalidateUsers(userMask) | this.back.invalidateUsers(userMask));
+        this.scheduler.invalidate(this.front.invalidateUsers(userMask) | this.back.invalidateUsers(userMask));
     }
 
-    /** Applies the scroll registers and the `DisplayFlag` bits from `line` on. */
-    applyRegisters(line, memoryBytes, displayFlags) {
+    /** Applies the two words of display and scroll registers from `line` on. */
+    applyRegisters(line, lowWord, highWord) {
         const {front, back} = this;
-        const frontSettings = front.readSettings(memoryBytes, displayFlags);
-        const backSettings = back.readSettings(memoryBytes, displayFlags);
+        const frontSettings = readFrontSettings(lowWord, highWord);
+        const backSettings = readBackSettings(lowWord, highWord);
         if (frontSettings !== front.settings) {
             this.applySettings(line, front, frontSettings);
         }
@@ -52,12 +53,13 @@ export class PlanePass extends ScanlinePass {
     }
 
     applySettings(line, viewport, settings) {
-        this.advanceTo(line);
+        const {scheduler} = this;
+        scheduler.advanceTo(line);
         viewport.applySettings(settings);
-        this.invalidate(ALL_LINES);
+        scheduler.invalidate(ALL_LINES);
     }
 
-    drawLines(top, bottom) {
+    drawLines = (top, bottom) => {
         const {front, back, frontKeys, backKeys} = this;
         if (this.priorityMask > 0) {
             // A group of lines that starts above `top` keeps its bit. The rest of any other group is visited before the sprites are.
@@ -85,7 +87,7 @@ export class PlanePass extends ScanlinePass {
                 line = bandBottom;
             }
         }
-    }
+    };
 
     drawBand(top, bottom, frontKey, backKey) {
         const {front, back, bitmap, frontKeys, backKeys} = this;

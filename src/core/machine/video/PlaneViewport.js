@@ -1,9 +1,10 @@
 import {SCREEN_HEIGHT, SCREEN_LAYOUT, SCREEN_WIDTH} from '../frame';
-import {DisplayFlag, PLANE_SIDE, SCROLL_HIGH_REGISTER, SCROLL_START} from '../registers';
+import {PLANE_SIDE} from '../registers';
 import {findEndBit, findLowestRun, findStartBit} from './bitMasks';
 import {blendRectangle} from './blend';
 import {PlanePage} from './PlanePage';
-import {ALL_LINES, getLineMask} from './ScanlinePass';
+import {ALL_LINES, getLineMask} from './LineScheduler';
+import {HAS_LARGE_CELLS, SCROLL_X_HIGH, SCROLL_Y_HIGH, SETTINGS_RANGE} from './planeSettings';
 import {getPlaneUserMask} from './TileCache';
 
 const SMALL_CELL_SHIFT = 3;
@@ -12,13 +13,6 @@ const ROW_MASK = 31;
 const STRIDE = SCREEN_LAYOUT.stride;
 // Pages start this many pixels apart, so that one of them holds the whole width of the screen at any scroll offset.
 const PAGE_STEP = STRIDE - SCREEN_WIDTH;
-
-// A plane's settings are its registers packed into one number: 9 bits of scroll x, 9 bits of scroll y, then these flags. 0 is a hidden plane.
-const SCROLL_Y_SHIFT = 9;
-const SCROLL_MASK = 0x1ff;
-const HAS_LARGE_CELLS = 0x40000;
-const IS_VISIBLE = 0x80000;
-const SETTINGS_RANGE = 0x100000;
 
 /**
  * The part of one plane that the screen shows. It is drawn in bands: runs of screen lines that show the same row of cells.
@@ -41,9 +35,6 @@ export class PlaneViewport {
         this.isBandSolid = false;
         this.bandRow = null;
 
-        this.scrollIndex = plane * 2;
-        this.visibleFlag = DisplayFlag.BG0 << plane;
-        this.largeCellsFlag = DisplayFlag.BG0_LARGE_CELLS << plane;
         this.userMask = getPlaneUserMask(plane);
         this.createPage = (cellShift, firstColumn) => new PlanePage(memoryCells, tiles, plane, cellShift, firstColumn);
         /** Every page shown so far: at most three of small cells and six of large ones. A raster handler may use them all in each frame. */
@@ -80,20 +71,9 @@ export class PlaneViewport {
         return ALL_LINES;
     }
 
-    readSettings(memoryBytes, displayFlags) {
-        if ((displayFlags & this.visibleFlag) === 0) {
-            return 0;
-        }
-        const address = SCROLL_START + this.scrollIndex;
-        const highBits = memoryBytes[SCROLL_HIGH_REGISTER] >> this.scrollIndex;
-        const scrollX = memoryBytes[address] + (highBits & 1) * 256;
-        const scrollY = memoryBytes[address + 1] + (highBits & 2) * 128;
-        return IS_VISIBLE + (displayFlags & this.largeCellsFlag ? HAS_LARGE_CELLS : 0) + (scrollY << SCROLL_Y_SHIFT) + scrollX;
-    }
-
     applySettings(settings) {
         const cellShift = settings & HAS_LARGE_CELLS ? LARGE_CELL_SHIFT : SMALL_CELL_SHIFT;
-        const scrollX = settings & ((PLANE_SIDE << cellShift) - 1);
+        const scrollX = ((settings & 0xff) + ((settings & SCROLL_X_HIGH) >> 8)) & ((PLANE_SIDE << cellShift) - 1);
         const pageIndex = (scrollX / PAGE_STEP) | 0;
         const pageX = scrollX - pageIndex * PAGE_STEP;
         const pageKey = pageIndex * 2 + cellShift - SMALL_CELL_SHIFT;
@@ -102,7 +82,7 @@ export class PlaneViewport {
         this.page = this.pagesByKey[pageKey] ??= this.addPage(cellShift, pageIndex);
         /** The position of the screen's left edge in the page. */
         this.pageX = pageX;
-        this.scrollY = (settings >> SCROLL_Y_SHIFT) & SCROLL_MASK;
+        this.scrollY = ((settings >> 8) & 0xff) + ((settings & SCROLL_Y_HIGH) >> 9);
         /** The columns of the page that are on the screen. */
         this.columnMask = (-2 << ((pageX + SCREEN_WIDTH - 1) >> cellShift)) ^ (-1 << (pageX >> cellShift));
         this.bandEnd = 0;

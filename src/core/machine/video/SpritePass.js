@@ -2,26 +2,27 @@ import {Attribute, SPRITE_COUNT} from '../registers';
 import {createDecodedSprite, decodeSprite} from '../spriteWord';
 import {MAX_COPIED_ROWS} from './Bitmap';
 import {blendRectangle} from './blend';
-import {ALL_LINES, getLineMask, ScanlinePass} from './ScanlinePass';
+import {ALL_LINES, LineScheduler, getLineMask} from './LineScheduler';
 import {STRIP_COPY_WORDS, STRIP_ROW_WORDS, StripCache} from './StripCache';
+import {CHARACTERS_PER_ROW} from './TileCache';
 
 const {FLIP_Y, PRIORITY} = Attribute;
 const STRIP_HEIGHT = 8;
-// The next strip starts 16 characters further on.
-const CHARACTERS_PER_LINE = 2;
+const CHARACTERS_PER_LINE = CHARACTERS_PER_ROW / STRIP_HEIGHT;
+const LAST_CHARACTER = 255;
 
 /**
  * Writes the frame's pixels. Stale lines are copied from the composed planes, and then their sprites are drawn in descending order.
  * Where a cell with priority hides a sprite, the cell is drawn again, so that it also hides the sprites with higher indices.
  */
-export class SpritePass extends ScanlinePass {
+export class SpritePass {
     /**
      * @param {import('./Bitmap').Bitmap} frame
      * @param {import('./TileCache').TileCache} tiles
      * @param {import('./PlanePass').PlanePass} planePass
      */
     constructor(frame, tiles, planePass) {
-        super();
+        this.scheduler = new LineScheduler(this.drawLines);
         this.frame = frame;
         this.tiles = tiles;
         this.planePass = planePass;
@@ -31,13 +32,16 @@ export class SpritePass extends ScanlinePass {
         this.firstSprite = null;
         this.isListStale = false;
         this.isVisible = true;
+        /** Whether a sprite has ever reached a character above 255, whose bytes are cells of BG 0. */
+        this.mayShowCells = false;
+        this.tileVersion = 0;
         /** Set when a line is written. The owner resets it. */
         this.hasWritten = false;
     }
 
     setVisible(isVisible) {
         this.isVisible = isVisible;
-        this.invalidate(ALL_LINES);
+        this.scheduler.invalidate(ALL_LINES);
     }
 
     /** Takes the new registers of a sprite, as a sprite word, and returns the mask of the lines that the caller must invalidate. */
@@ -51,20 +55,25 @@ export class SpritePass extends ScanlinePass {
         if (previousMask === 0 && lineMask > 0) {
             this.isListStale = true;
         }
+        if (sprite.character + (sprite.side / STRIP_HEIGHT - 1) * (CHARACTERS_PER_ROW + 1) > LAST_CHARACTER) {
+            this.mayShowCells = true;
+        }
         return previousMask | lineMask;
     }
 
-    /** Invalidates each sprite that shows a character that has changed after `version` of the tile cache. */
-    invalidateChangedImages(version) {
+    /** Invalidates each sprite that shows a character that has changed since the previous call. */
+    invalidateChangedImages() {
+        const version = this.tileVersion;
+        this.tileVersion = this.tiles.version;
         for (let sprite = this.listSprites(); sprite !== null; sprite = sprite.next) {
             const tileCount = sprite.side / STRIP_HEIGHT;
             if (sprite.lineMask > 0 && this.tiles.hasImageChanged(sprite.character, tileCount, tileCount, version)) {
-                this.invalidate(sprite.lineMask);
+                this.scheduler.invalidate(sprite.lineMask);
             }
         }
     }
 
-    drawLines(top, bottom) {
+    drawLines = (top, bottom) => {
         const {bitmap} = this.planePass;
         const {bytes, stride} = this.frame;
         for (let line = top, step = MAX_COPIED_ROWS; line < bottom; line += step) {
@@ -74,11 +83,12 @@ export class SpritePass extends ScanlinePass {
         if (this.isVisible) {
             this.drawSprites(top, bottom);
         }
-    }
+    };
 
     drawSprites(top, bottom) {
-        const lineMask = getLineMask(top, bottom);
-        for (let sprite = this.listSprites(); sprite !== null; sprite = sprite.next) {
+        const firstSprite = this.listSprites();
+        const lineMask = firstSprite === null ? 0 : getLineMask(top, bottom);
+        for (let sprite = firstSprite; sprite !== null; sprite = sprite.next) {
             if ((sprite.lineMask & lineMask) > 0) {
                 this.drawSprite(sprite, top, bottom);
             }
