@@ -1,6 +1,6 @@
-import {Attribute, CHARACTERS_START, CHARACTER_BYTES, SPRITES_START, SPRITE_BYTES} from './registers';
+import {Attribute, CHARACTER_BYTES, CHARACTERS_START, SPRITE_BYTES,SPRITES_START} from './registers';
 import {REVERSED_BYTES} from './reversedBytes';
-import {FIRST_SPRITE_WORD, createDecodedSprite, decodeSprite, getSpriteSide} from './spriteWord';
+import {createDecodedSprite, decodeSprite, FIRST_SPRITE_WORD, getSpriteSide} from './spriteWord';
 
 const {FLIP_X, FLIP_Y} = Attribute;
 const CHARACTERS_PER_ROW = 16;

@@ -1,6 +1,6 @@
 import {createErrorAt, ErrorCode} from '../BasicError';
 import {formatNumber, MIN_INTEGER, toInteger} from '../runtime/numbers';
-import {OMITTED, createConstant, createOperand, truncateOperand} from './operand';
+import {createConstant, createOperand, OMITTED, truncateOperand} from './operand';
 
 const FLAG_RANGE = {min: -1, max: 1};
 const UNKNOWN_POSITION = {line: null, column: null};

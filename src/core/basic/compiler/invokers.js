@@ -1,4 +1,4 @@
-import {OMITTED, createConstant} from './operand';
+import {createConstant,OMITTED} from './operand';
 
 /** @typedef {import('./operand').Operand} Operand */
 /** @typedef {import('./StatementCompiler').StatementCompiler} StatementCompiler */

@@ -1,7 +1,7 @@
 import {createErrorAt, ErrorCode} from '../BasicError';
 import {MIN_INTEGER, toInteger} from '../runtime/numbers';
 import {compileComparison, isComparison} from './comparisons';
-import {MAX_EXACT_INTEGER, createConstant, createOperand, specialize, specializeCommutative, truncateOperand} from './operand';
+import {createConstant, createOperand, MAX_EXACT_INTEGER, specialize, specializeCommutative, truncateOperand} from './operand';
 
 /** @typedef {import('./operand').Operand} Operand */
 

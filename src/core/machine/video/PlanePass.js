@@ -1,9 +1,9 @@
 import {SCREEN_HEIGHT, SCREEN_LAYOUT} from '../frame';
-import {PLANES_START, PLANE_BYTES} from '../registers';
+import {PLANE_BYTES,PLANES_START} from '../registers';
 import {Bitmap} from './Bitmap';
+import {ALL_LINES, getLineMask,LineScheduler} from './LineScheduler';
 import {readBackSettings, readFrontSettings} from './planeSettings';
 import {PlaneViewport} from './PlaneViewport';
-import {ALL_LINES, LineScheduler, getLineMask} from './LineScheduler';
 
 const STRIDE = SCREEN_LAYOUT.stride;
 

@@ -2,8 +2,8 @@ import {SCREEN_HEIGHT, SCREEN_LAYOUT, SCREEN_WIDTH} from '../frame';
 import {PLANE_SIDE} from '../registers';
 import {findEndBit, findLowestRun, findStartBit} from './bitMasks';
 import {blendRectangle} from './blend';
-import {PlanePage} from './PlanePage';
 import {ALL_LINES, getLineMask} from './LineScheduler';
+import {PlanePage} from './PlanePage';
 import {HAS_LARGE_CELLS, SCROLL_X_HIGH, SCROLL_Y_HIGH, SETTINGS_RANGE} from './planeSettings';
 import {getPlaneUserMask} from './TileCache';
 
