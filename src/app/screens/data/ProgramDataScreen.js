@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {Ellipsis, FileX, Play, Plus, Share, Upload} from 'lucide-react-native';
-import {useState} from 'react';
+import {Ellipsis, FileX, Play, Plus, Share, Trash2, Upload} from 'lucide-react-native';
+import {useState, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BottomBar, Button, ButtonRow, Header, IconButton, LoadStateView, Screen, ScrollContent} from 'app/components';
+import {BottomBar, Button, ButtonRow, Header, IconButton, LoadStateView, Screen, ScrollContent, StateView} from 'app/components';
+import {useServices} from 'app/providers/ServicesProvider';
 import {DataSheets} from './DataSheets';
 import {DiskSection} from './DiskSection';
 import {ToolCards} from './ToolCards';
@@ -47,10 +48,23 @@ function ProgramData({program}) {
     );
 }
 
+function DeletedState() {
+    const {t} = useTranslation('tools');
+    const navigation = useNavigation();
+
+    return (
+        <StateView icon={Trash2} title={t('data.deletedTitle')} message={t('data.deletedMessage')}>
+            <Button label={t('library:deleted.title')} onPress={() => navigation.navigate('RecentlyDeleted')} />
+        </StateView>
+    );
+}
+
 /** The pictures and sounds of `route.params.programId`. An asset pack opens here in place of the Editor. */
 export function ProgramDataScreen({route}) {
     const {t} = useTranslation('tools');
     const {value: program, error, reload} = useStoredProgram(route.params.programId);
+    const {programStore} = useServices();
+    const isDeleted = useSyncExternalStore(programStore.subscribe, programStore.getDeletedSummaries).some(({id}) => id === route.params.programId);
 
     if (program) {
         return <ProgramData key={program.id} program={program} />;
@@ -58,7 +72,11 @@ export function ProgramDataScreen({route}) {
     return (
         <Screen>
             <Header />
-            <LoadStateView error={error} icon={FileX} title={t('data.loadFailureTitle')} message={t('data.loadFailureMessage')} onRetry={reload} />
+            {isDeleted ? (
+                <DeletedState />
+            ) : (
+                <LoadStateView error={error} icon={FileX} title={t('data.loadFailureTitle')} message={t('data.loadFailureMessage')} onRetry={reload} />
+            )}
         </Screen>
     );
 }

@@ -59,6 +59,14 @@ it('says so when the program is missing', async () => {
     expect(await screen.findByText("Couldn't open this program")).toBeOnTheScreen();
 });
 
+it('leads to Recently deleted when the open program is deleted', async () => {
+    await openPack([SHEET]);
+
+    await act(() => services.programStore.deleteProgram(programId));
+
+    expect(await screen.findByRole('button', {name: 'Recently deleted'})).toBeOnTheScreen();
+});
+
 describe('a sound entry', () => {
     beforeEach(async () => {
         await openPack([SONG_ENTRY]);
