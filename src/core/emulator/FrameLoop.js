@@ -81,11 +81,11 @@ export class FrameLoop {
     runVblInterrupt() {
         const {state, program, interpreter} = this;
         if (program.isSuspended || (program.vblHandler !== null && !program.hasEnded)) {
-            interpreter.runHandler(program.vblHandler, state.vblCycles);
-            if (program.isSuspended) {
+            const cycles = interpreter.runHandler(program.vblHandler, state.vblCycles);
+            if (cycles === null) {
                 return false;
             }
-            state.vblCycles = interpreter.handlerCycles;
+            state.vblCycles = cycles;
         } else {
             interpreter.meter.cycles += state.vblCycles;
         }
@@ -134,12 +134,12 @@ export class FrameLoop {
             }
             if (isResuming || (program.rasterHandler !== null && !program.hasEnded && program.handlerWork < MAX_WORK_PER_FRAME)) {
                 state.scanline = line;
-                interpreter.runHandler(program.rasterHandler, 0);
-                if (program.isSuspended) {
+                const cycles = interpreter.runHandler(program.rasterHandler, 0);
+                if (cycles === null) {
                     return false;
                 }
-                state.rasterCycles += interpreter.handlerCycles;
-                overrunCycles += interpreter.handlerCycles;
+                state.rasterCycles += cycles;
+                overrunCycles += cycles;
             }
             const isBlack = overrunCycles > 0;
             state.overrunCycles = isBlack ? overrunCycles : 0;

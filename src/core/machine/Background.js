@@ -2,7 +2,8 @@ import {Attribute, PLANE_BYTES, PLANE_SIDE, PLANES_START} from './registers';
 import {CLEAR_TAG, getFillTag} from './rowTags';
 
 const COORDINATE_MASK = 31;
-const ROW_SHIFT = 6;
+const FIRST_ROW_ADDRESS = PLANES_START;
+const ROW_COUNT = 32;
 const ROW_BYTES = 64;
 const CHARACTER_MASK = 0x00ff;
 const ATTRIBUTES_MASK = 0xff00;
@@ -11,9 +12,11 @@ const CELL_MASK = 0xffff;
 /** Extra cycles for each cell that a command writes. */
 export const CELL_CYCLES = 2;
 
-/** Returns the address of cell (`x`, `y`) of `plane`. Both coordinates wrap. */
+/** Returns the address of cell (`x`, `y`) of `plane`. A coordinate may be any float32: it is floored, and wraps. */
 export function getCellAddress(plane, x, y) {
-    return PLANES_START + plane * PLANE_BYTES + ((y & COORDINATE_MASK) << ROW_SHIFT) + ((x & COORDINATE_MASK) << 1);
+    const column = (x < 0 ? Math.floor(x) : x) & COORDINATE_MASK;
+    const row = (y < 0 ? Math.floor(y) : y) & COORDINATE_MASK;
+    return FIRST_ROW_ADDRESS + (plane * ROW_COUNT + row) * ROW_BYTES + column * 2;
 }
 
 function getRectangleCycles(x1, y1, x2, y2) {

@@ -31,7 +31,7 @@ import {VideoChip} from './video/VideoChip';
 
 /**
  * The DC-160 without its processor: memory, chips and the operations behind the hardware commands.
- * Callers pass integers that they have already checked against each command's ranges.
+ * Callers pass integers that they have already checked against each command's ranges, unless an operation says otherwise.
  * Parts and their buffers keep their identity for the machine's lifetime, also across `restoreSnapshot`.
  * The most frequent operations are arrow functions, so that compiled statements can call them without their part.
  */

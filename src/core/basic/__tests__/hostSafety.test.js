@@ -75,6 +75,12 @@ describe('a frame', () => {
         expect(readVariable(emulator, 'N')).toBeLessThanOrEqual(maxIterationCount);
     });
 
+    it('counts the compared lines of overlapping sprites as work', () => {
+        const {emulator} = runProgram(`${EARN_CYCLES}: FOR I=0 TO 63: SPRITE I,9,9,0: SPRITE I SIZE 3: NEXT\nDO: N=N+1: A=SPRITE HIT(0): LOOP`, 1);
+
+        expect(readVariable(emulator, 'N')).toBeLessThanOrEqual(MAX_WORK_PER_FRAME / (63 * 32));
+    });
+
     it('counts skipped control codes as work', () => {
         const {emulator} = runProgram(`${EARN_CYCLES}: S$=CHR$(1): FOR I=1 TO 19: S$=S$+S$: NEXT\nDO: N=N+1: TEXT 0,0,S$: LOOP`, 1);
 

@@ -25,9 +25,9 @@ export const BACKGROUND_COMMANDS = {
     statements: [
         {syntax: 'BG bg:0..1', bind: ({background}) => background.selectPlane},
         ...CURRENT_ATTRIBUTE_STATEMENTS,
-        {syntax: 'CELL x:floor, y:floor, character?:0..255', bind: ({background}) => background.setCell},
+        {syntax: 'CELL x, y, character?:0..255', bind: ({background}) => background.setCell},
         defineBitFieldStatement({
-            syntax: 'TINT x:floor, y:floor attributes:attributes',
+            syntax: 'TINT x, y attributes:attributes',
             signature: `TINT x, y ${ATTRIBUTES_SIGNATURE}`,
             run: ({machine}, x, y, mask, bits) => machine.background.tintCell(x, y, mask, bits),
         }),
@@ -55,8 +55,8 @@ export const BACKGROUND_COMMANDS = {
         {syntax: 'MCELL x, y, character?:0..255', run: setMapCell},
     ],
     functions: [
-        {syntax: 'CELL.C(x:floor, y:floor)', isInteger: true, bind: ({background}) => background.getCharacter},
-        {syntax: 'CELL.A(x:floor, y:floor)', isInteger: true, bind: ({background}) => background.getAttributes},
+        {syntax: 'CELL.C(x, y)', isInteger: true, bind: ({background}) => background.getCharacter},
+        {syntax: 'CELL.A(x, y)', isInteger: true, bind: ({background}) => background.getAttributes},
         {syntax: 'MCELL.C(x:floor, y:floor)', isInteger: true, bind: ({map}) => map.getCharacter},
         {syntax: 'MCELL.A(x:floor, y:floor)', isInteger: true, bind: ({map}) => map.getAttributes},
     ],

@@ -37,10 +37,10 @@ const SHAPES = {
     },
 };
 
-// Both operands are always evaluated, since the second one may fail or have an effect.
+// The language evaluates both operands of AND and OR. The second one is skipped only if it can neither fail nor have an effect.
 const LOGICAL_BRANCHES = {
-    AND: (a, b, yes, no) => () => (a() & b() ? yes : no),
-    OR: (a, b, yes, no) => () => (a() | b() ? yes : no),
+    AND: {eager: (a, b, yes, no) => () => (a() & b() ? yes : no), lazy: (a, branch, _, no) => () => (a() < 0 ? branch() : no)},
+    OR: {eager: (a, b, yes, no) => () => (a() | b() ? yes : no), lazy: (a, branch, yes) => () => (a() < 0 ? yes : branch())},
 };
 
 const MIRRORED_OPERATORS = {'=': '=', '<>': '<>', '<': '>', '>': '<', '<=': '>=', '>=': '<='};
@@ -99,15 +99,43 @@ export function compileComparison({meter}, node, left, right, yes, no) {
         : specializeComparison(node.value, left, right, yes, no);
 }
 
+function isLogical(node) {
+    return node.kind === NodeKind.BINARY && node.value in LOGICAL_BRANCHES;
+}
+
+/** Returns whether the value of `node` is always -1 or 0. */
+function isBoolean(node) {
+    return isComparison(node) || (isLogical(node) && isBoolean(node.operands[1]) && isBoolean(node.operands[0]));
+}
+
+function isPlainValue({constant, cell}) {
+    return constant !== undefined || cell !== null;
+}
+
+function compileLogicalBranch(compiler, {value: operator, operands: [firstNode, secondNode]}) {
+    const {eager, lazy} = LOGICAL_BRANCHES[operator];
+    const getFirst = truncateOperand(compiler.compileOperand(firstNode)).evaluate;
+    if (!isComparison(secondNode)) {
+        const getSecond = truncateOperand(compiler.compileOperand(secondNode)).evaluate;
+        return eager(getFirst, getSecond, compiler.linkNext(), compiler.linkTarget());
+    }
+    const left = compiler.compileOperand(secondNode.operands[0]);
+    const right = compiler.compileOperand(secondNode.operands[1]);
+    const yes = compiler.linkNext();
+    const no = compiler.linkTarget();
+    return isPlainValue(left) && isPlainValue(right) && isBoolean(firstNode)
+        ? lazy(getFirst, compileComparison(compiler.runtime, secondNode, left, right, yes, no), yes, no)
+        : eager(getFirst, compileComparison(compiler.runtime, secondNode, left, right, -1, 0), yes, no);
+}
+
 /**
  * @param {import('./StatementCompiler').StatementCompiler} compiler
  * @param {import('../parser/nodes').Expression} condition
  * @returns {() => import('./CodeCache').Instruction} Continues with the next statement if `condition` is true, else with the statement's target.
  */
 export function compileBranch(compiler, condition) {
-    if (condition.kind === NodeKind.BINARY && condition.value in LOGICAL_BRANCHES) {
-        const evaluators = condition.operands.map((node) => truncateOperand(compiler.compileOperand(node)).evaluate);
-        return LOGICAL_BRANCHES[condition.value](evaluators[0], evaluators[1], compiler.linkNext(), compiler.linkTarget());
+    if (isLogical(condition)) {
+        return compileLogicalBranch(compiler, condition);
     }
     if (!isComparison(condition)) {
         return specializeComparison('<>', compiler.compileOperand(condition), createConstant(0), compiler.linkNext(), compiler.linkTarget());

@@ -1,4 +1,4 @@
-import {createConstant,OMITTED} from './operand';
+import {createConstant, OMITTED} from './operand';
 
 /** @typedef {import('./operand').Operand} Operand */
 /** @typedef {import('./StatementCompiler').StatementCompiler} StatementCompiler */
@@ -10,6 +10,7 @@ const FUNCTION_INVOKERS = {
     allConstant: (f, _, a, b, c, d) => () => f(a, b, c, d),
     firstConstant: [null, (f, _, a, b) => () => f(a, b()), (f, _, a, b, c) => () => f(a, b(), c()), (f, _, a, b, c, d) => () => f(a, b(), c(), d())],
     firstEvaluated: [(f, _, a) => () => f(a()), (f, _, a, b) => () => f(a(), b())],
+    twoCells: [null, (f, _, a, b) => () => f(a[0], b[0])],
 };
 
 // prettier-ignore
@@ -31,6 +32,7 @@ const STATEMENT_INVOKERS = {
         (f, next, a, b, c, d) => () => { f(a(), b(), c(), d()); return next; },
         (f, next, a, b, c, d, e) => () => { f(a(), b(), c(), d(), e()); return next; },
     ],
+    twoCells: [null, null, (f, next, a, b, c) => () => { f(a[0], b[0], c()); return next; }],
 };
 
 function isKnown(operand) {
@@ -47,6 +49,9 @@ function compileInvocation(invokers, runtime, {run, bind}, operands, next) {
         return invokers.allConstant(operation, next, ...args.map((operand) => operand.constant));
     }
     const first = args.shift();
+    if (first.cell && args[0]?.cell && invokers.twoCells[args.length]) {
+        return invokers.twoCells[args.length](operation, next, first.cell, args[0].cell, args[1]?.evaluate);
+    }
     const invoker = (isKnown(first) ? invokers.firstConstant : invokers.firstEvaluated)[args.length];
     return invoker(operation, next, isKnown(first) ? first.constant : first.evaluate, ...args.map((operand) => operand.evaluate));
 }

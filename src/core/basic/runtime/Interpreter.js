@@ -27,8 +27,6 @@ export class Interpreter {
         this.codeCache = new CodeCache(this.runtime);
         /** @type {StatementObserver | null} */
         this.observer = null;
-        /** The cost of the latest finished handler invocation. */
-        this.handlerCycles = 0;
         this.state.instruction = this.codeCache.getInstruction(this.runtime.mainScope, 0, 0);
     }
 
@@ -47,9 +45,10 @@ export class Interpreter {
     }
 
     /**
-     * Runs or resumes a handler. Unless `state.isSuspended` is then set, `handlerCycles` holds its cost.
+     * Runs or resumes a handler.
      * @param {import('./CallStack').CallSite} handler Ignored when resuming.
      * @param {number} initialCycles What the interrupt has cost before the handler.
+     * @returns {number | null} The cost of the interrupt, or null if an observer has suspended it.
      */
     runHandler(handler, initialCycles) {
         const {state, meter} = this;
@@ -59,7 +58,7 @@ export class Interpreter {
             }
             this.runStatements();
             if (state.isSuspended) {
-                return;
+                return null;
             }
             if (!state.hasYielded || meter.cycles >= CYCLES_PER_FRAME) {
                 throw new BasicError(ErrorCode.HANDLER_TOO_SLOW, {max: CYCLES_PER_FRAME});
@@ -69,9 +68,10 @@ export class Interpreter {
         } catch (error) {
             this.recordError(error);
         }
-        this.handlerCycles = meter.cycles;
-        meter.cycles += state.interruptedCycles;
+        const {cycles} = meter;
+        meter.cycles = cycles + state.interruptedCycles;
         state.handlerWork += meter.work;
+        return cycles;
     }
 
     /** Advances TIMER and grants the next frame's cycles. Excess cycles carry over; unused ones are lost. */

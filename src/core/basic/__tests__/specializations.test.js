@@ -1,0 +1,56 @@
+import {runProgram} from 'test/runProgram';
+
+describe('an assignment', () => {
+    it('reads a local that it creates as 0 in every call', () => {
+        const {output} = runProgram('CALL COUNT: CALL COUNT\nSUB COUNT: N=N+1: TRACE N: END SUB');
+
+        expect(output).toEqual(['1', '1']);
+    });
+
+    it('adds to the element that it reads', () => {
+        expect(runProgram('DIM A(2,2): I=1: A(I,2)=5: A(I,2)=A(I,2)+I: TRACE A(1,2)').output).toEqual(['6']);
+    });
+
+    it('does not confuse the target with another element of its array', () => {
+        expect(runProgram('DIM A(2): I=1: J=2: A(J)=5: A(I)=A(J)+1: TRACE A(I),A(J)').output).toEqual(['6 5']);
+    });
+
+    it('overwrites parts of two long strings in turn', () => {
+        const {output} = runProgram(`
+            A$="A": FOR I=1 TO 11: A$=A$+A$: NEXT: B$=A$
+            MID$(A$,2,1)="X": MID$(B$,3,1)="Y": MID$(B$,4,1)="Z": MID$(B$,2048,1)="E": MID$(B$,1,1)="S"
+            TRACE LEFT$(A$,5),LEFT$(B$,5),RIGHT$(B$,2),LEN(B$)`);
+
+        expect(output).toEqual(['AXAAA SAYZA AE 2048']);
+    });
+});
+
+describe('an expression', () => {
+    it.each(['A*A-B', 'A*A+C', 'C+A*4097', 'A*A+(-16785408)'])('rounds the product in %s before the sum', (expression) => {
+        expect(runProgram(`A=4097: B=16785408: C=-B: TRACE ${expression}`).output).toEqual(['0']);
+    });
+
+    it.each(['A(I,1)', 'A(1,I)'])('checks the variable index of %s', (element) => {
+        expect(runProgram(`DIM A(2,2): I=3: TRACE ${element}`).error.code).toBe('INDEX_OUT_OF_RANGE');
+    });
+});
+
+describe('a condition', () => {
+    it('fails in its second operand although the first one decides it', () => {
+        expect(runProgram('DIM A(2): I=3: IF I<3 AND A(I)=0 THEN END').error.code).toBe('INDEX_OUT_OF_RANGE');
+    });
+
+    it('combines a number and a comparison bit by bit', () => {
+        expect(runProgram('N=2: IF N AND N=2 THEN TRACE "YES"').output).toEqual(['YES']);
+    });
+});
+
+describe('a coordinate', () => {
+    it('of a cell is floored and wraps', () => {
+        expect(runProgram('X=-0.5: Y=32.5: CELL X,Y,7: TRACE CELL.C(31,0),CELL.C(X,Y)').output).toEqual(['7 7']);
+    });
+
+    it('of a sprite is truncated', () => {
+        expect(runProgram('SPRITE 0,-1.5,2.5,1: TRACE SPRITE.X(0),SPRITE.Y(0)').output).toEqual(['-1 2']);
+    });
+});
