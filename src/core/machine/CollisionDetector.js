@@ -1,9 +1,8 @@
-import {Attribute, CHARACTER_BYTES, CHARACTERS_START, SPRITE_BYTES,SPRITES_START} from './registers';
+import {Attribute, CHARACTER_BYTES, CHARACTERS_PER_ROW, CHARACTERS_START, SPRITE_BYTES, SPRITES_START} from './registers';
 import {REVERSED_BYTES} from './reversedBytes';
 import {createDecodedSprite, decodeSprite, FIRST_SPRITE_WORD, getSpriteSide} from './spriteWord';
 
 const {FLIP_X, FLIP_Y} = Attribute;
-const CHARACTERS_PER_ROW = 16;
 const HIGH_BITS_OFFSET = 8;
 const MAX_SIDE = 32;
 

@@ -34,6 +34,8 @@ export const InputRegister = Object.freeze({GAMEPADS: 0xff70, TOUCH_X: 0xff72, T
 
 /** Bytes in a character: 8 rows of low bits, then 8 rows of high bits. */
 export const CHARACTER_BYTES = 16;
+/** The difference between two characters of a large cell or sprite that lie one below the other. */
+export const CHARACTERS_PER_ROW = 16;
 /** Bytes in a plane: 32 × 32 cells, each a character and its attributes. */
 export const PLANE_BYTES = 2048;
 /** Width and height of a plane, in cells. */

@@ -48,6 +48,10 @@ export class Oscillator {
     renderBlock(start, end, frequency, amplitude, pulseThreshold) {
         const {state, waveform, leftChannel, rightChannel} = this;
         const phaseStep = (frequency * PHASE_STEP_PER_UNIT + 0.5) | 0;
+        if (waveform === NOISE) {
+            this.renderNoise(start, end, phaseStep, amplitude);
+            return;
+        }
         const sawtoothSlope = (phaseStep * amplitude) >> PHASE_SHIFT;
         const pulseEdge = (pulseThreshold + 1) * (PERIOD / 256);
         let {phase} = state;
@@ -57,10 +61,7 @@ export class Oscillator {
             let output;
             let endPhase = PERIOD;
             let slope = 0;
-            if (waveform === NOISE) {
-                output = state.noise;
-                endPhase = (phase | (NOISE_PERIOD - 1)) + 1;
-            } else if (waveform === PULSE) {
+            if (waveform === PULSE) {
                 output = phase < pulseEdge ? 0 : MAX_OUTPUT;
                 endPhase = phase < pulseEdge ? pulseEdge : PERIOD;
             } else if (waveform === TRIANGLE) {
@@ -81,16 +82,36 @@ export class Oscillator {
             }
             nextLevel = level + slope * count;
             nextSlope = slope;
-
-            const nextPhase = phase + count * phaseStep;
-            if (waveform === NOISE && (phase ^ nextPhase) & NOISE_PERIOD) {
-                state.noise = clockShiftRegister(state.noise);
-            }
-            phase = nextPhase & (PERIOD - 1);
+            phase = (phase + count * phaseStep) & (PERIOD - 1);
             index += count;
         }
         state.phase = phase;
         this.nextLevel = nextLevel;
         this.nextSlope = nextSlope;
+    }
+
+    /** Noise has 16 flat segments in each period, up to one for each sample, so it gets a shorter loop. */
+    renderNoise(start, end, phaseStep, amplitude) {
+        const {state, leftChannel, rightChannel} = this;
+        let {phase, noise} = state;
+        let {nextLevel} = this;
+        for (let index = start; index < end;) {
+            const fullCount = ((NOISE_PERIOD - (phase & (NOISE_PERIOD - 1)) + phaseStep - 1) / phaseStep) | 0;
+            const count = amplitude > 0 && fullCount < end - index ? fullCount : end - index;
+            const level = (noise - CENTER_OUTPUT) * amplitude;
+            leftChannel?.addChange(index, level - nextLevel, 0);
+            rightChannel?.addChange(index, level - nextLevel, 0);
+            nextLevel = level;
+
+            const nextPhase = phase + count * phaseStep;
+            if (((phase ^ nextPhase) & NOISE_PERIOD) > 0) {
+                noise = clockShiftRegister(noise);
+            }
+            phase = nextPhase & (PERIOD - 1);
+            index += count;
+        }
+        state.phase = phase;
+        state.noise = noise;
+        this.nextLevel = nextLevel;
     }
 }

@@ -1,3 +1,4 @@
+import {clamp} from 'core/clamp';
 import {LfoFlag, VoiceRegister, VoiceShape, VoiceStatus} from '../registers';
 import {advanceEnvelope, countSteadySamples, EnvelopeStage} from './envelope';
 import {advanceLfo} from './lfo';
@@ -26,13 +27,6 @@ const FREQUENCY_DEPTHS = [0, 1, 2, 4, 6, 9, 12, 17, 24, 34, 48, 67, 93, 131, 183
  * @property {number} lfoNoise The LFO's shift register.
  * @property {boolean} isLfoFinished Whether a one-shot LFO has reached its end.
  */
-
-function clamp(value, min, max) {
-    if (value < min) {
-        return min;
-    }
-    return value > max ? max : value;
-}
 
 /** One of the four voices: an oscillator that an envelope and an LFO modulate. */
 export class Voice {

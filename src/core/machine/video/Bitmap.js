@@ -24,7 +24,7 @@ export class Bitmap {
     /** Copies whole rows to `targetBytes` with one `set`. Creating its source view costs three times the copy, so each view is kept. */
     copyRows(top, rowCount, targetBytes, offset) {
         const views = (this.viewsByRowCount[rowCount] ??= []);
-        views[top] ??= this.bytes.subarray(this.origin + top * this.stride, this.origin + (top + rowCount) * this.stride);
-        targetBytes.set(views[top], offset);
+        const view = (views[top] ??= this.bytes.subarray(this.origin + top * this.stride, this.origin + (top + rowCount) * this.stride));
+        targetBytes.set(view, offset);
     }
 }

@@ -3,10 +3,14 @@ import {findEndBit, findLowestRun, findStartBit} from './bitMasks';
 
 // A line mask has one bit for each group of this many lines. It stays below 2^28, because Hermes allocates to store a larger integer.
 const GROUP_HEIGHT = 5;
+const LAST_LINE = SCREEN_HEIGHT - 1;
 
 /** Returns the line mask of the groups that overlap the lines from `top` up to `bottom`. The range must overlap the screen. */
 export function getLineMask(top, bottom) {
-    return (2 << ((bottom < SCREEN_HEIGHT ? bottom - 1 : SCREEN_HEIGHT) / GROUP_HEIGHT)) - (top > 0 ? 1 << (top / GROUP_HEIGHT) : 1);
+    const firstGroup = top > 0 ? top / GROUP_HEIGHT : 0;
+    const lastGroup = (bottom > LAST_LINE ? LAST_LINE : bottom - 1) / GROUP_HEIGHT;
+    // A shift truncates its count.
+    return (2 << lastGroup) - (1 << firstGroup);
 }
 
 /** The line mask of the whole screen. */

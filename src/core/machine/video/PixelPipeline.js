@@ -4,7 +4,7 @@ import {CHARACTERS_START, COLORS_START, DISPLAY_REGISTER, DisplayFlag, PLANES_ST
 import {FIRST_SPRITE_WORD} from '../spriteWord';
 import {PlanePass} from './PlanePass';
 import {SpritePass} from './SpritePass';
-import {REACHABLE_CHARACTER_COUNT, SPRITE_USER_BIT, TileCache} from './TileCache';
+import {SPRITE_USER_BIT, TileCache} from './TileCache';
 
 const {SPRITES} = DisplayFlag;
 const CELLS_PER_CHARACTER = 8;
@@ -101,7 +101,7 @@ export class PixelPipeline {
         if (address >= PLANES_START) {
             this.planePass.invalidateCells(address, cellMask);
         }
-        for (let character = (address - CHARACTERS_START) >> 4; cellMask !== 0 && character < REACHABLE_CHARACTER_COUNT; character++) {
+        for (let character = (address - CHARACTERS_START) >> 4; character < this.tiles.drawnCharacterLimit && cellMask !== 0; character++) {
             if ((cellMask & CHARACTER_CELLS_MASK) > 0) {
                 this.changedUserMask |= this.tiles.invalidateCharacter(character);
             }

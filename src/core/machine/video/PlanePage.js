@@ -1,15 +1,16 @@
 import {getCellAddress} from '../Background';
 import {SCREEN_LAYOUT} from '../frame';
-import {Attribute, PLANE_SIDE} from '../registers';
+import {Attribute, CHARACTERS_PER_ROW, PLANE_SIDE} from '../registers';
 import {Bitmap} from './Bitmap';
 import {findStartBit} from './bitMasks';
-import {CHARACTERS_PER_ROW, Coverage, getRowUserBit, TILE_SIDE} from './TileCache';
+import {Coverage, getRowUserBit, TILE_SIDE} from './TileCache';
 
 const {HAS_OPAQUE, HAS_TRANSPARENT} = Coverage;
 const CELL_PRIORITY = Attribute.PRIORITY << 8;
 const COLUMN_MASK = 31;
 // From this many equal cells on, `fill` is faster than drawing each of them.
 const MIN_RUN_LENGTH = 3;
+const MIN_RUN_MASK = (1 << MIN_RUN_LENGTH) - 1;
 // A row is redrawn at most once for each line between two visits of a line that shows it, so its revision may wrap.
 const REVISION_MASK = 0xff;
 
@@ -111,20 +112,27 @@ export class PlanePage {
         let opaqueMask = row.opaqueMask & ~columnMask;
         let transparentMask = row.transparentMask & ~columnMask;
         let priorityMask = row.priorityMask & ~columnMask;
-        for (let mask = columnMask; mask !== 0;) {
-            const column = findStartBit(mask);
+        // Bit 0 of `mask` belongs to `column`.
+        for (let column = findStartBit(columnMask), mask = columnMask >>> column, count; mask > 0; column += count, mask >>>= count) {
+            count = 1;
+            if ((mask & 1) < 1) {
+                continue;
+            }
             const index = rowStart + ((firstColumn + column) & COLUMN_MASK);
             const cell = cells[index];
             const offset = rowOffset + (column << cellShift);
-            const count = tileCount > 1 || cells[index + 1] !== cell ? 1 : this.measureRun(index, rowStart + PLANE_SIDE, mask >>> column);
+            if ((mask & MIN_RUN_MASK) >= MIN_RUN_MASK && tileCount < 2 && cells[index + 1] === cell) {
+                count = this.measureRun(index, rowStart + PLANE_SIDE, mask);
+            }
             const coverage = tileCount > 1 ? this.drawLargeCell(offset, cell, userBit) : tiles.drawTile(bitmap, offset, cell & 0xff, cell >> 8, count, userBit);
             const runMask = ((1 << count) - 1) << column;
-            if (coverage & HAS_OPAQUE) {
+            if ((coverage & HAS_OPAQUE) > 0) {
                 opaqueMask |= runMask;
-                priorityMask |= cell & CELL_PRIORITY ? runMask : 0;
+                priorityMask |= (cell & CELL_PRIORITY) > 0 ? runMask : 0;
             }
-            transparentMask |= coverage & HAS_TRANSPARENT ? runMask : 0;
-            mask ^= runMask;
+            if ((coverage & HAS_TRANSPARENT) > 0) {
+                transparentMask |= runMask;
+            }
         }
         row.opaqueMask = opaqueMask;
         row.transparentMask = transparentMask;

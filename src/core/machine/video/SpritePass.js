@@ -1,10 +1,9 @@
-import {Attribute, SPRITE_COUNT} from '../registers';
+import {Attribute, CHARACTERS_PER_ROW, SPRITE_COUNT} from '../registers';
 import {createDecodedSprite, decodeSprite} from '../spriteWord';
 import {MAX_COPIED_ROWS} from './Bitmap';
 import {blendRectangle} from './blend';
-import {ALL_LINES, getLineMask,LineScheduler} from './LineScheduler';
+import {ALL_LINES, getLineMask, LineScheduler} from './LineScheduler';
 import {STRIP_COPY_WORDS, STRIP_ROW_WORDS, StripCache} from './StripCache';
-import {CHARACTERS_PER_ROW} from './TileCache';
 
 const {FLIP_Y, PRIORITY} = Attribute;
 const STRIP_HEIGHT = 8;

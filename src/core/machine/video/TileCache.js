@@ -1,4 +1,4 @@
-import {Attribute, CHARACTER_BYTES, CHARACTERS_START} from '../registers';
+import {Attribute, CHARACTER_BYTES, CHARACTERS_PER_ROW, CHARACTERS_START} from '../registers';
 import {REVERSED_BYTES} from '../reversedBytes';
 import {Bitmap} from './Bitmap';
 
@@ -14,8 +14,6 @@ const USER_BITS_PER_PLANE = 13;
 
 /** Width and height of a tile in pixels. */
 export const TILE_SIDE = 8;
-/** The difference between the characters of two tiles of an image that lie one below the other. */
-export const CHARACTERS_PER_ROW = 16;
 /** Flags for the kinds of pixel that were drawn. */
 export const Coverage = Object.freeze({HAS_OPAQUE: 1, HAS_TRANSPARENT: 2});
 /** The user bit of all sprites. */
@@ -54,12 +52,15 @@ export class TileCache {
     constructor(memoryBytes) {
         this.memoryBytes = memoryBytes;
         this.tiles = new Bitmap(TILE_SIDE, REACHABLE_CHARACTER_COUNT * VARIANT_COUNT * TILE_SIDE);
+        this.tileRows = this.tiles.octets;
         this.decodedVariantMasks = new Int32Array(REACHABLE_CHARACTER_COUNT);
         this.userMasks = new Int32Array(REACHABLE_CHARACTER_COUNT);
         // For each decoded character: its `Coverage`, and where it has opaque pixels. Bit 0 is the rightmost column and the top row.
         this.coverages = new Uint8Array(REACHABLE_CHARACTER_COUNT);
         this.opaqueColumnMasks = new Uint8Array(REACHABLE_CHARACTER_COUNT);
         this.opaqueRowMasks = new Uint8Array(REACHABLE_CHARACTER_COUNT);
+        /** No character from this one on has ever been drawn. */
+        this.drawnCharacterLimit = 0;
         /** Rises whenever a character changes that has been drawn since its previous change. */
         this.version = 0;
         this.characterVersions = new Float64Array(REACHABLE_CHARACTER_COUNT);
@@ -108,20 +109,20 @@ export class TileCache {
     drawTile(target, offset, character, attributes, repeatCount, userBit) {
         const variant = (attributes & (PALETTE | FLIP_X)) | ((attributes & PRIORITY) >> 1);
         const firstRow = (character * VARIANT_COUNT + variant) * TILE_SIDE;
-        if ((this.decodedVariantMasks[character] & (1 << variant)) === 0) {
+        if (((this.decodedVariantMasks[character] >> variant) & 1) < 1) {
             this.decodedVariantMasks[character] |= 1 << variant;
             this.decodeTile(firstRow, character, attributes);
         }
-        const tileRows = this.tiles.octets;
+        const {tileRows} = this;
         const targetOctets = target.octets;
         let step = target.stride >> 3;
         let index = offset >> 3;
-        if (attributes & FLIP_Y) {
+        if ((attributes & FLIP_Y) > 0) {
             index += (TILE_SIDE - 1) * step;
             step = -step;
         }
         const endRow = firstRow + TILE_SIDE;
-        if (repeatCount === 1) {
+        if (repeatCount < 2) {
             for (let row = firstRow; row < endRow; row++, index += step) {
                 targetOctets[index] = tileRows[row];
             }
@@ -162,5 +163,8 @@ export class TileCache {
         this.coverages[character] = (opaqueColumns > 0 ? Coverage.HAS_OPAQUE : 0) + (solidColumns < 0xff ? Coverage.HAS_TRANSPARENT : 0);
         this.opaqueColumnMasks[character] = opaqueColumns;
         this.opaqueRowMasks[character] = opaqueRows;
+        if (character >= this.drawnCharacterLimit) {
+            this.drawnCharacterLimit = character + 1;
+        }
     }
 }

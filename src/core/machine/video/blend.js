@@ -5,13 +5,21 @@ const PRIORITY_FLAGS = 0x20202020;
 const OPAQUE_FLAGS = 0x40404040;
 // 0x7f / 0x40: multiplying by it widens each flag in bit 6 to a mask of its pixel.
 const FLAG_TO_MASK = 1.984375;
+const PRIORITY_TO_MASK = 2 * FLAG_TO_MASK;
 const SCREEN_WIDTH = SCREEN_LAYOUT.width;
 const TARGET_STRIDE = SCREEN_LAYOUT.stride / 4;
 
-/** Returns the word `front`, with the pixel of `back` in place of each opaque pixel that lacks priority where `back` has it. */
-function applyPriority(front, back) {
-    const hiddenMask = (((back & ~front & PRIORITY_FLAGS) * 2) & front) * FLAG_TO_MASK;
-    return front ^ ((front ^ back) & hiddenMask);
+/** Draws the opaque pixels of one row, but takes the pixel of `planes` in place of each one that lacks priority where `planes` has it. */
+function blendRowByPriority(target, start, end, source, sourceStart, planes) {
+    for (let index = start, sourceIndex = sourceStart; index < end; index++, sourceIndex++) {
+        const front = source[sourceIndex];
+        if (front > 0) {
+            const back = planes[index];
+            const hiddenMask = (back & ~front & PRIORITY_FLAGS) * PRIORITY_TO_MASK;
+            const opaqueMask = (front & OPAQUE_FLAGS) * FLAG_TO_MASK;
+            target[index] = (target[index] & ~opaqueMask) + ((front ^ ((front ^ back) & hiddenMask)) & opaqueMask);
+        }
+    }
 }
 
 /**
@@ -29,18 +37,18 @@ function applyPriority(front, back) {
 export function blendRectangle(target, left, right, top, bottom, source, sourceOrigin, sourceStride, planes) {
     const allFlags = OPAQUE_FLAGS;
     const flagToMask = FLAG_TO_MASK;
-    const priorityFlags = planes === null ? 0 : PRIORITY_FLAGS;
     const firstColumn = left > 0 ? left >> 2 : 0;
     const columnCount = ((right < SCREEN_WIDTH ? right + 3 : SCREEN_WIDTH) >> 2) - firstColumn;
     const end = bottom * TARGET_STRIDE;
     let sourceStart = sourceOrigin + top * sourceStride + firstColumn;
     for (let start = top * TARGET_STRIDE + firstColumn; start < end; start += TARGET_STRIDE, sourceStart += sourceStride) {
+        if (planes !== null) {
+            blendRowByPriority(target, start, start + columnCount, source, sourceStart, planes);
+            continue;
+        }
         for (let index = start, sourceIndex = sourceStart, rowEnd = start + columnCount; index < rowEnd; index++, sourceIndex++) {
-            let front = source[sourceIndex];
+            const front = source[sourceIndex];
             if (front > 0) {
-                if (priorityFlags > 0 && (planes[index] & priorityFlags) > 0) {
-                    front = applyPriority(front, planes[index]);
-                }
                 const opaqueFlags = front & allFlags;
                 target[index] = opaqueFlags < allFlags ? front + (target[index] & ((allFlags - opaqueFlags) * flagToMask)) : front;
             }

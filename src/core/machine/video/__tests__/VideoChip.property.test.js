@@ -9,44 +9,45 @@ import {VideoChip} from '../VideoChip';
 const FONT_START = 0x8c00;
 const DISTINCT_COLORS = Uint8Array.from({length: 32}, (_, index) => index);
 
-const range = (min, max) => fc.integer({min, max});
-const byte = range(0, 255);
-const coordinate = range(-4, 36);
-const corner = range(0, 31);
-const spriteIndex = range(0, 7);
+const createRange = (min, max) => fc.integer({min, max});
+const byte = createRange(0, 255);
+const coordinate = createRange(-4, 36);
+const corner = createRange(0, 31);
+const spriteIndex = createRange(0, 7);
 // Most characters and addresses come from a small set, so that writes often hit what is on the screen.
-const character = fc.oneof(range(192, 196), range(253, 255), byte);
+const character = fc.oneof(createRange(192, 196), createRange(253, 255), byte);
 const address = fc.oneof(
-    range(FONT_START, FONT_START + 80),
-    range(CHARACTERS_START, CHARACTERS_START + 16),
-    range(PLANES_START - 48, PLANES_START + 48),
-    range(CHARACTERS_START, WORKING_RAM_START),
-    range(SPRITES_START, SPRITES_START + 32),
-    range(COLORS_START, DISPLAY_REGISTER),
-    range(DISPLAY_REGISTER, RASTER_REGISTER),
+    createRange(FONT_START, FONT_START + 80),
+    createRange(CHARACTERS_START, CHARACTERS_START + 16),
+    createRange(PLANES_START - 48, PLANES_START + 48),
+    createRange(CHARACTERS_START, WORKING_RAM_START),
+    createRange(SPRITES_START, SPRITES_START + 32),
+    createRange(COLORS_START, DISPLAY_REGISTER),
+    createRange(DISPLAY_REGISTER, RASTER_REGISTER),
 );
 
-const call = (part, method, ...parameters) => fc.tuple(...parameters).map((values) => ({part, method, values}));
+const createCall = (part, method, ...parameters) => fc.tuple(...parameters).map((values) => ({part, method, values}));
 const operation = fc.oneof(
-    {weight: 4, arbitrary: call('memory', 'writeByte', address, byte)},
-    call('memory', 'fill', address, range(0, 200), byte),
-    call('memory', 'copy', range(0, 1000), range(0, 200), address),
-    call('background', 'selectPlane', range(0, 1)),
-    call('background', 'setAttributes', byte, byte),
-    call('background', 'setCell', coordinate, coordinate, character),
-    call('background', 'fill', coordinate, coordinate, coordinate, coordinate, character),
-    call('background', 'tint', coordinate, coordinate, coordinate, coordinate, byte, byte),
-    call('background', 'scroll', corner, corner, corner, corner, range(-2, 2), range(-2, 2)),
-    call('map', 'copyToPlane', corner, corner, corner, corner, coordinate, coordinate),
-    call('text', 'print', fc.string()),
-    call('display', 'setPalette', range(0, 7), byte, byte, byte, byte),
-    call('display', 'setScroll', range(0, 1), range(-20, 511), range(-20, 511)),
-    call('display', 'setFlags', byte, byte),
-    {weight: 3, arbitrary: call('sprites', 'set', spriteIndex, range(-32, 170), range(-32, 140), character)},
-    call('sprites', 'setAttributes', spriteIndex, byte, byte),
-    call('sprites', 'hide', spriteIndex, spriteIndex),
+    {weight: 4, arbitrary: createCall('memory', 'writeByte', address, byte)},
+    createCall('memory', 'fill', address, createRange(0, 200), byte),
+    createCall('memory', 'copy', createRange(0, 1000), createRange(0, 200), address),
+    createCall('background', 'selectPlane', createRange(0, 1)),
+    createCall('background', 'setAttributes', byte, byte),
+    createCall('background', 'setCell', coordinate, coordinate, character),
+    createCall('background', 'fill', coordinate, coordinate, coordinate, coordinate, character),
+    createCall('background', 'clearPlane', createRange(0, 1)),
+    createCall('background', 'tint', coordinate, coordinate, coordinate, coordinate, byte, byte),
+    createCall('background', 'scroll', corner, corner, corner, corner, createRange(-2, 2), createRange(-2, 2)),
+    createCall('map', 'copyToPlane', corner, corner, corner, corner, coordinate, coordinate),
+    createCall('text', 'print', fc.string()),
+    createCall('display', 'setPalette', createRange(0, 7), byte, byte, byte, byte),
+    createCall('display', 'setScroll', createRange(0, 1), createRange(-20, 511), createRange(-20, 511)),
+    createCall('display', 'setFlags', byte, byte),
+    {weight: 3, arbitrary: createCall('sprites', 'set', spriteIndex, createRange(-32, 170), createRange(-32, 140), character)},
+    createCall('sprites', 'setAttributes', spriteIndex, byte, byte),
+    createCall('sprites', 'hide', spriteIndex, spriteIndex),
 );
-const interrupt = fc.record({line: fc.oneof(fc.constant(0), range(0, SCREEN_HEIGHT - 1)), operations: fc.array(operation)});
+const interrupt = fc.record({line: fc.oneof(fc.constant(0), createRange(0, SCREEN_HEIGHT - 1)), operations: fc.array(operation)});
 const frames = fc.array(fc.array(interrupt, {maxLength: 3}), {minLength: 2});
 
 function renderFreshFrame(memoryBytes) {

@@ -1,6 +1,6 @@
 import {convertFrameToColors, SCREEN_HEIGHT, SCREEN_WIDTH} from '../../frame';
 import {Machine} from '../../Machine';
-import {Attribute, CHARACTER_BYTES, CHARACTERS_START, DisplayFlag} from '../../registers';
+import {Attribute, CHARACTER_BYTES, CHARACTERS_START, DisplayFlag, PLANE_BYTES, PLANES_START} from '../../registers';
 
 const {FLIP_X, FLIP_Y, PRIORITY} = Attribute;
 // Character DOT has color 1 in its top-left pixel, and SOLID in all pixels. Color 1 of palette `p` is `p`.
@@ -61,6 +61,16 @@ describe('VideoChip', () => {
         expect(findOpaquePixels(renderColors(machine))).toEqual(['18,2']);
     });
 
+    it.each([0, 95, 96, 191, 192, 255])('shows the last column of the screen at scroll offset %i', (scrollX) => {
+        const machine = createMachine();
+        const planeX = scrollX + SCREEN_WIDTH - 1;
+        machine.background.setCell(planeX >> 3, 0, DOT);
+
+        machine.display.setScroll(0, scrollX, 0);
+
+        expect(findOpaquePixels(renderColors(machine))).toEqual([`${SCREEN_WIDTH - 1 - (planeX % 8)},0`]);
+    });
+
     it.each([
         [-5, 24],
         [158, 16],
@@ -114,6 +124,39 @@ describe('VideoChip', () => {
         machine.memory.writeByte(CHARACTERS_START + DOT * CHARACTER_BYTES, 0x40);
 
         expect(findOpaquePixels(renderColors(machine, switchCharacter))).toEqual(['1,20']);
+    });
+
+    it('keeps the order of more raster writes than its log holds', () => {
+        const machine = createMachine();
+        const moveDot = (line) => {
+            machine.memory.fill(PLANES_START, 2 * PLANE_BYTES, 0);
+            machine.background.setCell(line >> 3, line >> 3, DOT);
+        };
+
+        const colors = renderColors(machine, moveDot);
+
+        expect(findOpaquePixels(colors)).toEqual(Array.from({length: 16}, (_, cell) => `${cell * 8},${cell * 8}`));
+    });
+
+    it('draws a sprite again after other images have replaced its cached one', () => {
+        const machine = createMachine();
+        for (let image = DOT; image < 2000; image++) {
+            setSprite(machine, 0, 0, image % 256, image >> 8);
+            machine.video.renderFrame();
+        }
+
+        setSprite(machine, 0, 5, DOT, 0);
+
+        expect(findOpaquePixels(renderColors(machine))).toEqual(['5,0']);
+    });
+
+    it('gives every line the last colors in the frame after a palette effect', () => {
+        const machine = createMachine();
+        renderColors(machine, (line) => machine.display.setPalette(0, line < 64 ? 1 : 2));
+
+        const colors = renderColors(machine);
+
+        expect(new Set(colors)).toEqual(new Set([2]));
     });
 
     it('draws a black line without the backdrop', () => {
