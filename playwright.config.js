@@ -2,7 +2,8 @@ const {defineConfig} = require('@playwright/test');
 const which = require('which');
 
 const PHONE = {width: 390, height: 844};
-const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium');
+// Chromium's headless shell opens no browser window for each test, so it is the faster build.
+const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium-headless-shell', {nothrow: true}) ?? which.sync('chromium');
 
 function defineScreenshotProject(name, {colorScheme, viewport = PHONE, grep}) {
     const deviceScaleFactor = Number(process.env.SCREENSHOT_SCALE ?? 2);
@@ -22,6 +23,7 @@ module.exports = defineConfig({
     tsconfig: 'jsconfig.json',
     globalSetup: './e2e/support/globalSetup.js',
     fullyParallel: true,
+    workers: '100%',
     forbidOnly: Boolean(process.env.CI),
     reporter: 'list',
     timeout: 120000,
