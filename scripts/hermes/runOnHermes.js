@@ -4,8 +4,8 @@ import os from 'node:os';
 import path from 'node:path';
 import {transformFileAsync} from '@babel/core';
 import {build} from 'esbuild';
+import {PROJECT_DIRECTORY} from '../projectDirectory';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const BUNDLED_BINARIES = {darwin: 'osx-bin/hermes', linux: 'linux64-bin/hermes', win32: 'win64-bin/hermes.exe'};
 // The Hermes CLI cannot read files, so inputs are compiled into the script. Batches bound its size.
 const BATCH_SIZE = 100;

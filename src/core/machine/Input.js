@@ -1,5 +1,5 @@
 import {SCREEN_HEIGHT, SCREEN_WIDTH} from './frame';
-import {Button, InputRegister, KeyCode} from './registers';
+import {Button, FIRST_PRINTABLE_KEY, InputRegister, KeyCode} from './registers';
 
 const {GAMEPADS, TOUCH_X, TOUCH_Y, KEY, STATUS, ENABLE} = InputRegister;
 const MAX_GAMEPAD_COUNT = 2;
@@ -11,7 +11,6 @@ const STATUS_TOUCHED = 0x02;
 const ENABLE_GAMEPAD_COUNT = 0x03;
 const ENABLE_KEYBOARD = 0x04;
 const ENABLE_TOUCH = 0x08;
-const FIRST_PRINTABLE_KEY = 32;
 const LAST_PRINTABLE_KEY = 126;
 const CONTROL_KEYS = new Set(Object.values(KeyCode));
 

@@ -1,9 +1,8 @@
 import {CELL_CYCLES} from './Background';
-import {KeyCode} from './registers';
+import {FIRST_PRINTABLE_KEY, KeyCode} from './registers';
 
 const MAX_TEXT_LENGTH = 254;
 const BLINK_PERIOD = 60;
-const FIRST_PRINTABLE_KEY = 32;
 
 /** The line editing of INPUT: one step a frame, until `state.isComplete` is set and `state.text` holds the entry. */
 export class LineEditor {

@@ -1,5 +1,5 @@
 import {CollisionDetector} from './CollisionDetector';
-import {SPRITE_BYTES, SPRITE_OFFSET, SpriteRegister,SPRITES_START} from './registers';
+import {SPRITE_BYTES, SPRITE_OFFSET, SpriteRegister, SPRITES_START} from './registers';
 import {FIRST_SPRITE_WORD} from './spriteWord';
 
 const {X, Y, CHARACTER, ATTRIBUTES} = SpriteRegister;

@@ -57,6 +57,8 @@ export const SIZE_SHIFT = 6;
 export const DisplayFlag = Object.freeze({SPRITES: 0x01, BG0: 0x02, BG1: 0x04, BG0_LARGE_CELLS: 0x08, BG1_LARGE_CELLS: 0x10});
 /** Bits of a gamepad register. */
 export const Button = Object.freeze({UP: 0x01, DOWN: 0x02, LEFT: 0x04, RIGHT: 0x08, A: 0x10, B: 0x20});
+/** The lowest code of a printable key. */
+export const FIRST_PRINTABLE_KEY = 32;
 /** Codes of the keys that are not printable characters. */
 export const KeyCode = Object.freeze({BACKSPACE: 8, RETURN: 10, RIGHT: 17, LEFT: 18, DOWN: 19, UP: 20});
 

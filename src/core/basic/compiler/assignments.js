@@ -1,4 +1,4 @@
-import {containsNode,NodeKind} from '../parser/nodes';
+import {containsNode, NodeKind} from '../parser/nodes';
 import {compileVectorAssignment} from './elements';
 import {createCellOperand, specialize, specializeCommutative} from './operand';
 import {compileLeadingTarget} from './scalars';

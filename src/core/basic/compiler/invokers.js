@@ -4,8 +4,8 @@ import {createConstant, OMITTED} from './operand';
 /** @typedef {import('./StatementCompiler').StatementCompiler} StatementCompiler */
 /** @typedef {{run?: Function, bind?: Function}} Implementation See `CommandDefinition`. */
 
-// The closures that call an operation `f`. In each list, the index is the number of arguments after the first one.
-// Spreading an array instead would allocate on every call.
+// The closures that call an operation `f`, by the shapes of its arguments. A constant or a cell is read in place, which saves a call.
+// In each list, the index is the number of arguments after the first one. Spreading an array instead would allocate on every call.
 const FUNCTION_INVOKERS = {
     allConstant: (f, _, a, b, c, d) => () => f(a, b, c, d),
     firstConstant: [null, (f, _, a, b) => () => f(a, b()), (f, _, a, b, c) => () => f(a, b(), c()), (f, _, a, b, c, d) => () => f(a, b(), c(), d())],

@@ -1,5 +1,5 @@
 import {CYCLES_PER_FRAME, MAX_WORK_PER_FRAME} from '../limits';
-import {containsNode,NodeKind} from '../parser/nodes';
+import {containsNode, NodeKind} from '../parser/nodes';
 
 /** The longest loop that is recognised, in statements. */
 const MAX_LOOP_LENGTH = 32;

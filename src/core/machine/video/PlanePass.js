@@ -1,7 +1,7 @@
 import {SCREEN_HEIGHT, SCREEN_LAYOUT} from '../frame';
-import {PLANE_BYTES,PLANES_START} from '../registers';
+import {PLANE_BYTES, PLANES_START} from '../registers';
 import {Bitmap} from './Bitmap';
-import {ALL_LINES, getLineMask,LineScheduler} from './LineScheduler';
+import {ALL_LINES, getLineMask, LineScheduler} from './LineScheduler';
 import {readBackSettings, readFrontSettings} from './planeSettings';
 import {PlaneViewport} from './PlaneViewport';
 
