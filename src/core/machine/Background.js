@@ -83,7 +83,8 @@ export class Background {
     clearPlane(plane) {
         const {bytes, dirtyBlocks} = this.memory;
         for (let address = getCellAddress(plane, 0, 0), end = address + PLANE_BYTES; address < end; address += ROW_BYTES) {
-            if (!dirtyBlocks.hasTag(address, CLEAR_TAG)) {
+            address = dirtyBlocks.findUntaggedBlock(address, end, CLEAR_TAG);
+            if (address < end) {
                 bytes.fill(0, address, address + ROW_BYTES);
                 dirtyBlocks.addSpan(address, address + ROW_BYTES, CLEAR_TAG);
             }

@@ -69,6 +69,16 @@ export class DirtyBlockSet {
         return this.blocks[address >> SPRITE_BLOCK_SHIFT].tag === tag;
     }
 
+    /** Returns the address of the first graphics block from `start` up to `end` that lacks `tag`, or `end` if there is none. */
+    findUntaggedBlock(start, end, tag) {
+        const {blocks} = this;
+        let address = start;
+        while (address < end && blocks[address >> SPRITE_BLOCK_SHIFT].tag === tag) {
+            address += GRAPHICS_BLOCK_BYTES;
+        }
+        return address;
+    }
+
     /** Removes all blocks. The flags stay. */
     clear() {
         for (let block = this.first; block !== null; block = block.next) {

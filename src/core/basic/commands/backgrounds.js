@@ -55,8 +55,8 @@ export const BACKGROUND_COMMANDS = {
         {syntax: 'MCELL x, y, character?:0..255', run: setMapCell},
     ],
     functions: [
-        {syntax: 'CELL.C(x, y)', isInteger: true, bind: ({background}) => background.getCharacter},
-        {syntax: 'CELL.A(x, y)', isInteger: true, bind: ({background}) => background.getAttributes},
+        {syntax: 'CELL.C(x, y)', isInteger: true, isReadOnly: true, bind: ({background}) => background.getCharacter},
+        {syntax: 'CELL.A(x, y)', isInteger: true, isReadOnly: true, bind: ({background}) => background.getAttributes},
         {syntax: 'MCELL.C(x:floor, y:floor)', isInteger: true, bind: ({map}) => map.getCharacter},
         {syntax: 'MCELL.A(x:floor, y:floor)', isInteger: true, bind: ({map}) => map.getAttributes},
     ],

@@ -27,7 +27,7 @@ function defineFunction(name, compute) {
         const {cell, evaluate} = compiler.compileOperand(node);
         return cell ? () => fround(compute(cell[0])) : () => fround(compute(evaluate()));
     };
-    return {syntax: `${name}(x)`, compile};
+    return {syntax: `${name}(x)`, isReadOnly: true, compile};
 }
 
 function defineExactFunction(name, compute) {
@@ -35,7 +35,7 @@ function defineExactFunction(name, compute) {
         const {cell, evaluate} = compiler.compileOperand(node);
         return cell ? () => compute(cell[0]) : () => compute(evaluate());
     };
-    return {syntax: `${name}(x)`, compile};
+    return {syntax: `${name}(x)`, isReadOnly: true, compile};
 }
 
 /** @type {import('.').CommandGroup} */
@@ -43,11 +43,11 @@ export const MATH_COMMANDS = {
     topic: 'math',
     statements: [{syntax: 'RANDOMIZE seed:trunc', run: seedRandom}],
     functions: [
-        {syntax: 'PI', constant: fround(Math.PI)},
+        {syntax: 'PI', isReadOnly: true, constant: fround(Math.PI)},
         {syntax: 'RND[(max:trunc)]', run: generateRandom},
-        {syntax: 'SGN(x)', isInteger: true, run: (_, x) => (x > 0) - (x < 0)},
-        {syntax: 'MIN(a, b)', run: (_, a, b) => (a < b ? a : b)},
-        {syntax: 'MAX(a, b)', run: (_, a, b) => (a > b ? a : b)},
+        {syntax: 'SGN(x)', isInteger: true, isReadOnly: true, run: (_, x) => (x > 0) - (x < 0)},
+        {syntax: 'MIN(a, b)', isReadOnly: true, run: (_, a, b) => (a < b ? a : b)},
+        {syntax: 'MAX(a, b)', isReadOnly: true, run: (_, a, b) => (a > b ? a : b)},
         defineExactFunction('ABS', Math.abs),
         defineExactFunction('INT', floor),
         defineFunction('SQR', (x) => (x < 0 ? rejectArgument('SQR', x, 'negative') : Math.sqrt(x))),

@@ -76,8 +76,8 @@ export const STRING_COMMANDS = {
     topic: 'strings',
     statements: SUBSTRING_ASSIGNMENTS,
     functions: [
-        {syntax: 'LEN(text$)', isInteger: true, run: (_, text) => text.length},
-        {syntax: 'ASC(text$)', isInteger: true, run: getFirstCode},
+        {syntax: 'LEN(text$)', isInteger: true, isReadOnly: true, run: (_, text) => text.length},
+        {syntax: 'ASC(text$)', isInteger: true, isReadOnly: true, run: getFirstCode},
         {syntax: 'CHR$(code:0..255)', run: (runtime, code) => chargeString(runtime, code === 0 ? '' : String.fromCharCode(code), 1)},
         {syntax: 'LEFT$(text$, count)', run: getLeftPart},
         {syntax: 'RIGHT$(text$, count)', run: getRightPart},

@@ -2,15 +2,29 @@ import {CYCLES_PER_FRAME, MAX_WORK_PER_FRAME} from '../limits';
 import {containsNode, NodeKind} from '../parser/nodes';
 
 /** The longest loop that is recognised, in statements. */
-const MAX_LOOP_LENGTH = 32;
+const MAX_LOOP_LENGTH = 128;
 
 function mayHaveEffect({kind, value}) {
     return kind === NodeKind.CALL && !value.isReadOnly;
 }
 
-// The arguments of a read-only statement are conditions and labels.
-function isReadOnlyStatement({command, args}) {
-    return command.isReadOnly === true && args.every((argument) => typeof argument === 'string' || !containsNode(argument, mayHaveEffect));
+function assignsScalar({command, args}) {
+    return command.name === 'LET' && args[0].kind === NodeKind.SCALAR;
+}
+
+// The arguments of these statements are expressions and labels.
+function mayBeIdle(statement) {
+    const hasIdleCommand = statement.command.isReadOnly === true || assignsScalar(statement);
+    return hasIdleCommand && statement.args.every((argument) => typeof argument === 'string' || !containsNode(argument, mayHaveEffect));
+}
+
+/** Returns the value of the scalar that an instruction assigns, undefined if that does not exist yet, and null for any other instruction. */
+function readAssignedValue(runtime, {statement, scope}) {
+    if (!assignsScalar(statement)) {
+        return null;
+    }
+    const variable = runtime.findVariable(scope, statement.args[0].value, false);
+    return variable?.isDefined ? variable.values[variable.index] : undefined;
 }
 
 function hasBudget({cycles, work}) {
@@ -31,13 +45,15 @@ function chargeIterations(meter, iterationCycles, iterationWork) {
  * @param {import('./Interpreter').Interpreter} interpreter
  */
 export function skipIdleLoop(interpreter) {
-    const {state, meter} = interpreter;
+    const {runtime, state, meter} = interpreter;
     const firstInstruction = state.instruction;
     const {cycles: startCycles, work: startWork} = meter;
-    for (let count = 0; count < MAX_LOOP_LENGTH && hasBudget(meter) && isReadOnlyStatement(state.instruction.statement); count++) {
-        const expectedCycles = meter.cycles + state.instruction.cycles;
+    for (let count = 0; count < MAX_LOOP_LENGTH && hasBudget(meter) && mayBeIdle(state.instruction.statement); count++) {
+        const {instruction} = state;
+        const expectedCycles = meter.cycles + instruction.cycles;
+        const expectedValue = readAssignedValue(runtime, instruction);
         interpreter.runSlice(0);
-        if (meter.cycles !== expectedCycles) {
+        if (meter.cycles !== expectedCycles || !Object.is(readAssignedValue(runtime, instruction), expectedValue)) {
             return;
         }
         if (state.instruction === firstInstruction) {

@@ -1,4 +1,4 @@
-import {SAMPLE_RATE} from './sampleRate';
+import {SAMPLE_RATE, SAMPLES_PER_FRAME} from './sampleRate';
 import {clockShiftRegister} from './shiftRegister';
 
 const SAWTOOTH = 0;
@@ -14,6 +14,10 @@ const MAX_OUTPUT = 65535;
 const CENTER_OUTPUT = 32767;
 // The frequency register counts 1/16 Hz.
 const PHASE_STEP_PER_UNIT = PERIOD / 16 / SAMPLE_RATE;
+
+function getPhaseStep(frequency) {
+    return (frequency * PHASE_STEP_PER_UNIT + 0.5) | 0;
+}
 
 /** Draws one voice's waveform into its channels, one straight segment at a time. */
 export class Oscillator {
@@ -37,6 +41,11 @@ export class Oscillator {
         this.nextSlope = 0;
     }
 
+    /** Advances the phase by a frame without drawing. */
+    skipFrame(frequency) {
+        this.state.phase = (this.state.phase + SAMPLES_PER_FRAME * getPhaseStep(frequency)) & (PERIOD - 1);
+    }
+
     /**
      * Draws the samples from `start` up to `end`. The blocks of a frame must be consecutive.
      * @param {number} start
@@ -47,7 +56,7 @@ export class Oscillator {
      */
     renderBlock(start, end, frequency, amplitude, pulseThreshold) {
         const {state, waveform, leftChannel, rightChannel} = this;
-        const phaseStep = (frequency * PHASE_STEP_PER_UNIT + 0.5) | 0;
+        const phaseStep = getPhaseStep(frequency);
         if (waveform === NOISE) {
             this.renderNoise(start, end, phaseStep, amplitude);
             return;

@@ -7,6 +7,7 @@ import {SAMPLES_PER_FRAME} from './sampleRate';
 import {SHIFT_REGISTER_SEED} from './shiftRegister';
 
 const {FREQUENCY, STATUS, PEAK, SHAPE, LENGTH, ATTACK_DECAY, SUSTAIN_RELEASE, LFO_FLAGS, LFO_RATE_FREQUENCY, LFO_VOLUME_WIDTH} = VoiceRegister;
+const {ATTACK, RELEASE} = EnvelopeStage;
 const {INVERT, ONE_SHOT, RETRIGGER} = LfoFlag;
 const {VOLUME, LEFT, RIGHT, MIX, INIT, GATE} = VoiceStatus;
 // The envelope and the LFO are sampled once for each block. A block lasts 0.7 ms, or longer if neither would change in that time.
@@ -37,7 +38,7 @@ export class Voice {
         this.state = {
             phase: 0,
             noise: SHIFT_REGISTER_SEED,
-            stage: EnvelopeStage.ATTACK,
+            stage: ATTACK,
             level: 0,
             remainingFrames: 0,
             lfoPhase: 0,
@@ -70,16 +71,28 @@ export class Voice {
             return;
         }
         if (this.advanceTimeout() || !(status & GATE)) {
-            this.state.stage = EnvelopeStage.RELEASE;
+            this.state.stage = RELEASE;
+        }
+        if (this.state.level === 0 && this.state.stage === RELEASE) {
+            this.skipFrame(frequency);
+            return;
         }
         const waveform = (registers[SHAPE] & VoiceShape.WAVEFORM) >> 4;
         this.oscillator.beginFrame(waveform, status & LEFT ? leftChannel : null, status & RIGHT ? rightChannel : null);
         registers[PEAK] = this.renderBlocks(frequency, (status & VOLUME) * 16, (registers[SHAPE] & VoiceShape.PULSE_WIDTH) * 16);
     }
 
+    /** A note that has faded out draws nothing, but its oscillator and its LFO keep running. */
+    skipFrame(frequency) {
+        const {registers} = this;
+        this.oscillator.skipFrame(frequency);
+        advanceLfo(this.state, registers[LFO_FLAGS], registers[LFO_RATE_FREQUENCY] & 0x0f, SAMPLES_PER_FRAME);
+        registers[PEAK] = 0;
+    }
+
     startNote() {
         const {state, registers} = this;
-        state.stage = EnvelopeStage.ATTACK;
+        state.stage = ATTACK;
         state.remainingFrames = registers[LENGTH];
         state.isLfoFinished = false;
         if (registers[LFO_FLAGS] & (ONE_SHOT | RETRIGGER)) {
@@ -99,7 +112,7 @@ export class Voice {
         return false;
     }
 
-    /** Modulates the three values block by block, and returns the amplitude of the last block. */
+    /** Modulates the three values block by block, and returns the amplitude of the last block. A run of equal blocks is drawn as one. */
     renderBlocks(frequency, gain, pulseThreshold) {
         const {state, registers, oscillator} = this;
         const attackDecay = registers[ATTACK_DECAY];
@@ -111,17 +124,23 @@ export class Voice {
         }
         const frameEnd = SAMPLES_PER_FRAME;
         const blockSamples = steadyCount < MIN_BLOCK_SAMPLES ? MIN_BLOCK_SAMPLES : steadyCount;
+        let runStart = 0;
         let amplitude = 0;
         for (let start = 0; start < frameEnd; start += blockSamples) {
-            const end = start + blockSamples < frameEnd ? start + blockSamples : frameEnd;
-            amplitude = (gain * advanceEnvelope(state, attackDecay, sustainRelease, end - start)) >> 8;
-            oscillator.renderBlock(start, end, frequency, amplitude, pulseThreshold);
+            const sampleCount = start + blockSamples < frameEnd ? blockSamples : frameEnd - start;
+            const blockAmplitude = (gain * advanceEnvelope(state, attackDecay, sustainRelease, sampleCount)) >> 8;
+            if (start > 0 && blockAmplitude !== amplitude) {
+                oscillator.renderBlock(runStart, start, frequency, amplitude, pulseThreshold);
+                runStart = start;
+            }
+            amplitude = blockAmplitude;
         }
+        oscillator.renderBlock(runStart, frameEnd, frequency, amplitude, pulseThreshold);
         advanceLfo(state, registers[LFO_FLAGS], registers[LFO_RATE_FREQUENCY] & 0x0f, frameEnd);
         return amplitude;
     }
 
-    /** `renderBlocks` for a voice whose LFO has an effect. Blocks in which neither the LFO nor the envelope changes are drawn as one. */
+    /** `renderBlocks` for a voice whose LFO has an effect. */
     renderLfoBlocks(frequency, gain, pulseThreshold, isEnvelopeSettled) {
         const {state, registers} = this;
         const attackDecay = registers[ATTACK_DECAY];

@@ -63,14 +63,9 @@ export class PlanePage {
         return pageMask;
     }
 
-    /** Makes the rows in a mask of `TileCache` users check their characters when they are next updated. */
-    invalidateUsers(userMask) {
-        const {rows} = this;
-        for (let index = 0; index <= COLUMN_MASK; index++) {
-            if ((rows[index].userBit & userMask) > 0) {
-                rows[index].mayUseChangedCharacter = true;
-            }
-        }
+    /** Makes a row check its characters when it is next updated. */
+    invalidateCharacters(rowIndex) {
+        this.rows[rowIndex].mayUseChangedCharacter = true;
     }
 
     /** @returns {PageRow} The row, with the cells in `columnMask` up to date. */

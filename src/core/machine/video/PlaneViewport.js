@@ -2,10 +2,10 @@ import {SCREEN_HEIGHT, SCREEN_LAYOUT, SCREEN_WIDTH} from '../frame';
 import {PLANE_SIDE} from '../registers';
 import {findEndBit, findLowestRun, findStartBit} from './bitMasks';
 import {blendRectangle} from './blend';
-import {ALL_LINES, getLineMask} from './LineScheduler';
+import {getLineMask} from './LineScheduler';
 import {PlanePage} from './PlanePage';
 import {HAS_LARGE_CELLS, SCROLL_X_HIGH, SCROLL_Y_HIGH, SETTINGS_RANGE} from './planeSettings';
-import {getPlaneUserMask} from './TileCache';
+import {getUserRowMask} from './TileCache';
 
 const SMALL_CELL_SHIFT = 3;
 const LARGE_CELL_SHIFT = 4;
@@ -35,7 +35,7 @@ export class PlaneViewport {
         this.isBandSolid = false;
         this.bandRow = null;
 
-        this.userMask = getPlaneUserMask(plane);
+        this.plane = plane;
         this.createPage = (cellShift, firstColumn) => new PlanePage(memoryCells, tiles, plane, cellShift, firstColumn);
         /** Every page shown so far: at most three of small cells and six of large ones. A raster handler may use them all in each frame. */
         this.pages = [];
@@ -54,21 +54,29 @@ export class PlaneViewport {
             }
         }
         this.bandEnd = 0;
-        const bottom = (((rowIndex + 1) << page.cellShift) - this.scrollY) & (page.height - 1);
-        const top = bottom - (1 << page.cellShift);
-        return visibleMask !== 0 && bottom > 0 && top < SCREEN_HEIGHT ? getLineMask(top, bottom) : 0;
+        return visibleMask === 0 ? 0 : this.getRowLineMask(rowIndex);
     }
 
     /** Takes the `TileCache` users of changed characters, and returns the mask of the lines that may show one. */
     invalidateUsers(userMask) {
-        if ((userMask & this.userMask) === 0) {
-            return 0;
-        }
-        for (let index = 0; index < this.pages.length; index++) {
-            this.pages[index].invalidateUsers(userMask);
+        const {pages} = this;
+        let lineMask = 0;
+        for (let rowMask = getUserRowMask(this.plane, userMask); rowMask !== 0; rowMask &= rowMask - 1) {
+            const rowIndex = findStartBit(rowMask);
+            for (let index = pages.length - 1; index >= 0; index--) {
+                pages[index].invalidateCharacters(rowIndex);
+            }
+            lineMask |= this.getRowLineMask(rowIndex);
         }
         this.bandEnd = 0;
-        return ALL_LINES;
+        return lineMask;
+    }
+
+    getRowLineMask(rowIndex) {
+        const {cellShift, height} = this.page;
+        const bottom = (((rowIndex + 1) << cellShift) - this.scrollY) & (height - 1);
+        const top = bottom - (1 << cellShift);
+        return bottom > 0 && top < SCREEN_HEIGHT ? getLineMask(top, bottom) : 0;
     }
 
     applySettings(settings) {

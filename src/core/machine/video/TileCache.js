@@ -26,9 +26,10 @@ export function getRowUserBit(plane, row) {
     return 1 << (plane * USER_BITS_PER_PLANE + (row % USER_BITS_PER_PLANE));
 }
 
-/** Returns the user bits of all rows of a plane. */
-export function getPlaneUserMask(plane) {
-    return ((1 << USER_BITS_PER_PLANE) - 1) << (plane * USER_BITS_PER_PLANE);
+/** Returns a mask with bit `y` set for each row `y` of a plane whose user bit is in `userMask`. */
+export function getUserRowMask(plane, userMask) {
+    const bits = (userMask >> (plane * USER_BITS_PER_PLANE)) & ((1 << USER_BITS_PER_PLANE) - 1);
+    return bits | (bits << USER_BITS_PER_PLANE) | (bits << (2 * USER_BITS_PER_PLANE));
 }
 
 /** Returns four pixels for their low bits in the low nibble and their high bits in the high nibble. An opaque pixel has all attribute bits set. */
