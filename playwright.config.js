@@ -6,7 +6,7 @@ const PHONE = {width: 390, height: 844};
 const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium-headless-shell', {nothrow: true}) ?? which.sync('chromium');
 
 function defineScreenshotProject(name, {colorScheme, viewport = PHONE, grep}) {
-    const deviceScaleFactor = Number(process.env.SCREENSHOT_SCALE ?? 2);
+    const deviceScaleFactor = Number(process.env.SCREENSHOT_SCALE ?? (viewport === PHONE ? 3 : 2));
     // The emulated scale factor does not reach the editor's frame, which runs in another process.
     const launchOptions = {executablePath, args: [`--force-device-scale-factor=${deviceScaleFactor}`]};
     return {

@@ -1,8 +1,8 @@
 import {CircleAlert, CircleCheck} from 'lucide-react-native';
-import {ActivityIndicator, Animated} from 'react-native';
+import {ActivityIndicator, Animated, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTransitionValue} from 'app/hooks/useTransitionValue';
-import {createStyleHook, RADIUS, SHADOWS, TOUCH_TARGET, useTheme} from 'app/theme';
+import {RADIUS, SHADOWS, THEMES, TOUCH_TARGET, useTheme} from 'app/theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -13,21 +13,23 @@ const HEADER_CLEARANCE = 60;
  * @param {{message: string, tone: 'success' | 'error' | 'busy', action?: {label: string, onPress: () => void}}} props
  */
 export function Toast({message, tone, action}) {
-    const styles = useStyles();
-    const {colors} = useTheme();
+    // The opposite theme sets the toast apart from the cards and fields under it.
+    const {colors} = useTheme().scheme === 'dark' ? THEMES.light : THEMES.dark;
     const insets = useSafeAreaInsets();
     const opacity = useTransitionValue(1, {initialValue: 0});
     const Icon = tone === 'error' ? CircleAlert : CircleCheck;
 
     return (
-        <Animated.View role="alert" style={[styles.toast, !action && styles.passive, {top: insets.top + HEADER_CLEARANCE, opacity}]}>
+        <Animated.View
+            role="alert"
+            style={[styles.toast, !action && styles.passive, {top: insets.top + HEADER_CLEARANCE, backgroundColor: colors.panel, opacity}]}>
             {tone === 'busy' ? <ActivityIndicator aria-hidden color={colors.accent} /> : <Icon color={colors[tone]} size={20} style={styles.icon} />}
-            <Text variant="smallLabel" style={styles.message}>
+            <Text variant="smallLabel" style={[styles.message, {color: colors.textPrimary}]}>
                 {message}
             </Text>
             {action && (
                 <Touchable style={styles.action} onPress={action.onPress}>
-                    <Text variant="smallLabel" color="accent">
+                    <Text variant="smallLabel" style={{color: colors.accent}}>
                         {action.label}
                     </Text>
                 </Touchable>
@@ -36,7 +38,7 @@ export function Toast({message, tone, action}) {
     );
 }
 
-const useStyles = createStyleHook(({colors}) => ({
+const styles = StyleSheet.create({
     toast: {
         position: 'absolute',
         alignSelf: 'center',
@@ -46,13 +48,10 @@ const useStyles = createStyleHook(({colors}) => ({
         gap: 10,
         paddingHorizontal: 16,
         borderRadius: RADIUS.sheet,
-        borderWidth: 1,
-        borderColor: colors.outline,
-        backgroundColor: colors.panel,
         boxShadow: SHADOWS.toast,
     },
     passive: {pointerEvents: 'none'},
     icon: {flexShrink: 0},
     message: {flexShrink: 1, paddingVertical: 13},
     action: {minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center'},
-}));
+});
