@@ -9,7 +9,7 @@ const HEADER_WORDS = 3;
 
 /**
  * The writes of a frame's raster handler, kept to be drawn afterwards. Alternating between the handler and the drawing takes far longer,
- * because the processor cannot predict the jumps of the Hermes interpreter through so long a loop.
+ * probably because the processor cannot predict the jumps of the Hermes interpreter through so long a loop.
  */
 export class WriteLog {
     /**
