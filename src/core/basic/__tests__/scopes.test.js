@@ -80,3 +80,38 @@ describe('a local', () => {
         expect(output).toEqual(['4']);
     });
 });
+
+describe('a parameter', () => {
+    it('refers to a different variable in each call', () => {
+        const {output} = runProgram(`
+            A=1: B=10: CALL INCREMENT(A): CALL INCREMENT(B): CALL INCREMENT(A): TRACE A,B
+            SUB INCREMENT(N): INC N: END SUB`);
+
+        expect(output).toEqual(['3 11']);
+    });
+
+    it('does not write to an earlier reference argument when it is passed by value', () => {
+        const {output} = runProgram(`
+            A=1: CALL INCREMENT(A): CALL INCREMENT(5): TRACE A
+            SUB INCREMENT(N): INC N: TRACE N: END SUB`);
+
+        expect(output).toEqual(['2', '6', '2']);
+    });
+
+    it('passes its current argument on to a nested call', () => {
+        const {output} = runProgram(`
+            A=1: B=10: CALL OUTER(A): CALL OUTER(B): TRACE A,B
+            SUB OUTER(M): CALL INCREMENT(M): END SUB
+            SUB INCREMENT(N): INC N: END SUB`);
+
+        expect(output).toEqual(['2 11']);
+    });
+
+    it('aliases another parameter that has the same argument', () => {
+        const {output} = runProgram(`
+            A=1: CALL INCREMENT(A,A)
+            SUB INCREMENT(M,N): INC M: TRACE N: END SUB`);
+
+        expect(output).toEqual(['2']);
+    });
+});

@@ -14,7 +14,7 @@ import {StatementCompiler} from './StatementCompiler';
 
 /**
  * Compiles each statement when it first runs in a scope. The closure may then rely on what can no longer change: which names are global,
- * which variables of the main program exist, and the storage of its arrays. Whatever breaks such an assumption discards the closure.
+ * which variables of the main program exist, and the storage of its arrays and of parameters. Whatever breaks such an assumption discards the closure.
  */
 export class CodeCache {
     /** @param {import('../runtime/Runtime').Runtime} runtime */
@@ -52,6 +52,11 @@ export class CodeCache {
     discardCode() {
         this.compiledInstructions.forEach((instruction) => this.deferCompilation(instruction));
         this.compiledInstructions.clear();
+    }
+
+    /** @param {import('../runtime/Scope').Scope} scope Its statements compile again when they next run. */
+    discardScopeCode(scope) {
+        scope.instructions.forEach((instruction) => this.deferCompilation(instruction));
     }
 
     createInstruction(scope, statementIndex, definedLocals) {

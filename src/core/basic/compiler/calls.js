@@ -29,30 +29,53 @@ function findArgumentError({runtime, statement}, name, callArguments) {
     return null;
 }
 
-function compileBinder(compiler, {node, isReference}, parameter) {
-    if (node.kind === NodeKind.ARRAY) {
-        const getArray = compileWholeArray(compiler, node);
-        return () => {
-            const array = getArray();
-            parameter.values = array.values;
-            parameter.sizes = array.sizes;
-            parameter.vectorLength = array.vectorLength;
-        };
-    }
-    if (isReference) {
-        const {variable, cell, locate} = compiler.compileReference(node);
-        return () => {
-            parameter.index = cell ? 0 : locate();
-            parameter.values = variable.values;
-        };
-    }
+function compileArrayArgument(compiler, node, parameter) {
+    const getArray = compileWholeArray(compiler, node);
+    const bind = () => {
+        const array = getArray();
+        parameter.values = array.values;
+        parameter.sizes = array.sizes;
+        parameter.vectorLength = array.vectorLength;
+    };
+    return {bind, cell: null};
+}
+
+function compileReferenceArgument(compiler, node, parameter) {
+    const {variable, cell, locate} = compiler.compileReference(node);
+    const bind = () => {
+        parameter.index = cell ? 0 : locate();
+        parameter.values = variable.values;
+    };
+    return {bind, cell};
+}
+
+function compileValueArgument(compiler, node, parameter) {
     const {cell} = parameter;
     const {constant, evaluate} = compiler.compileOperand(node);
-    return () => {
+    const bind = () => {
         cell[0] = constant ?? evaluate();
         parameter.index = 0;
         parameter.values = cell;
     };
+    return {bind, cell};
+}
+
+/** Returns `bind`, which passes the argument to `parameter`, and the `cell` that it always passes, or null. */
+function compileCallArgument(compiler, {node, isReference}, parameter) {
+    if (node.kind === NodeKind.ARRAY) {
+        return compileArrayArgument(compiler, node, parameter);
+    }
+    return (isReference ? compileReferenceArgument : compileValueArgument)(compiler, node, parameter);
+}
+
+// While every CALL passes the same cell to a parameter, the SUB's closures capture that cell.
+function compileBinders(compiler, callArguments, scope) {
+    const compiledArguments = callArguments.map((callArgument, index) => compileCallArgument(compiler, callArgument, scope.parameters[index]));
+    const invalidations = compiledArguments.map(({cell}, index) => scope.parameters[index].recordArgumentCell(cell));
+    if (invalidations.includes(true)) {
+        compiler.codeCache.discardScopeCode(scope);
+    }
+    return compiledArguments.map(({bind}) => bind);
 }
 
 function createCallSite(compiler, name, scope) {
@@ -85,12 +108,12 @@ export function compileCall(compiler, name, callArguments = []) {
     const argumentError = findArgumentError(compiler, name, callArguments);
     if (argumentError) {
         // The arguments are still evaluated, because their own errors come first.
-        callArguments.forEach((callArgument) => compileBinder(compiler, callArgument, {cell: []})());
+        callArguments.forEach((callArgument) => compileCallArgument(compiler, callArgument, {cell: []}).bind());
         throw argumentError;
     }
     const {callStack} = runtime;
     const scope = runtime.getInactiveScope(name);
-    const binders = callArguments.map((callArgument, index) => compileBinder(compiler, callArgument, scope.parameters[index]));
+    const binders = compileBinders(compiler, callArguments, scope);
     const binderCount = binders.length;
     const site = createCallSite(compiler, name, scope);
     return () => {

@@ -39,7 +39,7 @@ function compileExistenceCheck(compiler, node, variable) {
 export function compileScalarReference(compiler, node, isCreating) {
     const variable = compiler.resolveVariable(node.value, false);
     if (variable.isParameter) {
-        return {variable, cell: null, locate: () => variable.index};
+        return {variable, cell: variable.argumentCell, locate: () => variable.index};
     }
     if (compiler.claimExistenceCheck(variable)) {
         return {variable, cell: null, locate: (isCreating ? compileCreation : compileExistenceCheck)(compiler, node, variable)};

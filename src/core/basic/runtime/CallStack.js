@@ -42,12 +42,15 @@ export class CallStack {
      * @throws {BasicError} STACK_OVERFLOW at the site's statement.
      */
     push(site) {
-        if (this.depth === MAX_CALL_DEPTH) {
+        const {depth} = this;
+        const {scope} = site;
+        if (depth >= MAX_CALL_DEPTH) {
             throw createStackOverflowError(site.statement);
         }
-        this.sites[this.depth++] = site;
-        if (site.scope !== null) {
-            site.scope.isActive = true;
+        this.sites[depth] = site;
+        this.depth = depth + 1;
+        if (scope !== null) {
+            scope.isActive = true;
         }
         return site.entry;
     }
@@ -62,12 +65,14 @@ export class CallStack {
 
     /** @returns {CallSite} The top entry, which must come from CALL or a handler. Its scope is left. */
     popCall() {
-        const site = this.depth > 0 ? this.sites[this.depth - 1] : null;
-        if (site === null || site.scope === null) {
+        const topIndex = this.depth - 1;
+        const site = topIndex >= 0 ? this.sites[topIndex] : null;
+        const scope = site && site.scope;
+        if (scope === null) {
             throw new BasicError(ErrorCode.END_SUB_WITHOUT_CALL);
         }
-        this.depth--;
-        leaveScope(site.scope);
+        this.depth = topIndex;
+        leaveScope(scope);
         return site;
     }
 

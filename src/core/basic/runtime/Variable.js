@@ -28,6 +28,18 @@ export class Variable {
         this.isGlobal = false;
         /** This variable's bit in `Instruction.definedLocals`, or 0 if it has none. */
         this.localBit = 0;
+        /** The cell that every compiled CALL passes to this scalar parameter. It is undefined before the first one, and null if they differ. */
+        this.argumentCell = undefined;
+    }
+
+    /**
+     * @param {Float32Array | string[] | null} cell What a CALL passes to this scalar parameter, or null if that is not a fixed cell.
+     * @returns {boolean} Whether code that has captured `argumentCell` is now invalid.
+     */
+    recordArgumentCell(cell) {
+        const previousCell = this.argumentCell === undefined ? cell : this.argumentCell;
+        this.argumentCell = previousCell === cell ? cell : null;
+        return this.argumentCell !== previousCell;
     }
 
     /** Makes a scalar exist, with 0 or the empty string. */
