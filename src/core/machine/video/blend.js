@@ -10,9 +10,9 @@ const SCREEN_WIDTH = SCREEN_LAYOUT.width;
 const TARGET_STRIDE = SCREEN_LAYOUT.stride / 4;
 
 /** Draws the opaque pixels of one row, but takes the pixel of `planes` in place of each one that lacks priority where `planes` has it. */
-function blendRowByPriority(target, start, end, source, sourceStart, planes) {
-    for (let index = start, sourceIndex = sourceStart; index < end; index++, sourceIndex++) {
-        const front = source[sourceIndex];
+function blendRowByPriority(target, start, end, source, sourceOffset, planes) {
+    for (let index = start; index < end; index++) {
+        const front = source[index + sourceOffset];
         if (front > 0) {
             const back = planes[index];
             const hiddenMask = (back & ~front & PRIORITY_FLAGS) * PRIORITY_TO_MASK;
@@ -39,19 +39,25 @@ export function blendRectangle(target, left, right, top, bottom, source, sourceO
     const flagToMask = FLAG_TO_MASK;
     const firstColumn = left > 0 ? left >> 2 : 0;
     const columnCount = ((right < SCREEN_WIDTH ? right + 3 : SCREEN_WIDTH) >> 2) - firstColumn;
-    const end = bottom * TARGET_STRIDE;
-    let sourceStart = sourceOrigin + top * sourceStride + firstColumn;
-    for (let start = top * TARGET_STRIDE + firstColumn; start < end; start += TARGET_STRIDE, sourceStart += sourceStride) {
-        if (planes !== null) {
-            blendRowByPriority(target, start, start + columnCount, source, sourceStart, planes);
-            continue;
+    const end = columnCount > 0 ? bottom * TARGET_STRIDE : 0;
+    const rowGap = TARGET_STRIDE - columnCount;
+    const offsetStep = sourceStride - TARGET_STRIDE;
+    let index = top * TARGET_STRIDE + firstColumn;
+    let sourceOffset = sourceOrigin + top * offsetStep;
+    if (planes !== null) {
+        for (; index < end; index += TARGET_STRIDE, sourceOffset += offsetStep) {
+            blendRowByPriority(target, index, index + columnCount, source, sourceOffset, planes);
         }
-        for (let index = start, sourceIndex = sourceStart, rowEnd = start + columnCount; index < rowEnd; index++, sourceIndex++) {
-            const front = source[sourceIndex];
+        return;
+    }
+    // Hermes copies each variable that an inner `for` declares in every iteration, so the rows share `index`.
+    for (; index < end; index += rowGap, sourceOffset += offsetStep) {
+        const rowEnd = index + columnCount;
+        do {
+            const front = source[index + sourceOffset];
             if (front > 0) {
-                const opaqueFlags = front & allFlags;
-                target[index] = opaqueFlags < allFlags ? front + (target[index] & ((allFlags - opaqueFlags) * flagToMask)) : front;
+                target[index] = front + (target[index] & ((allFlags - (front & allFlags)) * flagToMask));
             }
-        }
+        } while (++index < rowEnd);
     }
 }
