@@ -100,6 +100,8 @@ export class PixelPipeline {
         let cellMask = this.copyCells(start, end, source, offset);
         if (address >= PLANES_START) {
             this.planePass.invalidateCells(address, cellMask);
+        } else if (line > 0) {
+            this.tiles.hasRasterChanges = true;
         }
         for (let character = (address - CHARACTERS_START) >> 4; character < this.tiles.drawnCharacterLimit && cellMask !== 0; character++) {
             if ((cellMask & CHARACTER_CELLS_MASK) > 0) {

@@ -3,6 +3,7 @@ import {SCREEN_LAYOUT} from '../frame';
 import {Attribute, CHARACTERS_PER_ROW, PLANE_SIDE} from '../registers';
 import {Bitmap} from './Bitmap';
 import {findStartBit} from './bitMasks';
+import {PatternHistory} from './PatternHistory';
 import {Coverage, getRowUserBit, TILE_SIDE} from './TileCache';
 
 const {HAS_OPAQUE, HAS_TRANSPARENT} = Coverage;
@@ -24,13 +25,25 @@ const REVISION_MASK = 0xff;
  * @property {number} revision From 0 to 255. It changes whenever a cell is redrawn.
  * @property {boolean} mayUseChangedCharacter
  * @property {number} tileVersion The version of the tile cache that the characters were last checked against.
+ * @property {number} recordedMask The columns of the plane, not of the page, whose entry in `PatternHistory` is valid.
  * @property {number} index
  * @property {number} userBit
  */
 
 /** @returns {PageRow} */
 function createRow(index, userBit) {
-    return {staleMask: -1, opaqueMask: 0, transparentMask: 0, priorityMask: 0, revision: 0, mayUseChangedCharacter: false, tileVersion: 0, index, userBit};
+    return {
+        staleMask: -1,
+        opaqueMask: 0,
+        transparentMask: 0,
+        priorityMask: 0,
+        revision: 0,
+        mayUseChangedCharacter: false,
+        tileVersion: 0,
+        recordedMask: 0,
+        index,
+        userBit,
+    };
 }
 
 /**
@@ -53,13 +66,16 @@ export class PlanePage {
         this.tileCount = (1 << cellShift) / TILE_SIDE;
         this.height = PLANE_SIDE << cellShift;
         this.bitmap = new Bitmap(SCREEN_LAYOUT.stride, this.height);
+        this.patterns = new PatternHistory(new Int32Array(memoryCells.buffer));
         this.rows = Array.from({length: PLANE_SIDE}, (_, index) => createRow(index, getRowUserBit(plane, index)));
     }
 
     /** Marks cells of a row as stale. Bit `x` of `planeMask` is column `x` of the plane. Returns the same cells as columns of the page. */
     invalidateCells(rowIndex, planeMask) {
         const pageMask = (planeMask >>> this.firstColumn) | (planeMask << -this.firstColumn);
-        this.rows[rowIndex].staleMask |= pageMask;
+        const row = this.rows[rowIndex];
+        row.staleMask |= pageMask;
+        row.recordedMask &= ~planeMask;
         return pageMask;
     }
 
@@ -94,9 +110,33 @@ export class PlanePage {
                 changedMask |= 1 << (index - start);
             }
         }
-        this.invalidateCells(row.index, changedMask);
+        if (tiles.hasRasterChanges && tileCount < 2) {
+            this.invalidateChangedPatterns(row, changedMask);
+        } else {
+            this.invalidateCells(row.index, changedMask);
+        }
         row.tileVersion = tiles.version;
         row.mayUseChangedCharacter = false;
+    }
+
+    /** Marks the cells in `planeMask` as stale, apart from those whose character again has the pattern that they show. */
+    invalidateChangedPatterns(row, planeMask) {
+        const {cells, patterns} = this;
+        const {userMasks} = this.tiles;
+        const start = row.index * PLANE_SIDE;
+        let changedMask = planeMask & ~row.recordedMask;
+        for (let index = start, mask = planeMask >>> 0; mask > 0; index++, mask >>>= 1) {
+            if ((mask & 1) > 0) {
+                const character = cells[index] & 0xff;
+                // The row remains a user even if it does not redraw the cell.
+                userMasks[character] |= row.userBit;
+                if (patterns.recordPattern(index, character)) {
+                    changedMask |= 1 << (index - start);
+                }
+            }
+        }
+        this.invalidateCells(row.index, changedMask);
+        row.recordedMask |= planeMask;
     }
 
     drawCells(row, columnMask) {

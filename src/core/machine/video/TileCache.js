@@ -65,6 +65,8 @@ export class TileCache {
         /** Rises whenever a character changes that has been drawn since its previous change. */
         this.version = 0;
         this.characterVersions = new Float64Array(REACHABLE_CHARACTER_COUNT);
+        /** Whether a raster handler has ever changed a character. The owner sets it. */
+        this.hasRasterChanges = false;
     }
 
     /** Discards the tiles of a character, and returns the mask of the users that have drawn one. */

@@ -126,6 +126,50 @@ describe('VideoChip', () => {
         expect(findOpaquePixels(renderColors(machine, switchCharacter))).toEqual(['1,20']);
     });
 
+    describe('with a character that a raster handler rewrites for each row', () => {
+        const FRAME_COUNT = 3;
+        const DOT_ADDRESS = CHARACTERS_START + DOT * CHARACTER_BYTES;
+
+        function renderTwoRows(machine, upperBits, lowerBits) {
+            return renderColors(machine, (line) => machine.memory.writeByte(DOT_ADDRESS, line < 8 ? upperBits : lowerBits));
+        }
+
+        function createSettledMachine() {
+            const machine = createMachine();
+            machine.background.fill(0, 0, 0, 1, DOT);
+            for (let frame = 0; frame < FRAME_COUNT; frame++) {
+                renderTwoRows(machine, 0x80, 0x40);
+            }
+            return machine;
+        }
+
+        it('reports no change while each row gets the same pattern again', () => {
+            const machine = createSettledMachine();
+
+            renderTwoRows(machine, 0x80, 0x40);
+
+            expect(machine.video.hasFrameChanged).toBe(false);
+        });
+
+        it('redraws a row that gets a new pattern', () => {
+            const machine = createSettledMachine();
+
+            const colors = renderTwoRows(machine, 0x80, 0x20);
+
+            expect(findOpaquePixels(colors)).toEqual(['0,0', '2,8']);
+        });
+
+        it('redraws a cell whose new character changes to the pattern of its previous one', () => {
+            const machine = createSettledMachine();
+            machine.background.setCell(0, 0, DOT + 1);
+            renderTwoRows(machine, 0x80, 0x40);
+
+            machine.memory.writeByte(DOT_ADDRESS + CHARACTER_BYTES, 0x80);
+
+            expect(findOpaquePixels(renderTwoRows(machine, 0x80, 0x40))).toEqual(['0,0', '1,8']);
+        });
+    });
+
     it('keeps the order of more raster writes than its log holds', () => {
         const machine = createMachine();
         const moveDot = (line) => {
