@@ -22,17 +22,18 @@ export class Rom {
         this.entries = [];
         for (let index = 0, address = 0; index < ENTRY_COUNT; index++) {
             const {comment = '', bytes = NO_BYTES} = getEntry(disk, index) ?? {};
-            this.entries.push({address, comment, bytes});
+            this.entries.push({address, comment, bytes, isMapped: address + bytes.length <= ROM_SIZE});
             address = Math.min(address + bytes.length, ROM_SIZE);
         }
     }
 
     /** @throws {BasicError} ENTRY_NOT_IN_ROM if the entry extends past the end of the ROM. */
     getAddress(index) {
-        if (!this.isMapped(index)) {
+        const {address, isMapped} = this.entries[index];
+        if (!isMapped) {
             throw new BasicError(ErrorCode.ENTRY_NOT_IN_ROM, {index});
         }
-        return this.entries[index].address;
+        return address;
     }
 
     getSize(index) {
@@ -46,8 +47,7 @@ export class Rom {
 
     /** Returns whether the whole entry lies within the ROM. */
     isMapped(index) {
-        const {address, bytes} = this.entries[index];
-        return address + bytes.length <= ROM_SIZE;
+        return this.entries[index].isMapped;
     }
 
     /** Returns the font that start-up copies to character memory, which may be empty. */

@@ -87,7 +87,7 @@ export class Sound {
         const {bytes} = this;
         const presetAddress = source + preset * PRESET_BYTES;
         const destination = getVoiceAddress(voice) + SHAPE;
-        for (let offset = 0; offset < PRESET_BYTES; offset++) {
+        for (let offset = 0, count = PRESET_BYTES; offset < count; offset++) {
             bytes[destination + offset] = bytes[presetAddress + offset] ?? 0;
         }
         return PRESET_BYTES;
@@ -95,7 +95,7 @@ export class Sound {
 
     startNote(voice, pitch) {
         const address = getVoiceAddress(voice);
-        const frequency = Math.trunc(A4_FREQUENCY * 2 ** ((pitch - A4_PITCH) / 12));
+        const frequency = (A4_FREQUENCY * 2 ** ((pitch - A4_PITCH) / 12)) | 0;
         this.bytes[address + FREQUENCY] = frequency;
         this.bytes[address + FREQUENCY + 1] = frequency >> 8;
         this.bytes[address + STATUS] |= VoiceStatus.INIT | VoiceStatus.GATE;
