@@ -1,8 +1,6 @@
-import {Attribute} from 'core/machine/registers';
+import {Attribute, CELL_BYTES, MAP_HEADER_BYTES} from 'core/machine/registers';
 import {SHEET_COLUMNS} from './characters';
 
-const HEADER_BYTES = 4;
-const CELL_BYTES = 2;
 const LARGE_CELL_OFFSETS = [0, 1, SHEET_COLUMNS, SHEET_COLUMNS + 1];
 
 /**
@@ -20,11 +18,11 @@ const LARGE_CELL_OFFSETS = [0, 1, SHEET_COLUMNS, SHEET_COLUMNS + 1];
  */
 export function decodeMap(bytes) {
     const [, cellSizeFlag, width = 0, height = 0] = bytes;
-    const end = HEADER_BYTES + width * height * CELL_BYTES;
+    const end = MAP_HEADER_BYTES + width * height * CELL_BYTES;
     if (width * height === 0 || end > bytes.length) {
         return null;
     }
-    return {width, height, cellSpan: cellSizeFlag === 1 ? 2 : 1, cells: bytes.subarray(HEADER_BYTES, end), isExact: end === bytes.length};
+    return {width, height, cellSpan: cellSizeFlag === 1 ? 2 : 1, cells: bytes.subarray(MAP_HEADER_BYTES, end), isExact: end === bytes.length};
 }
 
 /**

@@ -1,7 +1,7 @@
 import {CELL_CYCLES, getCellAddress} from './Background';
 import {DEFAULT_FONT_BASE, FIRST_FONT_CODE} from './defaultFont';
 import {SCREEN_COLUMNS, SCREEN_ROWS} from './frame';
-import {DISPLAY_REGISTER, DisplayFlag, PLANE_SIDE, SCROLL_HIGH_REGISTER, SCROLL_START} from './registers';
+import {COORDINATE_MASK, DISPLAY_REGISTER, DisplayFlag, PLANE_SIDE, SCROLL_HIGH_REGISTER, SCROLL_START} from './registers';
 
 const WINDOW_PLANE = 0;
 const LINE_FEED = 10;
@@ -10,7 +10,6 @@ const LOWER_CASE_A = 97;
 const LOWER_CASE_Z = 122;
 const CASE_OFFSET = 32;
 const LAST_PRINTABLE_CODE = 127;
-const COLUMN_MASK = 31;
 
 /** The text commands, with the font base, the window and the cursor. A method that writes cells returns its extra cycles. */
 export class TextWindow {
@@ -142,14 +141,14 @@ export class TextWindow {
             }
             const upperCaseCode = code >= LOWER_CASE_A && code <= LOWER_CASE_Z ? code - CASE_OFFSET : code;
             const cell = attributeBits + ((characterOffset + upperCaseCode) & 0xff);
-            const index = rowIndex + (column & COLUMN_MASK);
+            const index = rowIndex + (column & COORDINATE_MASK);
             if (cells[index] !== cell) {
                 cells[index] = cell;
                 hasChanged = true;
             }
         }
         if (hasChanged) {
-            this.background.markCellsDirty(rowIndex, x & COLUMN_MASK, position - start);
+            this.background.markCellsDirty(rowIndex, x & COORDINATE_MASK, position - start);
         }
         return position - start;
     }

@@ -1,12 +1,10 @@
 import {CELL_CYCLES, getCellAddress} from './Background';
-import {PLANE_SIDE, ROM_SIZE} from './registers';
+import {CELL_BYTES, COORDINATE_MASK, MAP_HEADER_BYTES, PLANE_SIDE, ROM_SIZE} from './registers';
 import {EntryIndex} from './Rom';
 import {getCopyTag} from './rowTags';
 
 const WIDTH_OFFSET = 2;
 const HEIGHT_OFFSET = 3;
-const HEADER_BYTES = 4;
-const CELL_BYTES = 2;
 const OUTSIDE_MAP = -1;
 
 /** The tile map in memory that BG SOURCE selects, and that BG COPY and MCELL use. */
@@ -31,7 +29,7 @@ export class TileMap {
         const {state, memory} = this;
         const hasHeader = width === undefined;
         state.hasSource = true;
-        state.address = hasHeader ? address + HEADER_BYTES : address;
+        state.address = hasHeader ? address + MAP_HEADER_BYTES : address;
         state.width = hasHeader ? (memory.bytes[address + WIDTH_OFFSET] ?? 0) : width;
         state.height = hasHeader ? (memory.bytes[address + HEIGHT_OFFSET] ?? 0) : height;
     }
@@ -65,7 +63,7 @@ export class TileMap {
         const {address, width} = this.getSource();
         const {dirtyBlocks} = this.memory;
         const {plane} = this.background.state;
-        const left = planeX & (PLANE_SIDE - 1);
+        const left = planeX & COORDINATE_MASK;
         const unwrappedCount = Math.min(columnCount, PLANE_SIDE - left);
         const lastRomSource = ROM_SIZE - columnCount * CELL_BYTES;
         for (let row = 0; row < rowCount && columnCount > 0; row++) {

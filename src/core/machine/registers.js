@@ -40,6 +40,12 @@ export const CHARACTERS_PER_ROW = 16;
 export const PLANE_BYTES = 2048;
 /** Width and height of a plane, in cells. */
 export const PLANE_SIDE = 32;
+/** Wraps a column or a row of a plane. */
+export const COORDINATE_MASK = PLANE_SIDE - 1;
+/** Bytes in a cell: its character, then its attributes. */
+export const CELL_BYTES = 2;
+/** Bytes before the cells of a tile map. The last two are its width and height. */
+export const MAP_HEADER_BYTES = 4;
 /** Number of sprites. */
 export const SPRITE_COUNT = 64;
 /** Bytes in a sprite's registers. */

@@ -1,8 +1,7 @@
 import {ErrorCode} from 'core/basic/BasicError';
+import {buildEntry} from 'test/storage/programBuilders';
 import {Machine} from '../Machine';
 import {WORKING_RAM_START} from '../registers';
-
-const createEntry = (index, bytes) => ({index, comment: '', bytes: Uint8Array.from(bytes)});
 
 function createMachine(options) {
     const host = {onDiskSave: jest.fn(), onDiskFull: jest.fn()};
@@ -12,7 +11,7 @@ function createMachine(options) {
 
 describe('DiskDrive', () => {
     it('loads the part of a file that a limit and an offset select', () => {
-        const {diskDrive, memory} = createMachine({attachedDisk: [createEntry(4, [1, 2, 3, 4])]});
+        const {diskDrive, memory} = createMachine({attachedDisk: [buildEntry(4, [1, 2, 3, 4])]});
 
         diskDrive.load(4, WORKING_RAM_START, 2, 1);
 
@@ -28,11 +27,11 @@ describe('DiskDrive', () => {
 
         diskDrive.save(4, '', WORKING_RAM_START, 2);
 
-        expect(onDiskSave.mock.calls).toEqual([[[createEntry(4, [0, 0])]]]);
+        expect(onDiskSave.mock.calls).toEqual([[[buildEntry(4, [0, 0], '')]]]);
     });
 
     it('refuses a save that exceeds the disk', () => {
-        const {diskDrive, onDiskFull} = createMachine({attachedDisk: [createEntry(0, new Uint8Array(36864))]});
+        const {diskDrive, onDiskFull} = createMachine({attachedDisk: [buildEntry(0, new Uint8Array(36864))]});
 
         diskDrive.save(4, '', 0, 1);
 
@@ -56,7 +55,7 @@ describe('DiskDrive', () => {
 
         diskDrive.setUnsavedChanges(false);
 
-        expect(onDiskSave.mock.calls).toEqual([[[createEntry(4, [0]), createEntry(5, [0])]]]);
+        expect(onDiskSave.mock.calls).toEqual([[[buildEntry(4, [0], ''), buildEntry(5, [0], '')]]]);
     });
 
     it('stores no staged save, and keeps the flag, if one did not fit', () => {
@@ -77,7 +76,7 @@ describe('DiskDrive', () => {
         ['does not load an entry that fits in ROM', 4, false, 0],
         ['does not load the own entry of a tool', 5, true, 0],
     ])('%s in place of an empty file', (_, index, isToolRun, expectedByte) => {
-        const {diskDrive, memory} = createMachine({dataDisk: [createEntry(4, new Uint8Array(32768).fill(6)), createEntry(5, [7])], isToolRun});
+        const {diskDrive, memory} = createMachine({dataDisk: [buildEntry(4, new Uint8Array(32768).fill(6)), buildEntry(5, [7])], isToolRun});
 
         diskDrive.load(index, WORKING_RAM_START, 1);
 

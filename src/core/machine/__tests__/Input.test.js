@@ -3,14 +3,14 @@ import {Memory} from '../Memory';
 import {Button, InputRegister} from '../registers';
 
 const createInput = () => new Input(new Memory());
-const latch = (input, fields) => input.latch({gamepads: [0, 0], touch: null, key: 0, ...fields});
+const latchInput = (input, fields) => input.latch({gamepads: [0, 0], touch: null, key: 0, ...fields});
 
 describe('Input', () => {
     it('cancels opposite directions', () => {
         const input = createInput();
         input.enableGamepads(1);
 
-        latch(input, {gamepads: [Button.LEFT | Button.RIGHT | Button.UP, 0]});
+        latchInput(input, {gamepads: [Button.LEFT | Button.RIGHT | Button.UP, 0]});
 
         expect([Button.LEFT, Button.RIGHT, Button.UP].map((button) => input.isButtonHeld(0, button))).toEqual([false, false, true]);
     });
@@ -18,7 +18,7 @@ describe('Input', () => {
     it('reports a tap only in the first frame of a press', () => {
         const input = createInput();
         input.enableGamepads(2);
-        latch(input, {gamepads: [0, Button.A]});
+        latchInput(input, {gamepads: [0, Button.A]});
         const wasTapped = input.isButtonTapped(1, Button.A);
 
         input.saveTapState();
@@ -49,7 +49,7 @@ describe('Input', () => {
         input.enableGamepads(1);
         input.setKeyboardMode('on');
 
-        latch(input, {gamepads: [Button.A, 0]});
+        latchInput(input, {gamepads: [Button.A, 0]});
 
         expect(input.isButtonHeld(0, Button.A)).toBe(false);
     });
@@ -71,7 +71,7 @@ describe('Input', () => {
         input.enableGamepads(1);
         memory.fill(InputRegister.GAMEPADS, 2, 0xff);
 
-        latch(input);
+        latchInput(input);
 
         expect([...memory.readBytes(InputRegister.GAMEPADS, 2)]).toEqual([0xc0, 0]);
     });
@@ -81,7 +81,7 @@ describe('Input', () => {
         input.enableGamepads(1);
         input.readKey();
 
-        latch(input, {gamepads: [Button.A, 0], key: 65});
+        latchInput(input, {gamepads: [Button.A, 0], key: 65});
 
         expect([input.isButtonHeld(0, Button.A), input.readKey(), input.getKeyboardMode()]).toEqual([true, 65, 'optional']);
     });
@@ -90,7 +90,7 @@ describe('Input', () => {
         const input = createInput();
         input.setKeyboardMode('on');
 
-        latch(input, {key: 27});
+        latchInput(input, {key: 27});
 
         expect(input.readKey()).toBe(0);
     });
@@ -99,8 +99,8 @@ describe('Input', () => {
         const input = createInput();
         input.enableTouch();
 
-        latch(input, {touch: {x: 200, y: -5}});
-        latch(input, {touch: null});
+        latchInput(input, {touch: {x: 200, y: -5}});
+        latchInput(input, {touch: null});
 
         expect([input.isTouched(), input.getTouchX(), input.getTouchY()]).toEqual([false, 159, 0]);
     });

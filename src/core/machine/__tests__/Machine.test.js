@@ -1,29 +1,30 @@
 import {ErrorCode} from 'core/basic/BasicError';
+import {buildEntry} from 'test/storage/programBuilders';
 import {DEFAULT_FONT} from '../defaultFont';
 import {Machine} from '../Machine';
 import {CHARACTERS_START, COLORS_START, PERSISTENT_RAM_START} from '../registers';
 
 const FONT_ADDRESS = 0x8c00;
 
-const createEntry = (index, size, comment = '') => ({index, comment, bytes: new Uint8Array(size).fill(index + 1)});
+const buildFilledEntry = (index, size, comment = '') => buildEntry(index, new Uint8Array(size).fill(index + 1), comment);
 const readFont = (machine) => machine.memory.readBytes(FONT_ADDRESS, DEFAULT_FONT.length);
-const entryNotInRom = (index) => expect.objectContaining({code: ErrorCode.ENTRY_NOT_IN_ROM, parameters: {index}});
+const createEntryErrorMatcher = (index) => expect.objectContaining({code: ErrorCode.ENTRY_NOT_IN_ROM, parameters: {index}});
 
 describe('start-up', () => {
     it('packs the entries after the default font', () => {
-        const {rom} = new Machine({dataDisk: [createEntry(1, 32), createEntry(5, 10)]});
+        const {rom} = new Machine({dataDisk: [buildFilledEntry(1, 32), buildFilledEntry(5, 10)]});
 
         expect([1, 2, 5, 6].map((index) => rom.getAddress(index))).toEqual([1024, 1056, 1056, 1066]);
     });
 
     it('copies an entry 0 with the comment FONT to the font characters', () => {
-        const entry = createEntry(0, 1024, 'FONT');
+        const entry = buildFilledEntry(0, 1024, 'FONT');
 
         expect(readFont(new Machine({dataDisk: [entry]}))).toEqual(entry.bytes);
     });
 
     it('has no font if entry 0 has another comment', () => {
-        expect(readFont(new Machine({dataDisk: [createEntry(0, 16, 'LEVELS')]}))).toEqual(new Uint8Array(1024));
+        expect(readFont(new Machine({dataDisk: [buildFilledEntry(0, 16, 'LEVELS')]}))).toEqual(new Uint8Array(1024));
     });
 
     it.each([
@@ -31,11 +32,11 @@ describe('start-up', () => {
         [31745, new Uint8Array(1024)],
         [32769, DEFAULT_FONT],
     ])('chooses the font for a disk of %i bytes', (size, expectedFont) => {
-        expect(readFont(new Machine({dataDisk: [createEntry(4, size)]}))).toEqual(expectedFont);
+        expect(readFont(new Machine({dataDisk: [buildFilledEntry(4, size)]}))).toEqual(expectedFont);
     });
 
     it('keeps the default colors after a short palette entry', () => {
-        const {memory} = new Machine({dataDisk: [createEntry(1, 2)]});
+        const {memory} = new Machine({dataDisk: [buildFilledEntry(1, 2)]});
 
         expect([...memory.readBytes(COLORS_START, 4)]).toEqual([2, 2, 47, 0]);
     });
@@ -51,22 +52,22 @@ describe('start-up', () => {
 });
 
 describe('a disk larger than the ROM', () => {
-    const dataDisk = [createEntry(0, 32768), createEntry(2, 16), createEntry(3, 8), createEntry(15, 8)];
+    const dataDisk = [buildFilledEntry(0, 32768), buildFilledEntry(2, 16), buildFilledEntry(3, 8), buildFilledEntry(15, 8)];
 
     it('still supplies the start-up characters', () => {
         expect(new Machine({dataDisk}).memory.readByte(CHARACTERS_START)).toBe(3);
     });
 
     it('has no address for an unmapped entry', () => {
-        expect(() => new Machine({dataDisk}).rom.getAddress(2)).toThrow(entryNotInRom(2));
+        expect(() => new Machine({dataDisk}).rom.getAddress(2)).toThrow(createEntryErrorMatcher(2));
     });
 
     it('rejects an unmapped default map', () => {
-        expect(() => new Machine({dataDisk}).map.copyToPlane(0, 0, 1, 1, 0, 0)).toThrow(entryNotInRom(3));
+        expect(() => new Machine({dataDisk}).map.copyToPlane(0, 0, 1, 1, 0, 0)).toThrow(createEntryErrorMatcher(3));
     });
 
     it('rejects an unmapped default sound source', () => {
-        expect(() => new Machine({dataDisk}).sequencer.startMusic(0)).toThrow(entryNotInRom(15));
+        expect(() => new Machine({dataDisk}).sequencer.startMusic(0)).toThrow(createEntryErrorMatcher(15));
     });
 });
 

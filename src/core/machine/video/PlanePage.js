@@ -1,6 +1,6 @@
 import {getCellAddress} from '../Background';
 import {SCREEN_LAYOUT} from '../frame';
-import {Attribute, CHARACTERS_PER_ROW, PLANE_SIDE} from '../registers';
+import {Attribute, CHARACTERS_PER_ROW, COORDINATE_MASK, PLANE_SIDE} from '../registers';
 import {Bitmap} from './Bitmap';
 import {findStartBit} from './bitMasks';
 import {PatternHistory} from './PatternHistory';
@@ -8,7 +8,6 @@ import {Coverage, getRowUserBit, TILE_SIDE} from './TileCache';
 
 const {HAS_OPAQUE, HAS_TRANSPARENT} = Coverage;
 const CELL_PRIORITY = Attribute.PRIORITY << 8;
-const COLUMN_MASK = 31;
 // From this many equal cells on, `fill` is faster than drawing each of them.
 const MIN_RUN_LENGTH = 3;
 const MIN_RUN_MASK = (1 << MIN_RUN_LENGTH) - 1;
@@ -153,7 +152,7 @@ export class PlanePage {
             if ((mask & 1) < 1) {
                 continue;
             }
-            const index = rowStart + ((firstColumn + column) & COLUMN_MASK);
+            const index = rowStart + ((firstColumn + column) & COORDINATE_MASK);
             const cell = cells[index];
             const offset = rowOffset + (column << cellShift);
             if ((mask & MIN_RUN_MASK) >= MIN_RUN_MASK && tileCount < 2 && cells[index + 1] === cell) {
