@@ -48,26 +48,28 @@ export class CollisionDetector {
         const side = getSpriteSide(word);
         const minX = x > MAX_SIDE ? x - MAX_SIDE : 0;
         const maxX = x + side;
+        const minY = y - MAX_SIDE;
+        const maxY = y + side;
         const start = SPRITES_START;
         const stride = SPRITE_BYTES;
+        const ownAddress = start + index * stride;
         for (let address = start + firstIndex * stride, lastAddress = start + lastIndex * stride; address <= lastAddress; address += stride) {
             const otherX = bytes[address];
-            if (otherX <= minX || otherX >= maxX) {
-                continue;
-            }
-            const otherY = bytes[address + 1];
-            const otherIndex = (address - start) / stride;
-            if (otherY <= y - MAX_SIDE || otherY >= y + side || otherIndex === index) {
-                continue;
-            }
-            const otherWord = words[address >> 2];
-            const otherSide = getSpriteSide(otherWord);
-            const isOverlapping = otherX + otherSide > x && otherY + otherSide > y;
-            if (isOverlapping && (otherX > x ? this.haveCommonPixel(word, otherWord) : this.haveCommonPixel(otherWord, word))) {
-                return otherIndex;
+            if (otherX > minX && otherX < maxX && address !== ownAddress) {
+                const otherY = bytes[address + 1];
+                if (otherY > minY && otherY < maxY && this.areColliding(word, words[address >> 2], otherX - x, otherY - y)) {
+                    return (address - start) / stride;
+                }
             }
         }
         return -1;
+    }
+
+    /** The second sprite is at (`deltaX`, `deltaY`) from the first, and must start before the first one's right and bottom edges. */
+    areColliding(word, otherWord, deltaX, deltaY) {
+        const otherSide = getSpriteSide(otherWord);
+        const isOverlapping = deltaX + otherSide > 0 && deltaY + otherSide > 0;
+        return isOverlapping && (deltaX > 0 ? this.haveCommonPixel(word, otherWord) : this.haveCommonPixel(otherWord, word));
     }
 
     /** The squares of the two sprite words must overlap, and the first one must not start to the right of the second. */
