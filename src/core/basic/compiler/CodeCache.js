@@ -20,7 +20,8 @@ export class CodeCache {
     /** @param {import('../runtime/Runtime').Runtime} runtime */
     constructor(runtime) {
         this.runtime = runtime;
-        this.compiledInstructions = new Set();
+        /** @type {Map<import('../runtime/Scope').Scope, Set<Instruction>>} */
+        this.compiledInstructionsByScope = new Map();
     }
 
     /**
@@ -43,20 +44,25 @@ export class CodeCache {
      * @returns {Instruction} The result of running it, after compiling it for the program's present state.
      */
     compileAndExecute(instruction) {
+        const {compiledInstructionsByScope} = this;
+        const {scope} = instruction;
         instruction.execute = new StatementCompiler(this, instruction).compileStatement();
-        this.compiledInstructions.add(instruction);
+        if (!compiledInstructionsByScope.has(scope)) {
+            compiledInstructionsByScope.set(scope, new Set());
+        }
+        compiledInstructionsByScope.get(scope).add(instruction);
         return instruction.execute();
     }
 
     /** Makes every statement compile again when it next runs. */
     discardCode() {
-        this.compiledInstructions.forEach((instruction) => this.deferCompilation(instruction));
-        this.compiledInstructions.clear();
+        [...this.compiledInstructionsByScope.keys()].forEach((scope) => this.discardScopeCode(scope));
     }
 
     /** @param {import('../runtime/Scope').Scope} scope Its statements compile again when they next run. */
     discardScopeCode(scope) {
-        scope.instructions.forEach((instruction) => this.deferCompilation(instruction));
+        this.compiledInstructionsByScope.get(scope)?.forEach((instruction) => this.deferCompilation(instruction));
+        this.compiledInstructionsByScope.delete(scope);
     }
 
     createInstruction(scope, statementIndex, definedLocals) {
