@@ -1,4 +1,5 @@
 import {BasicError} from 'core/basic/BasicError';
+import {parseProgram} from 'core/basic/parser/parseProgram';
 import {expandInputs} from 'core/emulator/trace/expandInputs';
 import {createJobEmulator} from 'core/emulator/trace/runTraceJob';
 import {ProgramFileError} from 'core/program/ProgramFileError';
@@ -26,6 +27,7 @@ function compileJob(job) {
  */
 export default function measureJob(job) {
     const frameInputs = expandInputs(job.inputs ?? [], job.frameCount);
+    parseProgram.clear(); // Two jobs with the same source must both pay for parsing it.
     const compileStartTime = Date.now();
     const emulator = compileJob(job);
     const compileMs = Date.now() - compileStartTime;

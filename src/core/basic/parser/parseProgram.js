@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import {FUNCTION_KEYWORDS} from '../lexer/keywords';
 import {tokenize} from '../lexer/tokenize';
 import {Linker} from './Linker';
@@ -13,13 +14,8 @@ import {Parser} from './Parser';
  * @property {Set<string>} functionNames What a name that turns out to be undefined may misspell.
  */
 
-/**
- * Each statement is linked before the next one is parsed, so that errors are found in source order.
- * @param {string} sourceCode
- * @returns {ParsedProgram}
- * @throws {import('../BasicError').BasicError} The first compile error.
- */
-export function parseProgram(sourceCode) {
+// Each statement is linked before the next one is parsed, so that errors are found in source order.
+function parseSource(sourceCode) {
     const parser = new Parser(tokenize(sourceCode));
     const linker = new Linker();
     for (let statement = parser.parseStatement(); statement !== null; statement = parser.parseStatement()) {
@@ -27,3 +23,10 @@ export function parseProgram(sourceCode) {
     }
     return {...linker.finishProgram(parser.createFinalStatement()), arrayNames: parser.arrayNames, functionNames: FUNCTION_KEYWORDS};
 }
+
+/**
+ * Remembers its last result, because Run checks a source just before it starts it, and Restart starts it again. Do not modify the result.
+ * @type {(sourceCode: string) => ParsedProgram}
+ * @throws {import('../BasicError').BasicError} The first compile error.
+ */
+export const parseProgram = memoizeOne(parseSource);
