@@ -23,5 +23,5 @@ export function Thumbnail({uri, isLoading = false, kind = 'game', label, style})
 }
 
 const useStyles = createStyleHook(({colors}) => ({
-    frame: {aspectRatio: THUMBNAIL_ASPECT_RATIO, borderRadius: 6, overflow: 'hidden', backgroundColor: colors.control},
+    frame: {aspectRatio: THUMBNAIL_ASPECT_RATIO, borderRadius: 4, overflow: 'hidden', backgroundColor: colors.control},
 }));
