@@ -31,5 +31,6 @@ export function ConfirmButtons({cancelLabel, onCancel, ...buttonProps}) {
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', gap: 8},
     cell: {flex: 1},
-    button: {flexGrow: 1},
+    // The cell sets a button's width, so more padding would only wrap its label sooner.
+    button: {flexGrow: 1, paddingHorizontal: 4},
 });

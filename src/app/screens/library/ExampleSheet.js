@@ -33,9 +33,7 @@ export function ExampleSheet({example, visible, onClose}) {
         <>
             <Button icon={Play} label={t('menu.play')} onPress={() => openScreen('Console')} />
             <ButtonRow>
-                {example.kind !== 'asset' && (
-                    <Button variant="secondary" icon={Code} label={t('examples.viewSource')} style={styles.narrowButton} onPress={() => openScreen('Editor')} />
-                )}
+                {example.kind !== 'asset' && <Button variant="secondary" icon={Code} label={t('examples.viewSource')} onPress={() => openScreen('Editor')} />}
                 <Button variant="secondary" icon={CopyPlus} label={t('examples.copy')} onPress={openCopy} />
             </ButtonRow>
         </>
@@ -58,7 +56,6 @@ export function ExampleSheet({example, visible, onClose}) {
 }
 
 const styles = StyleSheet.create({
-    narrowButton: {paddingHorizontal: 8},
     summary: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
     thumbnail: {width: 160, maxWidth: '46%'},
     texts: {flex: 1, alignItems: 'flex-start', gap: 8},

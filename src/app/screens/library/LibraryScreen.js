@@ -33,15 +33,9 @@ export function LibraryScreen({navigation}) {
                         <ProgramGrid summaries={summaries} onOpenMenu={programMenu.open} />
                         <BottomBar>
                             <ButtonRow>
-                                <Button
-                                    variant="secondary"
-                                    icon={Globe}
-                                    label={t('gallery')}
-                                    style={styles.button}
-                                    onPress={() => navigation.navigate('Gallery')}
-                                />
-                                <Button variant="secondary" icon={Download} label={t('import')} style={styles.button} onPress={importSheet.open} />
-                                <Button icon={Plus} label={t('new')} style={styles.button} onPress={() => createProgram('game')} />
+                                <Button variant="secondary" icon={Globe} label={t('gallery')} onPress={() => navigation.navigate('Gallery')} />
+                                <Button variant="secondary" icon={Download} label={t('import')} onPress={importSheet.open} />
+                                <Button icon={Plus} label={t('new')} onPress={() => createProgram('game')} />
                             </ButtonRow>
                         </BottomBar>
                     </>
@@ -55,5 +49,4 @@ export function LibraryScreen({navigation}) {
 
 const styles = StyleSheet.create({
     banner: {marginBottom: 12},
-    button: {paddingHorizontal: 4},
 });

@@ -65,8 +65,8 @@ export function PublishSuccess({item, isUpdate}) {
             </ScrollContent>
             <BottomBar>
                 <ButtonRow>
-                    <Button variant="secondary" label={t('publish.openItem')} style={styles.button} onPress={openItem} />
-                    <Button icon={Share} label={t('shareLink')} style={styles.button} onPress={() => shareLink(item.webUrl)} />
+                    <Button variant="secondary" label={t('publish.openItem')} onPress={openItem} />
+                    <Button icon={Share} label={t('shareLink')} onPress={() => shareLink(item.webUrl)} />
                 </ButtonRow>
             </BottomBar>
         </>
@@ -87,5 +87,4 @@ const useStyles = createStyleHook(({colors}) => ({
         backgroundColor: colors.success,
     },
     link: {flexShrink: 1, maxWidth: 340, paddingHorizontal: 14, paddingVertical: 10},
-    button: {paddingHorizontal: 8},
 }));

@@ -26,7 +26,7 @@ export function ItemActions({itemId, disabled}) {
         onSuccess: (copy) => showToast(t('copySaved'), {action: {label: t('openCopy'), onPress: () => openProgram(copy)}}),
         onError: (error) => showToast(error instanceof ApiError ? describeApiError(error, t) : t('common:saveFailed'), {tone: 'error'}),
     });
-    const secondaryProps = {variant: 'secondary', disabled, style: styles.secondaryButton};
+    const secondaryProps = {variant: 'secondary', disabled};
 
     return (
         <View style={styles.actions}>
@@ -45,5 +45,4 @@ export function ItemActions({itemId, disabled}) {
 
 const styles = StyleSheet.create({
     actions: {gap: 8},
-    secondaryButton: {paddingHorizontal: 8},
 });
