@@ -17,7 +17,7 @@ export function useProgramActions() {
     const isCreatingRef = useRef(false);
 
     function getUnusedName(baseName) {
-        return findUnusedName(baseName, new Set(programStore.getSummaries().map(({name}) => name)));
+        return findUnusedName(baseName, programStore.getSummaries());
     }
 
     function openProgram({id, kind}) {

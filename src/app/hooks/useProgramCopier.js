@@ -15,8 +15,8 @@ export function useProgramCopier() {
     return useCallback(
         async (programRef) => {
             const program = await loadProgram(programRef);
-            const usedNames = new Set(programStore.getSummaries().map(({name}) => name));
-            const copy = await programStore.createProgram({...program, name: findUnusedName(normalizeProgramName(program.name), usedNames)});
+            const name = findUnusedName(normalizeProgramName(program.name), programStore.getSummaries());
+            const copy = await programStore.createProgram({...program, name});
             await saveDataStore.copySaveData(programRef, {source: 'library', id: copy.id});
             return copy;
         },
