@@ -2,6 +2,8 @@ import {VOICE_BYTES, VOICE_COUNT, VOICES_START} from '../registers';
 import {Channel} from './Channel';
 import {Voice} from './Voice';
 
+function discardChange() {}
+
 /** The four-voice sound chip. */
 export class AudioChip {
     /** @param {import('../Memory').Memory} memory */
@@ -12,18 +14,27 @@ export class AudioChip {
         this.rightChannel = new Channel();
         this.left = this.leftChannel.samples;
         this.right = this.rightChannel.samples;
+
+        const addToLeft = this.leftChannel.addChange;
+        const addToRight = this.rightChannel.addChange;
+        const addToBoth = (index, levelChange, slopeChange) => {
+            addToLeft(index, levelChange, slopeChange);
+            addToRight(index, levelChange, slopeChange);
+        };
+        this.stereoOutputs = [discardChange, addToLeft, addToRight, addToBoth];
+        /** If no voice is panned, only the left channel is drawn, and the right one is a copy. */
+        this.monoOutputs = [discardChange, null, null, addToLeft];
     }
 
     /** Fills `left` and `right` with 1/60 s of sound from the voice registers as they are now. */
     renderFrame() {
         const {voices, leftChannel, rightChannel} = this;
-        const voiceCount = VOICE_COUNT;
         let isStereo = false;
-        for (let index = 0; index < voiceCount && !isStereo; index++) {
+        for (let index = 0; index < VOICE_COUNT && !isStereo; index++) {
             isStereo = voices[index].isPanned();
         }
-        for (let index = 0; index < voiceCount; index++) {
-            voices[index].renderFrame(leftChannel, isStereo ? rightChannel : null);
+        for (let index = 0; index < VOICE_COUNT; index++) {
+            voices[index].renderFrame(isStereo ? this.stereoOutputs : this.monoOutputs);
         }
         leftChannel.renderSamples();
         if (isStereo) {

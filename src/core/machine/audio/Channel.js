@@ -9,6 +9,11 @@ const SETTLED_SCALE = (CENTER_TAP + 2) * OUTPUT_SCALE;
 // A shorter segment is cheaper to filter sample by sample.
 const MIN_SETTLED_SEGMENT = 6;
 
+/**
+ * Adds `levelChange` to the samples from `index` on, and `slopeChange` to the difference between each of them and the next.
+ * @typedef {(index: number, levelChange: number, slopeChange: number) => void} AddChange
+ */
+
 function writeRamp(samples, start, end, firstSample, step) {
     if (step === 0) {
         samples.fill(firstSample, start, end);
@@ -38,8 +43,8 @@ export class Channel {
         this.clearChanges();
     }
 
-    /** Adds `levelChange` to the samples from `index` on, and `slopeChange` to the difference between each of them and the next. */
-    addChange(index, levelChange, slopeChange) {
+    /** @type {AddChange} */
+    addChange = (index, levelChange, slopeChange) => {
         const {segmentEnds, latestIndex} = this;
         let start = index < latestIndex ? 0 : latestIndex;
         let end = segmentEnds[start];
@@ -56,20 +61,19 @@ export class Channel {
         if (slopeChange !== 0) {
             this.slopeChanges[index] += slopeChange;
         }
-    }
+    };
 
     /** Turns the frame's changes into `samples`, through the output filter. */
     renderSamples() {
         const {samples, levelChanges, slopeChanges, segmentEnds, state} = this;
-        const scale = OUTPUT_SCALE;
         let {previous, beforePrevious} = state;
-        for (let index = 0, frameEnd = SAMPLES_PER_FRAME, level = 0, slope = 0; index < frameEnd;) {
+        for (let index = 0, level = 0, slope = 0; index < SAMPLES_PER_FRAME;) {
             const end = segmentEnds[index];
             const filteredEnd = end - index < MIN_SETTLED_SEGMENT ? end : index + SETTLING_SAMPLES;
             level += levelChanges[index];
             slope += slopeChanges[index];
             do {
-                samples[index] = (level + previous * CENTER_TAP + beforePrevious) * scale;
+                samples[index] = (level + previous * CENTER_TAP + beforePrevious) * OUTPUT_SCALE;
                 beforePrevious = previous;
                 previous = level;
                 level += slope;

@@ -1,5 +1,5 @@
-import {SAMPLE_RATE, SAMPLES_PER_FRAME} from './sampleRate';
-import {clockShiftRegister} from './shiftRegister';
+import {SAMPLE_RATE} from './sampleRate';
+import {SEQUENCE_LENGTH, SHIFT_REGISTER_SEQUENCE} from './shiftRegister';
 
 const SAWTOOTH = 0;
 const TRIANGLE = 1;
@@ -9,7 +9,8 @@ const NOISE = 3;
 const PHASE_SHIFT = 8;
 const PERIOD = 0x1000000;
 const HALF_PERIOD = 0x800000;
-const NOISE_PERIOD = 0x100000;
+const NOISE_SHIFT = 20;
+const NOISE_PERIOD = 1 << NOISE_SHIFT;
 const MAX_OUTPUT = 65535;
 const CENTER_OUTPUT = 32767;
 // The frequency register counts 1/16 Hz.
@@ -25,25 +26,32 @@ export class Oscillator {
     constructor(state) {
         this.state = state;
         this.waveform = SAWTOOTH;
-        this.leftChannel = null;
-        this.rightChannel = null;
+        /** @type {import('./Channel').AddChange | null} */
+        this.addChange = null;
         // What the voice contributes to the next sample and to the slope if no further change is added.
         this.nextLevel = 0;
         this.nextSlope = 0;
     }
 
-    /** Starts a frame. A channel that the voice is not routed to is null. */
-    beginFrame(waveform, leftChannel, rightChannel) {
+    /** Starts a frame. `addChange` reaches the channels that the voice is routed to. */
+    beginFrame(waveform, addChange) {
         this.waveform = waveform;
-        this.leftChannel = leftChannel;
-        this.rightChannel = rightChannel;
+        this.addChange = addChange;
         this.nextLevel = 0;
         this.nextSlope = 0;
     }
 
-    /** Advances the phase by a frame without drawing. */
-    skipFrame(frequency) {
-        this.state.phase = (this.state.phase + SAMPLES_PER_FRAME * getPhaseStep(frequency)) & (PERIOD - 1);
+    /** Advances the phase and the noise without drawing. */
+    skipSamples(sampleCount, frequency) {
+        const {state} = this;
+        const nextPhase = state.phase + sampleCount * getPhaseStep(frequency);
+        if (this.waveform === NOISE) {
+            const boundaryCount = (nextPhase >> NOISE_SHIFT) - (state.phase >> NOISE_SHIFT);
+            // At the highest pitches each sample crosses one boundary or two, and crossing two does not clock the shift register.
+            const clockCount = boundaryCount > sampleCount ? 2 * sampleCount - boundaryCount : boundaryCount;
+            state.noiseIndex = (state.noiseIndex + clockCount) % SEQUENCE_LENGTH;
+        }
+        state.phase = nextPhase & (PERIOD - 1);
     }
 
     /**
@@ -55,7 +63,11 @@ export class Oscillator {
      * @param {number} pulseThreshold 0 to 254.
      */
     renderBlock(start, end, frequency, amplitude, pulseThreshold) {
-        const {state, waveform, leftChannel, rightChannel} = this;
+        const {state, waveform, addChange} = this;
+        if (amplitude === 0) {
+            this.renderSilence(start, end, frequency);
+            return;
+        }
         const phaseStep = getPhaseStep(frequency);
         if (waveform === NOISE) {
             this.renderNoise(start, end, phaseStep, amplitude);
@@ -82,12 +94,10 @@ export class Oscillator {
                 slope = sawtoothSlope;
             }
             const fullCount = ((endPhase - phase + phaseStep - 1) / phaseStep) | 0;
-            // Silence is one segment, however many periods it spans.
-            const count = amplitude > 0 && fullCount < end - index ? fullCount : end - index;
+            const count = fullCount < end - index ? fullCount : end - index;
             const level = (output - CENTER_OUTPUT) * amplitude;
             if (level !== nextLevel || slope !== nextSlope) {
-                leftChannel?.addChange(index, level - nextLevel, slope - nextSlope);
-                rightChannel?.addChange(index, level - nextLevel, slope - nextSlope);
+                addChange(index, level - nextLevel, slope - nextSlope);
             }
             nextLevel = level + slope * count;
             nextSlope = slope;
@@ -99,28 +109,34 @@ export class Oscillator {
         this.nextSlope = nextSlope;
     }
 
+    renderSilence(start, end, frequency) {
+        this.addChange(start, -this.nextLevel, -this.nextSlope);
+        this.nextLevel = 0;
+        this.nextSlope = 0;
+        this.skipSamples(end - start, frequency);
+    }
+
     /** Noise has 16 flat segments in each period, up to one for each sample, so it gets a shorter loop. */
     renderNoise(start, end, phaseStep, amplitude) {
-        const {state, leftChannel, rightChannel} = this;
-        let {phase, noise} = state;
+        const {state, addChange} = this;
+        let {phase, noiseIndex} = state;
         let {nextLevel} = this;
         for (let index = start; index < end;) {
             const fullCount = ((NOISE_PERIOD - (phase & (NOISE_PERIOD - 1)) + phaseStep - 1) / phaseStep) | 0;
-            const count = amplitude > 0 && fullCount < end - index ? fullCount : end - index;
-            const level = (noise - CENTER_OUTPUT) * amplitude;
-            leftChannel?.addChange(index, level - nextLevel, 0);
-            rightChannel?.addChange(index, level - nextLevel, 0);
+            const count = fullCount < end - index ? fullCount : end - index;
+            const level = (SHIFT_REGISTER_SEQUENCE[noiseIndex] - CENTER_OUTPUT) * amplitude;
+            addChange(index, level - nextLevel, 0);
             nextLevel = level;
 
             const nextPhase = phase + count * phaseStep;
             if (((phase ^ nextPhase) & NOISE_PERIOD) > 0) {
-                noise = clockShiftRegister(noise);
+                noiseIndex = noiseIndex + 1 < SEQUENCE_LENGTH ? noiseIndex + 1 : 0;
             }
             phase = nextPhase & (PERIOD - 1);
             index += count;
         }
         state.phase = phase;
-        state.noise = noise;
+        state.noiseIndex = noiseIndex;
         this.nextLevel = nextLevel;
     }
 }

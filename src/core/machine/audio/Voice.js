@@ -4,7 +4,6 @@ import {advanceEnvelope, countSteadySamples, EnvelopeStage} from './envelope';
 import {advanceLfo} from './lfo';
 import {Oscillator} from './Oscillator';
 import {SAMPLES_PER_FRAME} from './sampleRate';
-import {SHIFT_REGISTER_SEED} from './shiftRegister';
 
 const {FREQUENCY, STATUS, PEAK, SHAPE, LENGTH, ATTACK_DECAY, SUSTAIN_RELEASE, LFO_FLAGS, LFO_RATE_FREQUENCY, LFO_VOLUME_WIDTH} = VoiceRegister;
 const {ATTACK, RELEASE} = EnvelopeStage;
@@ -20,12 +19,12 @@ const FREQUENCY_DEPTHS = [0, 1, 2, 4, 6, 9, 12, 17, 24, 34, 48, 67, 93, 131, 183
  * Phases and levels are fixed-point integers below 2^28, because Hermes allocates to store any other number in a property.
  * @typedef {object} VoiceState
  * @property {number} phase The oscillator's phase.
- * @property {number} noise The oscillator's shift register.
+ * @property {number} noiseIndex The oscillator's position in SHIFT_REGISTER_SEQUENCE.
  * @property {number} stage An `EnvelopeStage`.
  * @property {number} level The envelope's level.
  * @property {number} remainingFrames Frames until the timeout closes the gate.
  * @property {number} lfoPhase
- * @property {number} lfoNoise The LFO's shift register.
+ * @property {number} lfoNoiseIndex The LFO's position in it.
  * @property {boolean} isLfoFinished Whether a one-shot LFO has reached its end.
  */
 
@@ -37,12 +36,12 @@ export class Voice {
         /** @type {VoiceState} */
         this.state = {
             phase: 0,
-            noise: SHIFT_REGISTER_SEED,
+            noiseIndex: 0,
             stage: ATTACK,
             level: 0,
             remainingFrames: 0,
             lfoPhase: 0,
-            lfoNoise: SHIFT_REGISTER_SEED,
+            lfoNoiseIndex: 0,
             isLfoFinished: false,
         };
         this.oscillator = new Oscillator(this.state);
@@ -56,10 +55,9 @@ export class Voice {
 
     /**
      * Adds one frame of sound to the channels that the voice is routed to, clears its init bit and writes its peak meter.
-     * @param {import('./Channel').Channel} leftChannel
-     * @param {import('./Channel').Channel | null} rightChannel Null if the caller copies the left channel.
+     * @param {import('./Channel').AddChange[]} outputsByMix The output of a voice that is routed to no channel, the left one, the right one or both.
      */
-    renderFrame(leftChannel, rightChannel) {
+    renderFrame(outputsByMix) {
         const {registers} = this;
         const status = registers[STATUS];
         const frequency = registers[FREQUENCY] | (registers[FREQUENCY + 1] << 8);
@@ -73,19 +71,19 @@ export class Voice {
         if (this.advanceTimeout() || !(status & GATE)) {
             this.state.stage = RELEASE;
         }
+        const waveform = (registers[SHAPE] & VoiceShape.WAVEFORM) >> 4;
+        this.oscillator.beginFrame(waveform, outputsByMix[(status & MIX) / LEFT]);
         if (this.state.level === 0 && this.state.stage === RELEASE) {
             this.skipFrame(frequency);
             return;
         }
-        const waveform = (registers[SHAPE] & VoiceShape.WAVEFORM) >> 4;
-        this.oscillator.beginFrame(waveform, status & LEFT ? leftChannel : null, status & RIGHT ? rightChannel : null);
         registers[PEAK] = this.renderBlocks(frequency, (status & VOLUME) * 16, (registers[SHAPE] & VoiceShape.PULSE_WIDTH) * 16);
     }
 
     /** A note that has faded out draws nothing, but its oscillator and its LFO keep running. */
     skipFrame(frequency) {
         const {registers} = this;
-        this.oscillator.skipFrame(frequency);
+        this.oscillator.skipSamples(SAMPLES_PER_FRAME, frequency);
         advanceLfo(this.state, registers[LFO_FLAGS], registers[LFO_RATE_FREQUENCY] & 0x0f, SAMPLES_PER_FRAME);
         registers[PEAK] = 0;
     }
@@ -122,12 +120,11 @@ export class Voice {
         if (!isSilent && (registers[LFO_RATE_FREQUENCY] > 0x0f || registers[LFO_VOLUME_WIDTH] > 0)) {
             return this.renderLfoBlocks(frequency, gain, pulseThreshold, steadyCount === Infinity);
         }
-        const frameEnd = SAMPLES_PER_FRAME;
         const blockSamples = steadyCount < MIN_BLOCK_SAMPLES ? MIN_BLOCK_SAMPLES : steadyCount;
         let runStart = 0;
         let amplitude = 0;
-        for (let start = 0; start < frameEnd; start += blockSamples) {
-            const sampleCount = start + blockSamples < frameEnd ? blockSamples : frameEnd - start;
+        for (let start = 0; start < SAMPLES_PER_FRAME; start += blockSamples) {
+            const sampleCount = start + blockSamples < SAMPLES_PER_FRAME ? blockSamples : SAMPLES_PER_FRAME - start;
             const blockAmplitude = (gain * advanceEnvelope(state, attackDecay, sustainRelease, sampleCount)) >> 8;
             if (start > 0 && blockAmplitude !== amplitude) {
                 oscillator.renderBlock(runStart, start, frequency, amplitude, pulseThreshold);
@@ -135,49 +132,46 @@ export class Voice {
             }
             amplitude = blockAmplitude;
         }
-        oscillator.renderBlock(runStart, frameEnd, frequency, amplitude, pulseThreshold);
-        advanceLfo(state, registers[LFO_FLAGS], registers[LFO_RATE_FREQUENCY] & 0x0f, frameEnd);
+        oscillator.renderBlock(runStart, SAMPLES_PER_FRAME, frequency, amplitude, pulseThreshold);
+        advanceLfo(state, registers[LFO_FLAGS], registers[LFO_RATE_FREQUENCY] & 0x0f, SAMPLES_PER_FRAME);
         return amplitude;
     }
 
     /** `renderBlocks` for a voice whose LFO has an effect. */
     renderLfoBlocks(frequency, gain, pulseThreshold, isEnvelopeSettled) {
-        const {state, registers} = this;
+        const {state, registers, oscillator} = this;
         const attackDecay = registers[ATTACK_DECAY];
         const sustainRelease = registers[SUSTAIN_RELEASE];
         const flags = registers[LFO_FLAGS];
         const rate = registers[LFO_RATE_FREQUENCY] & 0x0f;
-        const frameEnd = SAMPLES_PER_FRAME;
+        const frequencyDepth = FREQUENCY_DEPTHS[registers[LFO_RATE_FREQUENCY] >> 4];
+        const volumeDepth = registers[LFO_VOLUME_WIDTH] & 0x0f;
+        const widthDepth = registers[LFO_VOLUME_WIDTH] >> 4;
+        const sign = flags & INVERT ? -1 : 1;
+        let envelope = 0;
         let runStart = 0;
-        let runEnvelope = advanceEnvelope(state, attackDecay, sustainRelease, MIN_BLOCK_SAMPLES);
-        let runLfo = advanceLfo(state, flags, rate, MIN_BLOCK_SAMPLES);
-        for (let start = MIN_BLOCK_SAMPLES; start < frameEnd; start += MIN_BLOCK_SAMPLES) {
-            const sampleCount = start + MIN_BLOCK_SAMPLES < frameEnd ? MIN_BLOCK_SAMPLES : frameEnd - start;
-            const envelope = isEnvelopeSettled ? runEnvelope : advanceEnvelope(state, attackDecay, sustainRelease, sampleCount);
-            const lfo = advanceLfo(state, flags, rate, sampleCount);
-            if (lfo !== runLfo || envelope !== runEnvelope) {
-                this.renderModulatedRun(runStart, start, frequency, gain, pulseThreshold, runEnvelope, runLfo);
-                runStart = start;
-                runEnvelope = envelope;
-                runLfo = lfo;
+        let runFrequency = 0;
+        let runAmplitude = 0;
+        let runThreshold = 0;
+        for (let start = 0; start < SAMPLES_PER_FRAME; start += MIN_BLOCK_SAMPLES) {
+            const sampleCount = start + MIN_BLOCK_SAMPLES < SAMPLES_PER_FRAME ? MIN_BLOCK_SAMPLES : SAMPLES_PER_FRAME - start;
+            if (!isEnvelopeSettled || start === 0) {
+                envelope = advanceEnvelope(state, attackDecay, sustainRelease, sampleCount);
             }
+            const lfo = advanceLfo(state, flags, rate, sampleCount);
+            const blockFrequency = frequencyDepth > 0 ? clamp(frequency + sign * ((frequency * lfo * frequencyDepth) >> 16), 1, MAX_FREQUENCY) : frequency;
+            const blockThreshold = widthDepth > 0 ? clamp(pulseThreshold + sign * ((lfo * widthDepth) >> 4), 0, MAX_PULSE_THRESHOLD) : pulseThreshold;
+            const gainReduction = (gain * (sign < 0 ? lfo : 255 - lfo) * volumeDepth) >> 12;
+            const blockAmplitude = ((gain - gainReduction) * envelope) >> 8;
+            if (start > 0 && (blockFrequency !== runFrequency || blockAmplitude !== runAmplitude || blockThreshold !== runThreshold)) {
+                oscillator.renderBlock(runStart, start, runFrequency, runAmplitude, runThreshold);
+                runStart = start;
+            }
+            runFrequency = blockFrequency;
+            runAmplitude = blockAmplitude;
+            runThreshold = blockThreshold;
         }
-        return this.renderModulatedRun(runStart, frameEnd, frequency, gain, pulseThreshold, runEnvelope, runLfo);
-    }
-
-    /** Draws samples for one output of the envelope and of the LFO, and returns their amplitude. */
-    renderModulatedRun(start, end, frequency, gain, pulseThreshold, envelope, lfo) {
-        const {registers} = this;
-        const volumeAndWidthDepths = registers[LFO_VOLUME_WIDTH];
-        const isInverted = (registers[LFO_FLAGS] & INVERT) > 0;
-        const sign = isInverted ? -1 : 1;
-
-        const frequencyChange = sign * ((frequency * lfo * FREQUENCY_DEPTHS[registers[LFO_RATE_FREQUENCY] >> 4]) >> 16);
-        const thresholdChange = sign * ((lfo * (volumeAndWidthDepths >> 4)) >> 4);
-        const gainReduction = (gain * (isInverted ? lfo : 255 - lfo) * (volumeAndWidthDepths & 0x0f)) >> 12;
-        const amplitude = ((gain - gainReduction) * envelope) >> 8;
-        const modulatedThreshold = clamp(pulseThreshold + thresholdChange, 0, MAX_PULSE_THRESHOLD);
-        this.oscillator.renderBlock(start, end, clamp(frequency + frequencyChange, 1, MAX_FREQUENCY), amplitude, modulatedThreshold);
-        return amplitude;
+        oscillator.renderBlock(runStart, SAMPLES_PER_FRAME, runFrequency, runAmplitude, runThreshold);
+        return runAmplitude;
     }
 }

@@ -1,6 +1,6 @@
 import {LfoFlag} from '../registers';
 import {SAMPLE_RATE} from './sampleRate';
-import {clockShiftRegister} from './shiftRegister';
+import {SEQUENCE_LENGTH, SHIFT_REGISTER_SEQUENCE} from './shiftRegister';
 
 const {WAVEFORM, ONE_SHOT} = LfoFlag;
 const TRIANGLE = 0;
@@ -43,8 +43,8 @@ export function advanceLfo(state, flags, rate, sampleCount) {
             return position < HALF_PERIOD ? MAX_OUTPUT : 0;
         default:
             if ((position ^ (previousPhase >> PHASE_SHIFT)) & HALF_PERIOD) {
-                state.lfoNoise = clockShiftRegister(state.lfoNoise);
+                state.lfoNoiseIndex = (state.lfoNoiseIndex + 1) % SEQUENCE_LENGTH;
             }
-            return state.lfoNoise & MAX_OUTPUT;
+            return SHIFT_REGISTER_SEQUENCE[state.lfoNoiseIndex] & MAX_OUTPUT;
     }
 }

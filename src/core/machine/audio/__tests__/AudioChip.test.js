@@ -3,6 +3,8 @@ import {LfoFlag, VoiceRegister, VOICES_START, VoiceStatus} from '../../registers
 
 const [SAWTOOTH, TRIANGLE, PULSE, NOISE] = [0, 1, 2, 3];
 const A4 = 58;
+const HIGHEST_PITCH = 96;
+const FILTER_MEMORY_SAMPLES = 2;
 // One voice peaks at 0.146, and the highest sustain level is 15/16 of that.
 const FULL_LEVEL = 0.137;
 
@@ -11,6 +13,17 @@ function renderSamples({audio}, frameCount) {
         audio.renderFrame();
         return [...audio.left];
     });
+}
+
+/** Returns a frame of noise at full volume that follows a second at `volume`. */
+function renderNoiseAfterVolume(pitch, volume) {
+    const machine = new Machine();
+    machine.sound.setSound(0, NOISE);
+    machine.sound.setVolume(0, volume);
+    machine.sound.play(0, pitch);
+    renderSamples(machine, 60);
+    machine.sound.setVolume(0, 15);
+    return renderSamples(machine, 1).slice(FILTER_MEMORY_SAMPLES);
 }
 
 const computeRms = (samples) => Math.sqrt(samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length);
@@ -52,6 +65,20 @@ describe('AudioChip', () => {
         audio.renderFrame();
 
         expect([computeRms(audio.left), computeRms(audio.right) > 0.05]).toEqual([0, true]);
+    });
+
+    it('plays a centered voice on both channels while another voice is panned', () => {
+        const {sound, audio} = new Machine();
+        sound.setVolume(1, 15, 2);
+        sound.play(0, A4);
+
+        audio.renderFrame();
+
+        expect([computeRms(audio.left) > 0.05, audio.right]).toEqual([true, audio.left]);
+    });
+
+    it.each([A4, HIGHEST_PITCH])('keeps clocking the noise of pitch %i while its volume is 0', (pitch) => {
+        expect(renderNoiseAfterVolume(pitch, 0)).toEqual(renderNoiseAfterVolume(pitch, 15));
     });
 
     it('decays to the sustain level, which the peak meter shows', () => {
