@@ -30,6 +30,22 @@ describe('an expression', () => {
         expect(runProgram(`A=4097: B=16785408: C=-B: TRACE ${expression}`).output).toEqual(['0']);
     });
 
+    it.each(['A(I,J,K,L)', 'A(1,J,K,L)', 'A(I,2,K,4)', 'A(1,2,K,4)', 'A(1,2,3,4)'])('finds the same element as %s', (element) => {
+        expect(runProgram(`DIM A(2,3,4,5): I=1: J=2.5: K=3: L=4: A(I,J,K,L)=7: INC ${element}: TRACE ${element}`).output).toEqual(['8']);
+    });
+
+    it('reports the first of two invalid indices', () => {
+        expect(runProgram('DIM A(1,2,3): I=8: TRACE A(0,I,9)').error.parameters).toEqual({name: 'A', index: '8', max: 2});
+    });
+
+    it('raises 2 to whole, fractional, negative and large powers', () => {
+        expect(runProgram('FOR I=1 TO 4: READ N: TRACE 2^N: NEXT: DATA 7,0.5,-1,20').output).toEqual(['128', '1.414214', '0.5', '1048576']);
+    });
+
+    it.each([-1, 0, 9, 2147483520])('draws the same random number for a constant and a variable maximum of %i', (max) => {
+        expect(runProgram(`M=${max}: RANDOMIZE 5: A=RND(M): RANDOMIZE 5: TRACE A=RND(${max})`).output).toEqual(['-1']);
+    });
+
     it.each(['A(I,1)', 'A(1,I)'])('checks the variable index of %s', (element) => {
         expect(runProgram(`DIM A(2,2): I=3: TRACE ${element}`).error.code).toBe('INDEX_OUT_OF_RANGE');
     });

@@ -1,7 +1,8 @@
 import {BasicError, ErrorCode} from '../BasicError';
+import {createConstant, truncateOperand} from '../compiler/operand';
 import {formatNumber} from '../runtime/numbers';
 
-const {fround, floor, imul} = Math;
+const {fround, floor} = Math;
 const RANDOM_MODULUS = 0x1000000;
 const RANDOM_MULTIPLIER = 16598013;
 const RANDOM_INCREMENT = 12820163;
@@ -10,11 +11,27 @@ function rejectArgument(name, value, context) {
     throw new BasicError(ErrorCode.INVALID_ARGUMENT, {name, value: formatNumber(value), context});
 }
 
-function generateRandom({state}, max) {
-    const randomState = (imul(state.randomState, RANDOM_MULTIPLIER) + RANDOM_INCREMENT) & (RANDOM_MODULUS - 1);
-    const fraction = randomState / RANDOM_MODULUS;
+// The product stays below 2^48, so it is exact.
+function generateFraction(state) {
+    const randomState = (state.randomState * RANDOM_MULTIPLIER + RANDOM_INCREMENT) & (RANDOM_MODULUS - 1);
     state.randomState = randomState;
-    return max === undefined || max < 0 ? fraction : floor(fround(fraction * fround(max + 1)));
+    return randomState / RANDOM_MODULUS;
+}
+
+function compileRandom(compiler, maxNode) {
+    const {state} = compiler.runtime;
+    const {constant, evaluate} = maxNode ? truncateOperand(compiler.compileOperand(maxNode)) : createConstant(-1);
+    if (constant < 0) {
+        return () => generateFraction(state);
+    }
+    if (constant >= 0) {
+        const valueCount = fround(constant + 1);
+        return () => fround(generateFraction(state) * valueCount) >>> 0;
+    }
+    return () => {
+        const max = evaluate();
+        return max < 0 ? generateFraction(state) : fround(generateFraction(state) * fround(max + 1)) >>> 0;
+    };
 }
 
 function seedRandom({state}, seed) {
@@ -44,10 +61,10 @@ export const MATH_COMMANDS = {
     statements: [{syntax: 'RANDOMIZE seed:trunc', run: seedRandom}],
     functions: [
         {syntax: 'PI', isReadOnly: true, constant: fround(Math.PI)},
-        {syntax: 'RND[(max:trunc)]', run: generateRandom},
-        {syntax: 'SGN(x)', isInteger: true, isReadOnly: true, run: (_, x) => (x > 0) - (x < 0)},
-        {syntax: 'MIN(a, b)', isReadOnly: true, run: (_, a, b) => (a < b ? a : b)},
-        {syntax: 'MAX(a, b)', isReadOnly: true, run: (_, a, b) => (a > b ? a : b)},
+        {syntax: 'RND[(max:trunc)]', compile: compileRandom},
+        {syntax: 'SGN(x)', isInteger: true, isReadOnly: true, bind: () => (x) => (x > 0 ? 1 : x < 0 ? -1 : 0)},
+        {syntax: 'MIN(a, b)', isReadOnly: true, bind: () => (a, b) => (a < b ? a : b)},
+        {syntax: 'MAX(a, b)', isReadOnly: true, bind: () => (a, b) => (a > b ? a : b)},
         defineExactFunction('ABS', Math.abs),
         defineExactFunction('INT', floor),
         defineFunction('SQR', (x) => (x < 0 ? rejectArgument('SQR', x, 'negative') : Math.sqrt(x))),

@@ -1,16 +1,9 @@
-import {createErrorAt, ErrorCode} from '../BasicError';
-import {formatNumber} from '../runtime/numbers';
 import {createOperand} from './operand';
+import {compileOffset, compileSubscriptedRead, foldConstantIndices, throwIndexError} from './subscripts';
 import {createMissingVariableError} from './variableErrors';
 
 /** @typedef {import('../parser/nodes').Expression} Expression */
 /** @typedef {import('./StatementCompiler').StatementCompiler} StatementCompiler */
-
-function throwIndexError(node, {name, sizes}, dimension, index) {
-    throw sizes.length === node.operands.length
-        ? createErrorAt(node.operands[dimension], ErrorCode.INDEX_OUT_OF_RANGE, {name, index: formatNumber(index), max: sizes[dimension] - 1})
-        : createErrorAt(node, ErrorCode.WRONG_INDEX_COUNT, {name, count: sizes.length, found: node.operands.length});
-}
 
 // The array must exist before an index is evaluated, so the first index carries that check where it is needed.
 function compileIndices(compiler, node, variable) {
@@ -23,26 +16,15 @@ function compileIndices(compiler, node, variable) {
     return indices;
 }
 
-function hasFixedSize(compiler, variable) {
-    return compiler.isPermanent(variable) && variable.isDefined;
+// An array of the main program is never replaced. A wrong index count is left to the general closures, which report it.
+function hasFixedSizes(compiler, node, variable) {
+    return compiler.isPermanent(variable) && variable.isDefined && variable.sizes.length === node.operands.length;
 }
 
 function compileVectorOffset(node, variable, {cell, evaluate}) {
     return () => {
         const index = cell ? cell[0] : evaluate();
         return index >= 0 && index < variable.vectorLength ? index | 0 : throwIndexError(node, variable, 0, index);
-    };
-}
-
-function compileFixedMatrixOffset(node, variable, [rowOperand, columnOperand]) {
-    const [rowCount, columnCount] = variable.sizes;
-    const {cell: rowCell, evaluate: getRow} = rowOperand;
-    const {cell: columnCell, evaluate: getColumn} = columnOperand;
-    return () => {
-        const row = rowCell ? rowCell[0] : getRow();
-        const rowOffset = row >= 0 && row < rowCount ? (row | 0) * columnCount : throwIndexError(node, variable, 0, row);
-        const column = columnCell ? columnCell[0] : getColumn();
-        return column >= 0 && column < columnCount ? rowOffset + (column | 0) : throwIndexError(node, variable, 1, column);
     };
 }
 
@@ -61,48 +43,6 @@ function compileGeneralOffset(node, variable, indices) {
     };
 }
 
-function compileFixedVectorRead(node, variable, {constant, cell, evaluate}) {
-    const {values, vectorLength} = variable;
-    if (constant >= 0 && constant < vectorLength) {
-        const offset = constant | 0;
-        return () => values[offset];
-    }
-    if (cell) {
-        return () => {
-            const index = cell[0];
-            return index >= 0 && index < vectorLength ? values[index | 0] : throwIndexError(node, variable, 0, index);
-        };
-    }
-    return () => {
-        const index = evaluate();
-        return index >= 0 && index < vectorLength ? values[index | 0] : throwIndexError(node, variable, 0, index);
-    };
-}
-
-// Programs use a matrix as a list of records, as in `ENEMY(I,2)`. With one constant index, it is a vector with a stride.
-function compileFixedMatrixRead(node, variable, indices) {
-    const {values, sizes} = variable;
-    const fixedDimension = indices.findIndex(({constant}, position) => constant >= 0 && constant < sizes[position]);
-    if (fixedDimension < 0) {
-        const locate = compileFixedMatrixOffset(node, variable, indices);
-        return () => values[locate()];
-    }
-    const strides = [sizes[1], 1];
-    const start = (indices[fixedDimension].constant | 0) * strides[fixedDimension];
-    const dimension = 1 - fixedDimension;
-    const {cell, evaluate} = indices[dimension];
-    const size = sizes[dimension];
-    const stride = strides[dimension];
-    return () => {
-        const index = cell ? cell[0] : evaluate();
-        return index >= 0 && index < size ? values[start + (index | 0) * stride] : throwIndexError(node, variable, dimension, index);
-    };
-}
-
-function isFixedMatrix(compiler, node, variable) {
-    return node.operands.length === 2 && variable.sizes.length === 2 && hasFixedSize(compiler, variable);
-}
-
 /**
  * @param {StatementCompiler} compiler
  * @param {Expression} node
@@ -111,10 +51,15 @@ function isFixedMatrix(compiler, node, variable) {
 export function compileElementReference(compiler, node) {
     const variable = compiler.resolveVariable(node.value, true);
     const indices = compileIndices(compiler, node, variable);
-    if (indices.length === 1) {
-        return {variable, cell: null, locate: compileVectorOffset(node, variable, indices[0])};
+    if (hasFixedSizes(compiler, node, variable)) {
+        const {start, subscripts} = foldConstantIndices(node, variable, indices);
+        return {variable, cell: null, locate: subscripts.length > 0 ? compileOffset(start, subscripts) : () => start};
     }
-    return {variable, cell: null, locate: (isFixedMatrix(compiler, node, variable) ? compileFixedMatrixOffset : compileGeneralOffset)(node, variable, indices)};
+    return {
+        variable,
+        cell: null,
+        locate: indices.length === 1 ? compileVectorOffset(node, variable, indices[0]) : compileGeneralOffset(node, variable, indices),
+    };
 }
 
 /**
@@ -124,11 +69,10 @@ export function compileElementReference(compiler, node) {
  */
 export function compileElementRead(compiler, node) {
     const variable = compiler.resolveVariable(node.value, true);
-    if (node.operands.length === 1 && hasFixedSize(compiler, variable)) {
-        return createOperand(compileFixedVectorRead(node, variable, compiler.compileOperand(node.operands[0])));
-    }
-    if (isFixedMatrix(compiler, node, variable)) {
-        return createOperand(compileFixedMatrixRead(node, variable, compileIndices(compiler, node, variable)));
+    if (hasFixedSizes(compiler, node, variable)) {
+        const {values} = variable;
+        const {start, subscripts} = foldConstantIndices(node, variable, compileIndices(compiler, node, variable));
+        return createOperand(subscripts.length > 0 ? compileSubscriptedRead(values, start, subscripts) : () => values[start]);
     }
     const {locate} = compileElementReference(compiler, node);
     return createOperand(() => variable.values[locate()]);
@@ -145,7 +89,7 @@ export function compileVectorAssignment(compiler, node, valueNode) {
     const [{cell, evaluate: getIndex}] = compileIndices(compiler, node, variable);
     const getValue = compiler.compileValue(valueNode);
     const next = compiler.linkNext();
-    if (cell && hasFixedSize(compiler, variable)) {
+    if (cell && hasFixedSizes(compiler, node, variable)) {
         const {values, vectorLength} = variable;
         return () => {
             const index = cell[0];

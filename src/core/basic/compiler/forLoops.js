@@ -55,11 +55,19 @@ function compileDescendingNext(counter, {constant: limit, evaluate}, step, body,
  */
 export function compileFor(compiler, counterNode, startNode, limitNode, stepNode) {
     const {variable, locate} = compileLeadingTarget(compiler, counterNode);
-    const getStart = compiler.compileValue(startNode);
-    const getLimit = compiler.compileValue(limitNode);
-    const getStep = stepNode ? compiler.compileValue(stepNode) : DEFAULT_STEP.evaluate;
+    const operands = [startNode, limitNode, stepNode].map((node) => (node ? compiler.compileOperand(node) : DEFAULT_STEP));
+    const constants = operands.map((operand) => operand.constant);
     const body = compiler.linkNext();
     const exit = compiler.linkTarget();
+    if (!constants.includes(undefined)) {
+        const start = constants[0];
+        const next = isFinished(...constants) ? exit : body;
+        return () => {
+            variable.values[locate()] = start;
+            return next;
+        };
+    }
+    const [getStart, getLimit, getStep] = operands.map((operand) => operand.evaluate);
     return () => {
         const index = locate();
         const start = getStart();

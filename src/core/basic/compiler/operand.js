@@ -16,8 +16,8 @@ export const MAX_EXACT_INTEGER = 2 ** 24;
 
 /**
  * The closures of one operation, by the shapes of its two operands. Each factory receives a cell, a constant or an `evaluate` function
- * for each operand. Only `anyAny` is required.
- * @typedef {{cellConstant?: Function, cellCell?: Function, cellAny?: Function, anyConstant?: Function, anyCell?: Function, anyAny: Function}} Shapes
+ * for each operand. Only `anyAny` is required. `anyCell` requires `cellCell`, and `constantAny` requires `constantCell`.
+ * @typedef {Partial<Record<'cellConstant' | 'cellCell' | 'cellAny' | 'constantCell' | 'constantAny' | 'anyConstant' | 'anyCell' | 'anyAny', Function>>} Shapes
  */
 
 /**
@@ -71,6 +71,9 @@ export function specialize(shapes, left, right, third, fourth) {
         return left.cell && shapes.cellConstant
             ? shapes.cellConstant(left.cell, right.constant, third, fourth)
             : shapes.anyConstant(left.evaluate, right.constant, third, fourth);
+    }
+    if (left.constant !== undefined && shapes.constantAny) {
+        return right.cell ? shapes.constantCell(left.constant, right.cell, third, fourth) : shapes.constantAny(left.constant, right.evaluate, third, fourth);
     }
     if (right.cell && shapes.anyCell) {
         return left.cell ? shapes.cellCell(left.cell, right.cell, third, fourth) : shapes.anyCell(left.evaluate, right.cell, third, fourth);

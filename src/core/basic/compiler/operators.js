@@ -20,6 +20,8 @@ const SHAPES = {
         cellConstant: (a, b) => () => fround(a[0] - b),
         cellCell: (a, b) => () => fround(a[0] - b[0]),
         cellAny: (a, b) => () => fround(a[0] - b()),
+        constantCell: (a, b) => () => fround(a - b[0]),
+        constantAny: (a, b) => () => fround(a - b()),
         anyConstant: (a, b) => () => fround(a() - b),
         anyCell: (a, b) => () => fround(a() - b[0]),
         anyAny: (a, b) => () => fround(a() - b()),
@@ -66,6 +68,14 @@ const MULTIPLY_ADD_SHAPES = {
 // C's pow is 1 in these cases, where JavaScript's is NaN.
 function raiseToPower(base, exponent) {
     return base === 1 || (base === -1 && Math.abs(exponent) === Infinity) ? 1 : base ** exponent;
+}
+
+// The language has no shift operator, so programs compute their bit masks as `2^N`.
+function compilePowerOfTwo({evaluate}) {
+    return () => {
+        const exponent = evaluate();
+        return (exponent & 15) === exponent ? 1 << exponent : fround(2 ** exponent);
+    };
 }
 
 function checkDivisor(divisor, node) {
@@ -151,8 +161,9 @@ function compileArithmetic(node, left, right) {
         case '*':
             return {...createOperand(specializeCommutative(shapes, left, right)), factors: [left, right]};
         case '-':
-        case '^':
             return createOperand(specialize(shapes, left, right));
+        case '^':
+            return createOperand(left.constant === 2 ? compilePowerOfTwo(right) : specialize(shapes, left, right));
         case '/':
             return createOperand(specialize(shapes, left, checkDivisor(right, node.operands[1])));
         case '\\':
