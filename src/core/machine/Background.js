@@ -19,6 +19,15 @@ export function getCellAddress(plane, x, y) {
     return FIRST_ROW_ADDRESS + (plane * ROW_COUNT + row) * ROW_BYTES + column * 2;
 }
 
+// Programs scan whole planes with CELL.C, so this inlines `getCellAddress` for coordinates that need no flooring.
+function createCellReader(bytes, state, byteOffset) {
+    const start = FIRST_ROW_ADDRESS + byteOffset;
+    return (x, y) =>
+        x < 0 || y < 0
+            ? bytes[getCellAddress(state.plane, x, y) + byteOffset]
+            : bytes[start + (state.plane * ROW_COUNT + (y & COORDINATE_MASK)) * ROW_BYTES + (x & COORDINATE_MASK) * 2];
+}
+
 function getRectangleCycles(x1, y1, x2, y2) {
     return (x2 - x1 + 1) * (y2 - y1 + 1) * CELL_CYCLES;
 }
@@ -32,6 +41,9 @@ export class Background {
     constructor(memory) {
         this.memory = memory;
         this.state = {plane: 0, attributes: 0};
+
+        this.getCharacter = createCellReader(memory.bytes, this.state, 0);
+        this.getAttributes = createCellReader(memory.bytes, this.state, 1);
     }
 
     selectPlane = (plane) => {
@@ -43,18 +55,15 @@ export class Background {
         this.state.attributes = (this.state.attributes & ~mask) | (bits & mask);
     };
 
-    getCharacter = (x, y) => this.memory.bytes[getCellAddress(this.state.plane, x, y)];
-
-    getAttributes = (x, y) => this.memory.bytes[getCellAddress(this.state.plane, x, y) + 1];
-
     /** Stores the current attributes, and `character` unless it is undefined. */
     setCell = (x, y, character) => {
-        const address = getCellAddress(this.state.plane, x, y);
+        const {plane, attributes} = this.state;
         const {cells} = this.memory;
-        const previousCell = cells[address >> 1];
-        const cell = (character ?? previousCell & CHARACTER_MASK) | (this.state.attributes << 8);
+        const address = getCellAddress(plane, x, y);
+        const previousCell = cells[address / 2];
+        const cell = (character === undefined ? previousCell & CHARACTER_MASK : character) | (attributes << 8);
         if (cell !== previousCell) {
-            cells[address >> 1] = cell;
+            cells[address / 2] = cell;
             this.memory.dirtyBlocks.addSpan(address, address + 2);
         }
     };
