@@ -1,3 +1,5 @@
+const {EMULATOR_DIRECTORIES} = require('./scripts/emulatorDirectories');
+
 // Maps an icon's export name to its module: Undo2 is icons/undo-2, and Grid3x3 is icons/grid-3x3.
 function getIconModule(iconName) {
     return `lucide-react-native/icons/${iconName.match(/[A-Z][a-z]*|\d+(x\d+)?/g).join('-')}`.toLowerCase();
@@ -15,4 +17,5 @@ module.exports = {
             {alias: {core: './src/core', infra: './src/infra', app: './src/app', editor: './src/editor', generated: './generated', test: './test'}},
         ],
     ],
+    overrides: [{test: EMULATOR_DIRECTORIES, plugins: ['./scripts/bindImportsOnce.js']}],
 };

@@ -2,8 +2,8 @@ const fs = require('node:fs');
 const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const escapeStringRegexp = require('escape-string-regexp');
+const {EMULATOR_DIRECTORIES} = require('./scripts/emulatorDirectories');
 
-const EMULATOR_DIRECTORIES = ['src/core/basic', 'src/core/emulator', 'src/core/machine'];
 const IGNORED_DIRECTORIES = ['build', 'server'];
 
 function listPaths(directory) {

@@ -1,10 +1,7 @@
-import {Attribute, PLANE_BYTES, PLANE_SIDE, PLANES_START} from './registers';
+import {Attribute, CELL_BYTES, COORDINATE_MASK, PLANE_BYTES, PLANE_SIDE, PLANES_START} from './registers';
 import {CLEAR_TAG, getFillTag} from './rowTags';
 
-const COORDINATE_MASK = 31;
-const FIRST_ROW_ADDRESS = PLANES_START;
-const ROW_COUNT = 32;
-const ROW_BYTES = 64;
+const ROW_BYTES = PLANE_SIDE * CELL_BYTES;
 const CHARACTER_MASK = 0x00ff;
 const ATTRIBUTES_MASK = 0xff00;
 const CELL_MASK = 0xffff;
@@ -16,16 +13,16 @@ export const CELL_CYCLES = 2;
 export function getCellAddress(plane, x, y) {
     const column = (x < 0 ? Math.floor(x) : x) & COORDINATE_MASK;
     const row = (y < 0 ? Math.floor(y) : y) & COORDINATE_MASK;
-    return FIRST_ROW_ADDRESS + (plane * ROW_COUNT + row) * ROW_BYTES + column * 2;
+    return PLANES_START + (plane * PLANE_SIDE + row) * ROW_BYTES + column * CELL_BYTES;
 }
 
 // Programs scan whole planes with CELL.C, so this inlines `getCellAddress` for coordinates that need no flooring.
 function createCellReader(bytes, state, byteOffset) {
-    const start = FIRST_ROW_ADDRESS + byteOffset;
+    const start = PLANES_START + byteOffset;
     return (x, y) =>
         x < 0 || y < 0
             ? bytes[getCellAddress(state.plane, x, y) + byteOffset]
-            : bytes[start + (state.plane * ROW_COUNT + (y & COORDINATE_MASK)) * ROW_BYTES + (x & COORDINATE_MASK) * 2];
+            : bytes[start + (state.plane * PLANE_SIDE + (y & COORDINATE_MASK)) * ROW_BYTES + (x & COORDINATE_MASK) * CELL_BYTES];
 }
 
 function getRectangleCycles(x1, y1, x2, y2) {

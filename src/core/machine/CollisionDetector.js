@@ -50,15 +50,14 @@ export class CollisionDetector {
         const maxX = x + side;
         const minY = y - MAX_SIDE;
         const maxY = y + side;
-        const start = SPRITES_START;
-        const stride = SPRITE_BYTES;
-        const ownAddress = start + index * stride;
-        for (let address = start + firstIndex * stride, lastAddress = start + lastIndex * stride; address <= lastAddress; address += stride) {
+        const ownAddress = SPRITES_START + index * SPRITE_BYTES;
+        const lastAddress = SPRITES_START + lastIndex * SPRITE_BYTES;
+        for (let address = SPRITES_START + firstIndex * SPRITE_BYTES; address <= lastAddress; address += SPRITE_BYTES) {
             const otherX = bytes[address];
             if (otherX > minX && otherX < maxX && address !== ownAddress) {
                 const otherY = bytes[address + 1];
                 if (otherY > minY && otherY < maxY && this.areColliding(word, words[address >> 2], otherX - x, otherY - y)) {
-                    return (address - start) / stride;
+                    return (address - SPRITES_START) / SPRITE_BYTES;
                 }
             }
         }

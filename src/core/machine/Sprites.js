@@ -14,8 +14,7 @@ const ATTRIBUTES_SHIFT = 24;
 
 /** Returns a function from a sprite's index to one of its registers, minus `offset`. */
 function createRegisterReader(registers, register, offset) {
-    const stride = SPRITE_BYTES;
-    return (index) => registers[index * stride + register] - offset;
+    return (index) => registers[index * SPRITE_BYTES + register] - offset;
 }
 
 /** The sprite commands. Positions are screen coordinates. */

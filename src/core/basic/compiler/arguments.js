@@ -1,5 +1,5 @@
 import {createErrorAt, ErrorCode} from '../BasicError';
-import {formatNumber, MIN_INTEGER, toInteger} from '../runtime/numbers';
+import {formatNumber, INTEGER_LIMIT, MIN_INTEGER, toInteger} from '../runtime/numbers';
 import {createConstant, createOperand, OMITTED, truncateOperand} from './operand';
 
 const FLAG_RANGE = {min: -1, max: 1};
@@ -28,15 +28,13 @@ function compileFloor(operand) {
     if (isInteger) {
         return operand;
     }
-    const min = MIN_INTEGER;
-    const limit = -min;
     return createOperand(() => {
         const value = cell ? cell[0] : evaluate();
-        if (value > min && value < limit) {
+        if (value > MIN_INTEGER && value < INTEGER_LIMIT) {
             const integer = value | 0;
             return integer > value ? integer - 1 : integer;
         }
-        return min;
+        return MIN_INTEGER;
     });
 }
 

@@ -1,4 +1,4 @@
-import {MIN_INTEGER, toInteger} from '../runtime/numbers';
+import {INTEGER_LIMIT, MIN_INTEGER, toInteger} from '../runtime/numbers';
 
 /** Every integer of a smaller magnitude is a float32. */
 export const MAX_EXACT_INTEGER = 2 ** 24;
@@ -101,16 +101,14 @@ export function truncateOperand(operand) {
     if (constant !== undefined) {
         return createConstant(toInteger(constant));
     }
-    const min = MIN_INTEGER;
-    const limit = -min;
     if (cell) {
         return createOperand(() => {
             const value = cell[0];
-            return value > min && value < limit ? value | 0 : min;
+            return value > MIN_INTEGER && value < INTEGER_LIMIT ? value | 0 : MIN_INTEGER;
         });
     }
     return createOperand(() => {
         const value = evaluate();
-        return value > min && value < limit ? value | 0 : min;
+        return value > MIN_INTEGER && value < INTEGER_LIMIT ? value | 0 : MIN_INTEGER;
     });
 }

@@ -1,5 +1,5 @@
 import {createErrorAt, ErrorCode} from '../BasicError';
-import {MIN_INTEGER, toInteger} from '../runtime/numbers';
+import {INTEGER_LIMIT, toInteger} from '../runtime/numbers';
 import {compileComparison, isComparison} from './comparisons';
 import {createConstant, createOperand, MAX_EXACT_INTEGER, specialize, specializeCommutative, truncateOperand} from './operand';
 
@@ -103,26 +103,23 @@ function compileBitwise(operator, left, right) {
 
 // Hermes computes `%` with fmod, which is slower than a division.
 function compileConstantRemainder({cell, evaluate}, divisor) {
-    const limit = -MIN_INTEGER;
     const mask = divisor - 1;
     if ((divisor & mask) === 0) {
         return createOperand(() => {
             const value = cell ? cell[0] : evaluate();
-            return value >= 0 && value < limit ? value & mask : (toInteger(value) % divisor) | 0;
+            return value >= 0 && value < INTEGER_LIMIT ? value & mask : (toInteger(value) % divisor) | 0;
         }, true);
     }
     return createOperand(() => {
         const value = cell ? cell[0] : evaluate();
-        return value >= 0 && value < limit ? (value | 0) - ((value / divisor) | 0) * divisor : (toInteger(value) % divisor) | 0;
+        return value >= 0 && value < INTEGER_LIMIT ? (value | 0) - ((value / divisor) | 0) * divisor : (toInteger(value) % divisor) | 0;
     }, true);
 }
 
 function compileConstantQuotient({cell, evaluate, isInteger}, divisor) {
-    const limit = MAX_EXACT_INTEGER;
-    const min = -limit;
     return createOperand(() => {
         const value = cell ? cell[0] : evaluate();
-        return value > min && value < limit ? (value / divisor) | 0 : fround((toInteger(value) / divisor) | 0);
+        return value > -MAX_EXACT_INTEGER && value < MAX_EXACT_INTEGER ? (value / divisor) | 0 : fround((toInteger(value) / divisor) | 0);
     }, isInteger);
 }
 

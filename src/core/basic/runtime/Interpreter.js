@@ -133,12 +133,10 @@ export class Interpreter {
     runObservedStatements(observer, isResuming) {
         const {state, meter} = this;
         const {watchFlags, statementCycles} = observer;
-        const maxCycles = CYCLES_PER_FRAME;
-        const maxWork = MAX_WORK_PER_FRAME;
         let {instruction} = state;
         let {cycles} = meter;
         let canSuspend = !isResuming;
-        while (!state.hasYielded && cycles < maxCycles && meter.work < maxWork) {
+        while (!state.hasYielded && cycles < CYCLES_PER_FRAME && meter.work < MAX_WORK_PER_FRAME) {
             const {index} = instruction.statement;
             const isWatched = watchFlags[index];
             if (isWatched && canSuspend && observer.shouldSuspend(instruction.statement, this.runtime.callStack.depth)) {
@@ -150,7 +148,7 @@ export class Interpreter {
             meter.cycles = cycles + instruction.cycles;
             meter.work++;
             // A jump to itself spends the whole slice at once.
-            meter.sliceLimit = isWatched ? 0 : maxCycles - cycles;
+            meter.sliceLimit = isWatched ? 0 : CYCLES_PER_FRAME - cycles;
             instruction = instruction.execute();
             state.instruction = instruction;
             cycles = meter.cycles;

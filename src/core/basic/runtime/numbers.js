@@ -1,6 +1,9 @@
 /** What `toInteger` returns for NaN and for a value outside the signed 32-bit range, as x86 does. */
 export const MIN_INTEGER = -0x80000000;
 
+/** The lowest value above the signed 32-bit range. */
+export const INTEGER_LIMIT = 0x80000000;
+
 const SIGNIFICANT_DIGIT_COUNT = 7;
 const MAX_POSITIONAL_INTEGER = 9999999;
 const MIN_POSITIONAL_EXPONENT = -4;
@@ -13,7 +16,7 @@ const MAX_NUMBER_TEXT_LENGTH = 4096;
  * @returns {number} `value` truncated to a signed 32-bit integer.
  */
 export function toInteger(value) {
-    return value > MIN_INTEGER && value < -MIN_INTEGER ? value | 0 : MIN_INTEGER;
+    return value > MIN_INTEGER && value < INTEGER_LIMIT ? value | 0 : MIN_INTEGER;
 }
 
 // toExponential rounds a tie up, whereas C rounds it to even.

@@ -87,7 +87,7 @@ export class Sound {
         const {bytes} = this;
         const presetAddress = source + preset * PRESET_BYTES;
         const destination = getVoiceAddress(voice) + SHAPE;
-        for (let offset = 0, count = PRESET_BYTES; offset < count; offset++) {
+        for (let offset = 0; offset < PRESET_BYTES; offset++) {
             bytes[destination + offset] = bytes[presetAddress + offset] ?? 0;
         }
         return PRESET_BYTES;

@@ -1,5 +1,5 @@
 import {SCREEN_HEIGHT, SCREEN_LAYOUT, SCREEN_WIDTH} from '../frame';
-import {PLANE_SIDE} from '../registers';
+import {COORDINATE_MASK, PLANE_SIDE} from '../registers';
 import {findEndBit, findLowestRun, findStartBit} from './bitMasks';
 import {blendRectangle} from './blend';
 import {getLineMask} from './LineScheduler';
@@ -9,7 +9,6 @@ import {getUserRowMask} from './TileCache';
 
 const SMALL_CELL_SHIFT = 3;
 const LARGE_CELL_SHIFT = 4;
-const ROW_MASK = 31;
 const STRIDE = SCREEN_LAYOUT.stride;
 // Pages start this many pixels apart, so that one of them holds the whole width of the screen at any scroll offset.
 const PAGE_STEP = STRIDE - SCREEN_WIDTH;
@@ -109,7 +108,7 @@ export class PlaneViewport {
         }
         const {cellShift} = page;
         const unwrappedRow = (line + scrollY) >> cellShift;
-        const row = page.updateRow(unwrappedRow & ROW_MASK, columnMask);
+        const row = page.updateRow(unwrappedRow & COORDINATE_MASK, columnMask);
         this.bandRow = row;
         this.bandEnd = ((unwrappedRow + 1) << cellShift) - scrollY;
         this.bandKey = row.opaqueMask & columnMask ? row.revision * SETTINGS_RANGE + settings : 0;

@@ -75,8 +75,8 @@ export class SpritePass {
     drawLines = (top, bottom) => {
         const {bitmap} = this.planePass;
         const {bytes, stride} = this.frame;
-        for (let line = top, step = MAX_COPIED_ROWS; line < bottom; line += step) {
-            bitmap.copyRows(line, line + step < bottom ? step : bottom - line, bytes, line * stride);
+        for (let line = top; line < bottom; line += MAX_COPIED_ROWS) {
+            bitmap.copyRows(line, line + MAX_COPIED_ROWS < bottom ? MAX_COPIED_ROWS : bottom - line, bytes, line * stride);
         }
         this.hasWritten = true;
         if (this.isVisible) {
@@ -115,7 +115,7 @@ export class SpritePass {
         if (this.isListStale) {
             const {sprites} = this;
             this.firstSprite = null;
-            for (let index = 0, count = SPRITE_COUNT; index < count; index++) {
+            for (let index = 0; index < SPRITE_COUNT; index++) {
                 const sprite = sprites[index];
                 if (sprite.lineMask > 0) {
                     sprite.next = this.firstSprite;

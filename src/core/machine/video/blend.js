@@ -1,4 +1,4 @@
-import {SCREEN_LAYOUT} from '../frame';
+import {SCREEN_LAYOUT, SCREEN_WIDTH} from '../frame';
 
 // Each flag of a pixel, repeated for the four pixels of a word.
 const PRIORITY_FLAGS = 0x20202020;
@@ -6,7 +6,6 @@ const OPAQUE_FLAGS = 0x40404040;
 // 0x7f / 0x40: multiplying by it widens each flag in bit 6 to a mask of its pixel.
 const FLAG_TO_MASK = 1.984375;
 const PRIORITY_TO_MASK = 2 * FLAG_TO_MASK;
-const SCREEN_WIDTH = SCREEN_LAYOUT.width;
 const TARGET_STRIDE = SCREEN_LAYOUT.stride / 4;
 
 /** Draws the opaque pixels of one row, but takes the pixel of `planes` in place of each one that lacks priority where `planes` has it. */
