@@ -1,15 +1,12 @@
-import {CELL_CYCLES, getCellAddress} from './Background';
+import {CELL_CYCLES} from './Background';
 import {DEFAULT_FONT_BASE, FIRST_FONT_CODE} from './defaultFont';
 import {SCREEN_COLUMNS, SCREEN_ROWS} from './frame';
-import {COORDINATE_MASK, DISPLAY_REGISTER, DisplayFlag, PLANE_SIDE, SCROLL_HIGH_REGISTER, SCROLL_START} from './registers';
+import {GlyphWriter} from './GlyphWriter';
+import {DISPLAY_REGISTER, DisplayFlag, PLANE_SIDE, SCROLL_HIGH_REGISTER, SCROLL_START} from './registers';
 
 const WINDOW_PLANE = 0;
-const LINE_FEED = 10;
-const SPACE = 32;
-const LOWER_CASE_A = 97;
-const LOWER_CASE_Z = 122;
-const CASE_OFFSET = 32;
-const LAST_PRINTABLE_CODE = 127;
+const MINUS_CODE = 45;
+const ZERO_CODE = 48;
 
 /** The text commands, with the font base, the window and the cursor. A method that writes cells returns its extra cycles. */
 export class TextWindow {
@@ -20,6 +17,7 @@ export class TextWindow {
     constructor(memory, background) {
         this.memory = memory;
         this.background = background;
+        this.glyphWriter = new GlyphWriter(memory, background);
         this.state = {fontBase: DEFAULT_FONT_BASE, x: 0, y: 0, width: SCREEN_COLUMNS, height: SCREEN_ROWS, cursorX: 0, cursorY: 0, hasScrolled: false};
     }
 
@@ -48,7 +46,7 @@ export class TextWindow {
         const {plane} = this.background.state;
         let cellCount = 0;
         for (let index = 0; index < text.length; index++) {
-            const runLength = this.writeRun(plane, x + cellCount, y, text, index, text.length);
+            const runLength = this.glyphWriter.writeRun(plane, x + cellCount, y, text, index, text.length, this.state.fontBase);
             cellCount += runLength;
             index += runLength;
         }
@@ -57,11 +55,16 @@ export class TextWindow {
 
     /** Writes the last digits of the integer `value` to `cellCount` cells of the current plane. A minus sign takes the first cell and is free. */
     writeNumber(x, y, value, cellCount) {
-        const sign = value < 0 ? '-' : '';
-        const digitCount = cellCount - sign.length;
-        const visibleCount = Math.min(digitCount, PLANE_SIDE);
-        const digits = visibleCount > 0 ? String(Math.abs(value)).padStart(visibleCount, '0').slice(-visibleCount) : '';
-        this.writeText(x, y, sign + digits);
+        const {setCell} = this.background;
+        const characterOffset = this.state.fontBase - FIRST_FONT_CODE;
+        const signCount = value < 0 ? 1 : 0;
+        const digitCount = cellCount - signCount;
+        if (signCount > 0) {
+            setCell(x, y, (characterOffset + MINUS_CODE) & 0xff);
+        }
+        for (let index = Math.min(digitCount, PLANE_SIDE) - 1, rest = Math.abs(value); index >= 0; index--, rest = (rest / 10) | 0) {
+            setCell(x + signCount + index, y, (characterOffset + ZERO_CODE + (rest % 10)) & 0xff);
+        }
         return digitCount * CELL_CYCLES;
     }
 
@@ -72,8 +75,11 @@ export class TextWindow {
         for (let index = 0; index < text.length;) {
             cycles += this.scrollIfPending();
             const {cursorX, cursorY, width} = state;
-            const runLength = this.writeRun(WINDOW_PLANE, state.x + cursorX, state.y + cursorY, text, index, Math.min(text.length, index + width - cursorX));
-            const isRowComplete = runLength === 0 ? text.charCodeAt(index) === LINE_FEED : cursorX + runLength === width;
+            const isLineFeed = text[index] === '\n';
+            const rowEnd = index + width - cursorX;
+            const end = rowEnd < text.length ? rowEnd : text.length;
+            const runLength = isLineFeed ? 0 : this.glyphWriter.writeRun(WINDOW_PLANE, state.x + cursorX, state.y + cursorY, text, index, end, state.fontBase);
+            const isRowComplete = isLineFeed || (runLength > 0 && index + runLength === rowEnd);
             state.cursorX = isRowComplete ? 0 : cursorX + runLength;
             state.cursorY = isRowComplete ? cursorY + 1 : cursorY;
             cycles += runLength * CELL_CYCLES;
@@ -123,33 +129,6 @@ export class TextWindow {
     /** Writes one printable character without moving the cursor. */
     writeAtCursor(character) {
         const {state} = this;
-        this.writeRun(WINDOW_PLANE, state.x + state.cursorX, state.y + state.cursorY, character, 0, 1);
-    }
-
-    /** Writes the codes of `text` from `start` up to `end` or the first one that is not printable, and returns their count. */
-    writeRun(plane, x, y, text, start, end) {
-        const {cells} = this.memory;
-        const rowIndex = getCellAddress(plane, 0, y) >> 1;
-        const characterOffset = this.state.fontBase - FIRST_FONT_CODE;
-        const attributeBits = this.background.state.attributes << 8;
-        let hasChanged = false;
-        let position = start;
-        for (let column = x; position < end; position++, column++) {
-            const code = text.charCodeAt(position);
-            if (code < SPACE || code > LAST_PRINTABLE_CODE) {
-                break;
-            }
-            const upperCaseCode = code >= LOWER_CASE_A && code <= LOWER_CASE_Z ? code - CASE_OFFSET : code;
-            const cell = attributeBits + ((characterOffset + upperCaseCode) & 0xff);
-            const index = rowIndex + (column & COORDINATE_MASK);
-            if (cells[index] !== cell) {
-                cells[index] = cell;
-                hasChanged = true;
-            }
-        }
-        if (hasChanged) {
-            this.background.markCellsDirty(rowIndex, x & COORDINATE_MASK, position - start);
-        }
-        return position - start;
+        this.glyphWriter.writeRun(WINDOW_PLANE, state.x + state.cursorX, state.y + state.cursorY, character, 0, 1, state.fontBase);
     }
 }
