@@ -9,6 +9,8 @@ const MAX_POSITIONAL_INTEGER = 9999999;
 const MIN_POSITIONAL_EXPONENT = -4;
 const TIE_AFTER_EVEN_DIGIT = /^(\d\.\d{5}[02468])50*(e.*)$/;
 const NUMBER_PREFIX = /^[\t-\r ]*([+-]?)(?:(inf)|(nan)|0x(?=\.?[\da-f])([\da-f]*)\.?([\da-f]*)(?:p([+-]?\d+))?|((?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?))/i;
+// Programs decode their data with VAL. `Number` reads these texts as C does, and far faster than NUMBER_PREFIX.
+const UNSIGNED_INTEGER = /^(?:\d+|0X[\dA-F]+)$/;
 const MAX_NUMBER_TEXT_LENGTH = 4096;
 
 /**
@@ -60,6 +62,9 @@ export function formatNumber(value) {
  * @returns {number} A float32; 0 if there is no such prefix.
  */
 export function parseNumber(text) {
+    if (text.length <= MAX_NUMBER_TEXT_LENGTH && UNSIGNED_INTEGER.test(text)) {
+        return Math.fround(Number(text));
+    }
     const match = NUMBER_PREFIX.exec(text.slice(0, MAX_NUMBER_TEXT_LENGTH));
     if (!match) {
         return 0;
