@@ -43,6 +43,12 @@ export class LineScheduler {
         }
     }
 
+    /** Passes the lines before `line` without drawing. The pass has not seen their inputs, so they are stale in the next frame. */
+    skipTo(line) {
+        this.nextFrameStaleMask |= getLineMask(this.nextLine, line);
+        this.nextLine = line;
+    }
+
     finishFrame() {
         this.advanceTo(SCREEN_HEIGHT);
         this.nextLine = 0;

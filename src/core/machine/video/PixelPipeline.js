@@ -32,7 +32,10 @@ export class PixelPipeline {
         this.changedUserMask = 0;
     }
 
-    /** @type {import('./WriteLog').ApplyWords} The words are part of one block of `DirtyBlockSet`, or the two from DISPLAY_WORD on. */
+    /**
+     * Applies the words from index `start` up to `end` of memory from `line` on. Word `index` is `source[index + offset]`.
+     * The words are part of one block of `DirtyBlockSet`, or the two from DISPLAY_WORD on.
+     */
     applyWords = (line, start, end, source, offset) => {
         if (start >= DISPLAY_WORD) {
             this.applyDisplayRegisters(line, source[start + offset] & ~this.hiddenLayers, source[start + offset + 1]);
@@ -50,6 +53,15 @@ export class PixelPipeline {
             }
         }
     };
+
+    /** Leaves the lines from `top` up to `bottom` as the previous frame drew them. */
+    skipLines(top, bottom) {
+        if (top < bottom) {
+            this.advanceSpritesTo(top);
+            this.planePass.skipLines(top, bottom);
+            this.spritePass.scheduler.skipTo(bottom);
+        }
+    }
 
     /** Draws the remaining lines, and returns whether any pixel was written in this frame. */
     finishFrame() {

@@ -6,6 +6,7 @@ import {readBackSettings, readFrontSettings} from './planeSettings';
 import {PlaneViewport} from './PlaneViewport';
 
 const STRIDE = SCREEN_LAYOUT.stride;
+const NO_KEY = -1;
 
 /** Composes BG 0 and BG 1 into `bitmap`, and redraws only the bands whose cells or scroll offsets have changed. */
 export class PlanePass {
@@ -50,6 +51,12 @@ export class PlanePass {
         if (backSettings !== back.settings) {
             this.applySettings(line, back, backSettings);
         }
+    }
+
+    /** A row's revision may wrap while a line is not visited, so the line's keys are discarded. */
+    skipLines(top, bottom) {
+        this.scheduler.skipTo(bottom);
+        this.frontKeys.fill(NO_KEY, top, bottom);
     }
 
     applySettings(line, viewport, settings) {

@@ -14,7 +14,7 @@ export class VideoChip {
         this.memory = memory;
         this.dirtyBlocks = memory.dirtyBlocks;
         this.pixels = new PixelPipeline(frame);
-        this.writeLog = new WriteLog(memory.words, this.pixels.applyWords);
+        this.writeLog = new WriteLog(memory.words, this.pixels);
         this.colorPass = new ColorPass(frame.words, memory.words);
         this.isBlack = false;
         this.frame = frame.bytes;
@@ -24,8 +24,10 @@ export class VideoChip {
         memory.markAllDirty();
     }
 
-    /** Draws a frame that has no raster handler and no black line. */
+    /** Draws a frame that has no raster handler and no black line. All its writes precede line 0, so they need no log. */
     renderFrame() {
+        this.writeLog.discardHistory();
+        this.takeDirtyBlocks(0, false);
         this.drawLine(0, false);
         this.beginLine(SCREEN_HEIGHT - 1);
         this.endFrame();
@@ -40,7 +42,7 @@ export class VideoChip {
     drawLine(line, isBlack) {
         const {dirtyBlocks} = this;
         if (dirtyBlocks.first !== null) {
-            this.takeDirtyBlocks(line);
+            this.takeDirtyBlocks(line, true);
         }
         if (dirtyBlocks.hasDisplayWrite) {
             dirtyBlocks.hasDisplayWrite = false;
@@ -65,6 +67,7 @@ export class VideoChip {
     /** Leaves the layers in a mask of `DisplayFlag.SPRITES`, `BG0` and `BG1` out of the following frames. Memory does not change. */
     setHiddenLayers(layerMask) {
         this.pixels.hiddenLayers = layerMask;
+        this.writeLog.discardHistory();
         this.dirtyBlocks.hasDisplayWrite = true;
     }
 
@@ -74,16 +77,16 @@ export class VideoChip {
         this.frame.set(frame);
         this.hasFrameChanged = true;
         this.pixels.spritePass.scheduler.invalidate(ALL_LINES);
+        this.writeLog.discardHistory();
         this.colorPass.isUniform = false;
         this.memory.markAllDirty();
     }
 
-    /** Most writes precede line 0. The log is empty then, so they bypass it. */
-    takeDirtyBlocks(line) {
+    takeDirtyBlocks(line, isLogged) {
         for (let block = this.dirtyBlocks.first; block !== null; block = block.next) {
             const start = block.start >> 2;
             const end = (block.end + 3) >> 2;
-            if (line > 0) {
+            if (isLogged) {
                 this.writeLog.append(line, start, end);
             } else {
                 this.pixels.applyWords(line, start, end, this.memory.words, 0);
