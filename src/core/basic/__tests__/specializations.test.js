@@ -51,6 +51,21 @@ describe('an expression', () => {
     });
 });
 
+describe('a call', () => {
+    it('passes its own variable again after another call has passed an element', () => {
+        const {output} = runProgram(`
+            DIM B(2): A=0
+            FOR I=1 TO 3: CALL INCREMENT(A): CALL INCREMENT(B(2)): NEXT: TRACE A,B(2)
+            SUB INCREMENT(N): INC N: END SUB`);
+
+        expect(output).toEqual(['3 3']);
+    });
+
+    it('passes a constant again after the SUB has changed its parameter', () => {
+        expect(runProgram('FOR I=1 TO 2: CALL SHOW(5): NEXT\nSUB SHOW(N): TRACE N: INC N: END SUB').output).toEqual(['5', '5']);
+    });
+});
+
 describe('a condition', () => {
     it('fails in its second operand although the first one decides it', () => {
         expect(runProgram('DIM A(2): I=3: IF I<3 AND A(I)=0 THEN END').error.code).toBe('INDEX_OUT_OF_RANGE');

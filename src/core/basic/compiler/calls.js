@@ -43,24 +43,21 @@ function compileArrayArgument(compiler, node, parameter) {
 function compileReferenceArgument(compiler, node, parameter) {
     const {variable, cell, locate} = compiler.compileReference(node);
     const bind = () => {
-        parameter.index = cell ? 0 : locate();
+        parameter.index = locate();
         parameter.values = variable.values;
     };
-    return {bind, cell};
+    return {bind: cell ? null : bind, cell};
 }
 
-function compileValueArgument(compiler, node, parameter) {
-    const {cell} = parameter;
+function compileValueArgument(compiler, node, {cell}) {
     const {constant, evaluate} = compiler.compileOperand(node);
     const bind = () => {
-        cell[0] = constant ?? evaluate();
-        parameter.index = 0;
-        parameter.values = cell;
+        cell[0] = constant === undefined ? evaluate() : constant;
     };
     return {bind, cell};
 }
 
-/** Returns `bind`, which passes the argument to `parameter`, and the `cell` that it always passes, or null. */
+/** Returns the `cell` that the argument always passes, or null, and `bind`, which does the rest of passing it to `parameter`, or null. */
 function compileCallArgument(compiler, {node, isReference}, parameter) {
     if (node.kind === NodeKind.ARRAY) {
         return compileArrayArgument(compiler, node, parameter);
@@ -69,13 +66,11 @@ function compileCallArgument(compiler, {node, isReference}, parameter) {
 }
 
 // While every CALL passes the same cell to a parameter, the SUB's closures capture that cell.
-function compileBinders(compiler, callArguments, scope) {
-    const compiledArguments = callArguments.map((callArgument, index) => compileCallArgument(compiler, callArgument, scope.parameters[index]));
-    const invalidations = compiledArguments.map(({cell}, index) => scope.parameters[index].recordArgumentCell(cell));
+function recordArgumentCells({codeCache}, scope, cells) {
+    const invalidations = cells.map((cell, index) => scope.parameters[index].recordArgumentCell(cell));
     if (invalidations.includes(true)) {
-        compiler.codeCache.discardScopeCode(scope);
+        codeCache.discardScopeCode(scope);
     }
-    return compiledArguments.map(({bind}) => bind);
 }
 
 function createCallSite(compiler, name, scope) {
@@ -108,12 +103,16 @@ export function compileCall(compiler, name, callArguments = []) {
     const argumentError = findArgumentError(compiler, name, callArguments);
     if (argumentError) {
         // The arguments are still evaluated, because their own errors come first.
-        callArguments.forEach((callArgument) => compileCallArgument(compiler, callArgument, {cell: []}).bind());
+        callArguments.forEach((callArgument) => compileCallArgument(compiler, callArgument, {cell: []}).bind?.());
         throw argumentError;
     }
     const {callStack} = runtime;
+    const {push} = callStack;
     const scope = runtime.getInactiveScope(name);
-    const binders = compileBinders(compiler, callArguments, scope);
+    const compiledArguments = callArguments.map((callArgument, index) => compileCallArgument(compiler, callArgument, scope.parameters[index]));
+    const cells = compiledArguments.map(({cell}) => cell);
+    recordArgumentCells(compiler, scope, cells);
+    const binders = compiledArguments.map(({bind}) => bind).filter((bind) => bind !== null);
     const binderCount = binders.length;
     const site = createCallSite(compiler, name, scope);
     return () => {
@@ -122,10 +121,13 @@ export function compileCall(compiler, name, callArguments = []) {
         }
         // An argument may allocate, and the quota then releases the parameters of every inactive scope.
         scope.isActive = true;
+        if (scope.boundCells !== cells) {
+            scope.bindCells(cells);
+        }
         for (let index = 0; index < binderCount; index++) {
             binders[index]();
         }
-        return callStack.push(callStack.depth < LAST_STACK_INDEX ? site : selectDeepestSite(compiler, site));
+        return push(callStack.depth < LAST_STACK_INDEX ? site : selectDeepestSite(compiler, site));
     };
 }
 
@@ -134,11 +136,12 @@ export function compileCall(compiler, name, callArguments = []) {
  * @returns {import('./CodeCache').Execute} Runs END SUB and EXIT SUB. At the end of a handler it stays the current instruction, for the sake of error lines.
  */
 export function compileSubExit({runtime, scope, instruction}) {
-    const {callStack, meter} = runtime;
+    const {meter} = runtime;
+    const {popCall} = runtime.callStack;
     const {locals} = scope;
     const parameterCount = scope.parameters.length;
     return () => {
-        const {continuation} = callStack.popCall();
+        const {continuation} = popCall();
         const variableCount = parameterCount + locals.length;
         if (variableCount > MAX_FREE_VARIABLE_COUNT) {
             meter.chargeWork(variableCount * BYTES_PER_WORK_UNIT);

@@ -41,7 +41,7 @@ export class CallStack {
      * @returns {import('../compiler/CodeCache').Instruction} The site's `entry`.
      * @throws {BasicError} STACK_OVERFLOW at the site's statement.
      */
-    push(site) {
+    push = (site) => {
         const {depth} = this;
         const {scope} = site;
         if (depth >= MAX_CALL_DEPTH) {
@@ -53,7 +53,7 @@ export class CallStack {
             scope.isActive = true;
         }
         return site.entry;
-    }
+    };
 
     /** @returns {CallSite} The top entry, which must come from GOSUB. */
     popGosub() {
@@ -64,7 +64,7 @@ export class CallStack {
     }
 
     /** @returns {CallSite} The top entry, which must come from CALL or a handler. Its scope is left. */
-    popCall() {
+    popCall = () => {
         const topIndex = this.depth - 1;
         const site = topIndex >= 0 ? this.sites[topIndex] : null;
         const scope = site && site.scope;
@@ -74,7 +74,7 @@ export class CallStack {
         this.depth = topIndex;
         leaveScope(scope);
         return site;
-    }
+    };
 
     /**
      * Empties the stack. As in LowRes NX, the active scope stays active.

@@ -14,6 +14,8 @@ export class Scope {
     /** @param {import('./MemoryQuota').MemoryQuota} quota */
     constructor(quota) {
         this.isActive = false;
+        /** The argument of the latest `bindCells`, while its effect lasts. */
+        this.boundCells = null;
         /** @type {Variable[]} */
         this.locals = [];
         /** @type {Variable[]} */
@@ -51,6 +53,20 @@ export class Scope {
         return variable;
     }
 
+    /** @param {(Float32Array | string[] | null)[]} cells For each parameter, the cell that it refers to from now on, or null to leave it. */
+    bindCells(cells) {
+        const {parameters} = this;
+        for (let index = cells.length - 1; index >= 0; index--) {
+            const cell = cells[index];
+            if (cell !== null) {
+                const parameter = parameters[index];
+                parameter.values = cell;
+                parameter.index = 0;
+            }
+        }
+        this.boundCells = cells;
+    }
+
     /** @returns {Variable[]} The variables that exist at this moment. */
     listLiveVariables() {
         return this.isActive ? [...this.parameters, ...this.locals.filter((variable) => variable.isDefined)] : [];
@@ -59,5 +75,6 @@ export class Scope {
     /** Discards all variables, and drops the strings and arrays that their records keep alive. */
     releaseVariables() {
         [...this.parameters, ...this.locals].forEach((variable) => variable.release());
+        this.boundCells = null;
     }
 }
