@@ -19,7 +19,7 @@ function compileJumpTo({runtime: {meter}, instruction}, target) {
         return () => target;
     }
     return () => {
-        meter.charge(Math.max(0, meter.sliceLimit - instruction.cycles), 0);
+        meter.charge(Math.max(0, meter.dispatcher.getSliceLimit() - instruction.cycles), 0);
         return target;
     };
 }

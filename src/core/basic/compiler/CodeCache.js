@@ -1,3 +1,4 @@
+import {STATEMENT_FRACTION} from '../runtime/createDispatcher';
 import {StatementCompiler} from './StatementCompiler';
 
 /** @typedef {() => Instruction} Execute Runs a statement and returns the instruction to continue with. */
@@ -6,6 +7,7 @@ import {StatementCompiler} from './StatementCompiler';
  * A statement as it runs in one scope.
  * @typedef {object} Instruction
  * @property {Execute} execute
+ * @property {number} cost `cycles` plus STATEMENT_FRACTION.
  * @property {number} cycles
  * @property {import('../parser/nodes').Statement} statement
  * @property {import('../runtime/Scope').Scope} scope
@@ -68,7 +70,8 @@ export class CodeCache {
     createInstruction(scope, statementIndex, definedLocals) {
         const statement = this.runtime.program.statements[statementIndex];
         this.runtime.quota.addCodeUnits(statement.cycles);
-        const instruction = {execute: null, cycles: statement.command.staticCycles ?? statement.cycles, statement, scope, definedLocals};
+        const cycles = statement.command.staticCycles ?? statement.cycles;
+        const instruction = {execute: null, cost: cycles + STATEMENT_FRACTION, cycles, statement, scope, definedLocals};
         this.deferCompilation(instruction);
         scope.instructions.set(statementIndex, instruction);
         return instruction;

@@ -1,5 +1,6 @@
 import {BasicError, ErrorCode} from '../BasicError';
 import {BYTES_PER_WORK_UNIT, MAX_WORK_PER_FRAME} from '../limits';
+import {createDispatcher} from './createDispatcher';
 
 /** The cost of clearing the screen before frame 0. */
 const INITIAL_CYCLES = 4096;
@@ -8,11 +9,12 @@ const FATAL_WORK = MAX_WORK_PER_FRAME * 4;
 
 /** Counts the cycles and the work of the main program, or of the handler that interrupts it. */
 export class CycleMeter {
-    constructor() {
+    /** @param {{instruction: import('../compiler/CodeCache').Instruction}} state */
+    constructor(state) {
         this.cycles = INITIAL_CYCLES;
         this.work = 0;
-        /** The dispatch loop runs until it has started this many static cycles. Lowering it makes the loop check the budgets sooner. */
-        this.sliceLimit = 0;
+        /** An extra charge shortens its slice, so that the budgets are checked in time. */
+        this.dispatcher = createDispatcher(state, this);
     }
 
     /**
@@ -23,12 +25,12 @@ export class CycleMeter {
     charge(cycles, byteCount) {
         this.cycles = (this.cycles + cycles) | 0;
         if (cycles > 0) {
-            this.sliceLimit -= cycles;
+            this.dispatcher.shortenSlice(cycles);
             if (cycles >= BYTES_PER_WORK_UNIT) {
                 this.chargeWork(byteCount ?? cycles);
             }
         } else if (cycles < 0) {
-            this.sliceLimit = 0;
+            this.dispatcher.setSliceLimit(0);
         }
     }
 
@@ -44,7 +46,7 @@ export class CycleMeter {
         const exactUnits = byteCount / BYTES_PER_WORK_UNIT;
         const units = exactUnits < MAX_WORK_PER_CHARGE ? exactUnits | 0 : MAX_WORK_PER_CHARGE;
         this.work += units;
-        this.sliceLimit -= units;
+        this.dispatcher.shortenSlice(units);
         if (this.work > FATAL_WORK) {
             throw new BasicError(ErrorCode.STATEMENT_TOO_SLOW);
         }

@@ -24,6 +24,7 @@ export class Interpreter {
         this.runtime = new Runtime(program, machine, {timerStart: timerStart % TIMER_PERIOD});
         this.state = this.runtime.state;
         this.meter = this.runtime.meter;
+        this.runSlice = this.meter.dispatcher.runSlice;
         this.codeCache = new CodeCache(this.runtime);
         /** @type {StatementObserver | null} */
         this.observer = null;
@@ -148,31 +149,11 @@ export class Interpreter {
             meter.cycles = cycles + instruction.cycles;
             meter.work++;
             // A jump to itself spends the whole slice at once.
-            meter.sliceLimit = isWatched ? 0 : CYCLES_PER_FRAME - cycles;
+            meter.dispatcher.setSliceLimit(isWatched ? 0 : CYCLES_PER_FRAME - cycles);
             instruction = instruction.execute();
             state.instruction = instruction;
             cycles = meter.cycles;
             statementCycles[index] += cycles - previousCycles;
-        }
-    }
-
-    // The dispatch loop. It runs at least one instruction, and counts in locals because Hermes keeps those in registers.
-    runSlice(sliceLimit) {
-        const {state, meter} = this;
-        let {instruction} = state;
-        let cycles = 0;
-        let statementCount = 0;
-        meter.sliceLimit = sliceLimit;
-        try {
-            do {
-                cycles += instruction.cycles;
-                statementCount++;
-                instruction = instruction.execute();
-            } while (cycles < meter.sliceLimit);
-        } finally {
-            state.instruction = instruction;
-            meter.cycles += cycles;
-            meter.work += statementCount;
         }
     }
 

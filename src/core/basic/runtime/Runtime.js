@@ -52,7 +52,7 @@ export class Runtime {
         /** @type {((text: string, line: number) => void) | null} */
         this.onTrace = null;
         this.state = createState(timerStart);
-        this.meter = new CycleMeter();
+        this.meter = new CycleMeter(this.state);
         this.callStack = new CallStack();
         this.splicer = new StringSplicer();
         /** @type {Scope[]} */
@@ -116,7 +116,7 @@ export class Runtime {
     /** Stops the main program or the handler after the running statement. */
     yieldControl() {
         this.state.hasYielded = true;
-        this.meter.sliceLimit = 0;
+        this.meter.dispatcher.setSliceLimit(0);
     }
 
     /** @param {number} frameCount The main program continues this many frames later. */
