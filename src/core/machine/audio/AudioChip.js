@@ -24,11 +24,17 @@ export class AudioChip {
         this.stereoOutputs = [discardChange, addToLeft, addToRight, addToBoth];
         /** If no voice is panned, only the left channel is drawn, and the right one is a copy. */
         this.monoOutputs = [discardChange, null, null, addToLeft];
+        /** Whether a voice has ever been active. Until then the channels are silent, and most programs never play a note. */
+        this.hasStarted = false;
     }
 
     /** Fills `left` and `right` with 1/60 s of sound from the voice registers as they are now. */
     renderFrame() {
         const {voices, leftChannel, rightChannel} = this;
+        this.hasStarted ||= this.isAnyVoiceActive();
+        if (!this.hasStarted) {
+            return;
+        }
         let isStereo = false;
         for (let index = 0; index < VOICE_COUNT && !isStereo; index++) {
             isStereo = voices[index].isPanned();
@@ -42,5 +48,14 @@ export class AudioChip {
         } else {
             rightChannel.copySamples(leftChannel);
         }
+    }
+
+    isAnyVoiceActive() {
+        const {voices} = this;
+        let isActive = false;
+        for (let index = 0; index < VOICE_COUNT && !isActive; index++) {
+            isActive = voices[index].isActive();
+        }
+        return isActive;
     }
 }

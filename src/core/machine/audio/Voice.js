@@ -47,6 +47,12 @@ export class Voice {
         this.oscillator = new Oscillator(this.state);
     }
 
+    /** Returns whether `renderFrame` would have any effect. */
+    isActive() {
+        const {registers} = this;
+        return registers[FREQUENCY] + registers[FREQUENCY + 1] + (registers[STATUS] & INIT) > 0;
+    }
+
     /** Returns whether the voice is routed to exactly one channel. */
     isPanned() {
         const mix = this.registers[STATUS] & MIX;
