@@ -22,9 +22,10 @@ function getOpaqueMask(bytes, sprite, y) {
 /** Finds sprites that share an opaque pixel. It carries nothing from one search to the next. */
 export class CollisionDetector {
     /** @param {import('./Memory').Memory} memory */
-    constructor({bytes, words}) {
+    constructor({bytes, words, dirtyBlocks}) {
         this.bytes = bytes;
         this.words = words;
+        this.dirtyBlocks = dirtyBlocks;
         this.left = createDecodedSprite();
         this.right = createDecodedSprite();
         /** How many lines of pixels the latest search compared, at most. */
@@ -51,8 +52,11 @@ export class CollisionDetector {
         const minY = y - MAX_SIDE;
         const maxY = y + side;
         const ownAddress = SPRITES_START + index * SPRITE_BYTES;
-        const lastAddress = SPRITES_START + lastIndex * SPRITE_BYTES;
-        for (let address = SPRITES_START + firstIndex * SPRITE_BYTES; address <= lastAddress; address += SPRITE_BYTES) {
+        // Most programs test all sprites but use only the first few. A sprite that was never written is still hidden.
+        const {writtenEnd} = this.dirtyBlocks;
+        const rangeEnd = SPRITES_START + (lastIndex + 1) * SPRITE_BYTES;
+        const end = writtenEnd < rangeEnd ? writtenEnd : rangeEnd;
+        for (let address = SPRITES_START + firstIndex * SPRITE_BYTES; address < end; address += SPRITE_BYTES) {
             const otherX = bytes[address];
             if (otherX > minX && otherX < maxX && address !== ownAddress) {
                 const otherY = bytes[address + 1];

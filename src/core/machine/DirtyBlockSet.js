@@ -24,6 +24,8 @@ export class DirtyBlockSet {
         this.hasColorWrite = false;
         /** Covers the display register and the scroll registers. */
         this.hasDisplayWrite = false;
+        /** The address after the highest one that was added since start-up. It outlasts `clear`. */
+        this.writtenEnd = 0;
         this.blocks = new Array(COLORS_START >> SPRITE_BLOCK_SHIFT).fill(null);
         this.createBlocks(CHARACTERS_START, WORKING_RAM_START, GRAPHICS_BLOCK_BYTES);
         this.createBlocks(SPRITES_START, COLORS_START, SPRITE_BLOCK_BYTES);
@@ -35,10 +37,10 @@ export class DirtyBlockSet {
      * @param {number} end
      * @param {number} [tag] A non-zero integer that identifies a write whose repetition would change nothing.
      */
-    addSpan(start, end, tag) {
+    addSpan(start, end, tag = NO_TAG) {
         const block = this.blocks[start >> SPRITE_BLOCK_SHIFT];
         const previousEnd = block.end;
-        block.tag = tag ?? NO_TAG;
+        block.tag = tag;
         if (previousEnd === 0) {
             block.start = start;
             block.next = this.first;
@@ -48,6 +50,9 @@ export class DirtyBlockSet {
         }
         if (end > previousEnd) {
             block.end = end;
+        }
+        if (end > this.writtenEnd) {
+            this.writtenEnd = end;
         }
     }
 

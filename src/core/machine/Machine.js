@@ -7,7 +7,7 @@ import {Display} from './Display';
 import {Input} from './Input';
 import {LineEditor} from './LineEditor';
 import {Memory} from './Memory';
-import {PERSISTENT_RAM_END, PERSISTENT_RAM_START, ROM_SIZE} from './registers';
+import {PERSISTENT_RAM_END, PERSISTENT_RAM_START, ROM_SIZE, SPRITES_START} from './registers';
 import {Rom} from './Rom';
 import {Sprites} from './Sprites';
 import {initializeMemory} from './startUp';
@@ -56,6 +56,8 @@ export class Machine {
         this.diskDrive = new DiskDrive(memory, rom, {attachedDisk, isToolRun, onDiskSave, onDiskFull});
         this.audio = new AudioChip(memory);
         this.video = new VideoChip(memory);
+        // The video chip has marked all of its memory, although start-up writes no sprite.
+        memory.dirtyBlocks.writtenEnd = SPRITES_START;
 
         // All mutable state outside memory. Each record holds only primitives and immutable values, so a shallow copy preserves it.
         const commandParts = [this.input, this.background, this.map, this.text, this.lineEditor, this.sprites, this.sound, this.diskDrive];

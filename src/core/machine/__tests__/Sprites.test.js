@@ -1,5 +1,5 @@
 import {Machine} from '../Machine';
-import {Attribute, CHARACTER_BYTES, CHARACTERS_START, SIZE_SHIFT} from '../registers';
+import {Attribute, CHARACTER_BYTES, CHARACTERS_START, SIZE_SHIFT, SPRITE_BYTES, SPRITES_START} from '../registers';
 
 // Only the top-left pixel of this character is opaque.
 const DOT = 1;
@@ -32,6 +32,16 @@ describe('Sprites', () => {
         const sprites = createSprites([5, 5], [6, 5], [5, 5], [5, 5]);
 
         expect([sprites.checkCollision(0, 0, 63), sprites.state.lastHit]).toEqual([true, 2]);
+    });
+
+    it('finds the last sprite when a memory command has placed it', () => {
+        const {memory, sprites} = new Machine();
+        memory.writeByte(CHARACTERS_START + DOT * CHARACTER_BYTES, 0x80);
+        sprites.set(0, 5, 5, DOT);
+
+        memory.copy(SPRITES_START, SPRITE_BYTES, SPRITES_START + 63 * SPRITE_BYTES);
+
+        expect([sprites.checkCollision(0, 0, 63), sprites.state.lastHit]).toEqual([true, 63]);
     });
 
     it('finds no collision between overlapping squares without a common pixel', () => {

@@ -21,7 +21,7 @@ export const STRIP_COPY_WORDS = COPY_BYTES / 4;
 /**
  * @typedef {object} Strip
  * @property {number} key
- * @property {number} version The version of the tile cache that the pixels were last checked against.
+ * @property {number} tileVersion The version of the tile cache that the pixels were last checked against.
  * @property {number} start Index in `words` of the first of four copies. Copy `n` is shifted right by `n` pixels.
  * @property {number} left With `right`, `top` and `bottom`, the bounds of the opaque pixels. A strip without any has no height.
  * @property {number} right
@@ -49,15 +49,15 @@ export class StripCache {
     getStrip(character, attributes) {
         const key = character * ATTRIBUTE_VALUE_COUNT + attributes;
         const strip = this.strips[this.slotsByKey[key]];
-        if (strip?.key !== key) {
+        if (strip === undefined || strip.key !== key) {
             return this.drawStrip(this.allocateStrip(key), character, attributes);
         }
         const {tiles} = this;
-        if (strip.version < tiles.version) {
-            if (tiles.hasImageChanged(character, (attributes >> SIZE_SHIFT) + 1, 1, strip.version)) {
+        if (strip.tileVersion < tiles.version) {
+            if (tiles.hasImageChanged(character, (attributes >> SIZE_SHIFT) + 1, 1, strip.tileVersion)) {
                 return this.drawStrip(strip, character, attributes);
             }
-            strip.version = tiles.version;
+            strip.tileVersion = tiles.version;
         }
         return strip;
     }
@@ -66,7 +66,7 @@ export class StripCache {
         const slot = this.nextSlot;
         this.nextSlot = (slot + 1) % CAPACITY;
         this.slotsByKey[key] = slot;
-        this.strips[slot] ??= {key, version: 0, start: slot * ALIGNMENT_COUNT * STRIP_COPY_WORDS, left: 0, right: 0, top: 0, bottom: 0};
+        this.strips[slot] ??= {key, tileVersion: 0, start: slot * ALIGNMENT_COUNT * STRIP_COPY_WORDS, left: 0, right: 0, top: 0, bottom: 0};
         this.strips[slot].key = key;
         return this.strips[slot];
     }
@@ -80,7 +80,7 @@ export class StripCache {
             this.bytes.set(this.shiftableBytes, strip.start * 4 + shift * COPY_BYTES + shift);
         }
         this.measureBounds(strip, character, attributes, tileCount);
-        strip.version = tiles.version;
+        strip.tileVersion = tiles.version;
         return strip;
     }
 
