@@ -15,10 +15,6 @@ const MIN_SETTLED_SEGMENT = 6;
  */
 
 function writeRamp(samples, start, end, firstSample, step) {
-    if (step === 0) {
-        samples.fill(firstSample, start, end);
-        return;
-    }
     for (let index = start, sample = firstSample; index < end; index++, sample += step) {
         samples[index] = sample;
     }
@@ -32,6 +28,8 @@ export class Channel {
     constructor() {
         /** The latest frame's samples, with a full scale of 1. */
         this.samples = new Float32Array(SAMPLES_PER_FRAME);
+        // Hermes does not cache the lookup of a typed array's method, which costs more than a short fill.
+        this.fillSamples = this.samples.fill.bind(this.samples);
         this.levelChanges = new Int32Array(SAMPLES_PER_FRAME);
         this.slopeChanges = new Int32Array(SAMPLES_PER_FRAME);
         /** A linked list from sample 0 on: for each sample that starts a segment, the sample that starts the next one. */
@@ -65,7 +63,7 @@ export class Channel {
 
     /** Turns the frame's changes into `samples`, through the output filter. */
     renderSamples() {
-        const {samples, levelChanges, slopeChanges, segmentEnds, state} = this;
+        const {samples, fillSamples, levelChanges, slopeChanges, segmentEnds, state} = this;
         let {previous, beforePrevious} = state;
         for (let index = 0, level = 0, slope = 0; index < SAMPLES_PER_FRAME;) {
             const end = segmentEnds[index];
@@ -79,7 +77,11 @@ export class Channel {
                 level += slope;
             } while (++index < filteredEnd);
             if (index < end) {
-                writeRamp(samples, index, end, previous * SETTLED_SCALE, slope * SETTLED_SCALE);
+                if (slope === 0) {
+                    fillSamples(previous * SETTLED_SCALE, index, end);
+                } else {
+                    writeRamp(samples, index, end, previous * SETTLED_SCALE, slope * SETTLED_SCALE);
+                }
                 level += slope * (end - index);
                 previous = level - slope;
                 beforePrevious = previous - slope;

@@ -18,13 +18,16 @@ export class Bitmap {
         this.words = new Int32Array(this.bytes.buffer, origin);
         // Eight pixels without bit 7 never form a NaN, so copying them as one double preserves every bit.
         this.octets = new Float64Array(this.bytes.buffer, origin);
+        // Hermes does not cache the lookup of a typed array's method, which costs as much as a short copy.
+        this.setBytes = this.bytes.set.bind(this.bytes);
+        this.fillOctets = this.octets.fill.bind(this.octets);
         this.viewsByRowCount = [];
     }
 
-    /** Copies whole rows to `targetBytes` with one `set`. Creating its source view costs three times the copy, so each view is kept. */
-    copyRows(top, rowCount, targetBytes, offset) {
+    /** Copies whole rows to the bitmap `target` with one `set`. Creating its source view costs three times the copy, so each view is kept. */
+    copyRows(top, rowCount, target, offset) {
         const views = (this.viewsByRowCount[rowCount] ??= []);
         const view = (views[top] ??= this.bytes.subarray(this.origin + top * this.stride, this.origin + (top + rowCount) * this.stride));
-        targetBytes.set(view, offset);
+        target.setBytes(view, offset);
     }
 }

@@ -29,6 +29,11 @@ export class LineScheduler {
         this.nextFrameStaleMask = 0;
     }
 
+    /** Returns whether the frame has neither begun nor any line to draw. */
+    isIdle() {
+        return this.staleMask === 0 && this.nextLine === 0;
+    }
+
     /** Draws the stale lines before `line` that this frame has not drawn yet. */
     advanceTo(line) {
         const {nextLine, staleMask} = this;

@@ -66,6 +66,9 @@ export class PixelPipeline {
     /** Draws the remaining lines, and returns whether any pixel was written in this frame. */
     finishFrame() {
         const {planePass, spritePass} = this;
+        if (this.changedUserMask === 0 && planePass.scheduler.isIdle() && spritePass.scheduler.isIdle()) {
+            return false;
+        }
         this.advanceSpritesTo(SCREEN_HEIGHT);
         planePass.scheduler.finishFrame();
         spritePass.scheduler.finishFrame();

@@ -119,7 +119,7 @@ export class PlaneViewport {
     /** Overwrites the lines from `top` up to `bottom`. What the screen does not show of the page lands in the padding around each line. */
     copyBand(target, top, bottom) {
         const {bitmap, height} = this.page;
-        bitmap.copyRows((top + this.scrollY) & (height - 1), bottom - top, target.bytes, target.origin + top * STRIDE - this.pageX);
+        bitmap.copyRows((top + this.scrollY) & (height - 1), bottom - top, target, target.origin + top * STRIDE - this.pageX);
     }
 
     /**

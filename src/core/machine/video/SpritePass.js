@@ -74,9 +74,9 @@ export class SpritePass {
 
     drawLines = (top, bottom) => {
         const {bitmap} = this.planePass;
-        const {bytes, stride} = this.frame;
+        const {frame} = this;
         for (let line = top; line < bottom; line += MAX_COPIED_ROWS) {
-            bitmap.copyRows(line, line + MAX_COPIED_ROWS < bottom ? MAX_COPIED_ROWS : bottom - line, bytes, line * stride);
+            bitmap.copyRows(line, line + MAX_COPIED_ROWS < bottom ? MAX_COPIED_ROWS : bottom - line, frame, line * frame.stride);
         }
         this.hasWritten = true;
         if (this.isVisible) {

@@ -131,7 +131,7 @@ export class TileCache {
             }
         } else {
             for (let row = firstRow; row < endRow; row++, index += step) {
-                targetOctets.fill(tileRows[row], index, index + repeatCount);
+                target.fillOctets(tileRows[row], index, index + repeatCount);
             }
         }
         this.userMasks[character] |= userBit;
