@@ -31,5 +31,8 @@ export const MAX_WORK_PER_FRAME = 500000;
 /** Bytes copied or compared in one unit of work. A statement is also one unit. */
 export const BYTES_PER_WORK_UNIT = 16;
 
+/** A statement counts as a further unit of work for each of this many expression nodes. */
+export const NODES_PER_WORK_UNIT = 16;
+
 /** Compiled expression nodes and variables. A statement is compiled once for each scope in which it runs. */
 export const MAX_CODE_UNITS = 500000;

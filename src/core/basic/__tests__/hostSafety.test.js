@@ -68,7 +68,9 @@ describe('a frame', () => {
         ['compared bytes', 'IF S$=S$ THEN A=1', 16],
         ['searched bytes', 'A=INSTR(S$,LEFT$(S$,99)+"B")', 16],
         ['tested sprites', 'A=SPRITE HIT(0)', 8000],
-        ['the length of a statement', `A=N${'+N'.repeat(640)}`, 25000],
+        ['the length of a statement', `A=N${'+N'.repeat(640)}`, 6250],
+        ['numbers converted to text', 'A$=STR$(0.1)', 31250],
+        ['text converted to numbers', 'A=VAL("0.1")', 31250],
     ])('counts %s as work', (_, statement, maxIterationCount) => {
         const {emulator} = runProgram(`${EARN_CYCLES}: ${BUILD_HALF_MEGABYTE}\nDO: N=N+1: ${statement}\nLOOP`, 1);
 

@@ -1,11 +1,13 @@
 import {BasicError, ErrorCode} from '../BasicError';
-import {MAX_STRING_LENGTH} from '../limits';
+import {BYTES_PER_WORK_UNIT, MAX_STRING_LENGTH} from '../limits';
 import {findSubstring} from '../runtime/findSubstring';
 import {formatNumber, parseNumber, toInteger} from '../runtime/numbers';
 import {SUBSTRING_ASSIGNMENTS} from './substringAssignments';
 
 const HEX_DIGIT_COUNT = 8;
 const BINARY_DIGIT_COUNT = 16;
+// Converting between a number and text costs few cycles, but may take the host as long as 16 statements.
+const CONVERSION_BYTES = 16 * BYTES_PER_WORK_UNIT;
 
 function checkCount(name, count) {
     if (count < 0) {
@@ -66,8 +68,13 @@ function formatBinary(runtime, value, width = 0) {
     return chargeString(runtime, (value & 0xffff).toString(2).padStart(width, '0'), BINARY_DIGIT_COUNT);
 }
 
+function formatDecimal(runtime, value) {
+    runtime.meter.chargeWork(CONVERSION_BYTES);
+    return chargeString(runtime, formatNumber(value));
+}
+
 function readNumber({meter}, text) {
-    meter.chargeWork(text.length);
+    meter.chargeWork(CONVERSION_BYTES + text.length);
     return parseNumber(text);
 }
 
@@ -83,7 +90,7 @@ export const STRING_COMMANDS = {
         {syntax: 'RIGHT$(text$, count)', run: getRightPart},
         {syntax: 'MID$(text$, position, count)', run: getMiddlePart},
         {syntax: 'INSTR(text$, search$[, position])', isInteger: true, run: findPosition},
-        {syntax: 'STR$(number)', run: (runtime, value) => chargeString(runtime, formatNumber(value))},
+        {syntax: 'STR$(number)', run: formatDecimal},
         {syntax: 'VAL(text$)', run: readNumber},
         {syntax: 'HEX$(number:trunc[, digits:0..8])', run: formatHex},
         {syntax: 'BIN$(number:trunc[, digits:0..16])', run: formatBinary},

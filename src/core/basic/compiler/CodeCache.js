@@ -1,4 +1,5 @@
-import {STATEMENT_FRACTION} from '../runtime/createDispatcher';
+import {NODES_PER_WORK_UNIT} from '../limits';
+import {COST_PER_WORK_UNIT} from '../runtime/createDispatcher';
 import {StatementCompiler} from './StatementCompiler';
 
 /** @typedef {() => Instruction} Execute Runs a statement and returns the instruction to continue with. */
@@ -7,8 +8,9 @@ import {StatementCompiler} from './StatementCompiler';
  * A statement as it runs in one scope.
  * @typedef {object} Instruction
  * @property {Execute} execute
- * @property {number} cost `cycles` plus STATEMENT_FRACTION.
+ * @property {number} cost `cycles` and `workUnits` in one number, for the dispatch loop.
  * @property {number} cycles
+ * @property {number} workUnits
  * @property {import('../parser/nodes').Statement} statement
  * @property {import('../runtime/Scope').Scope} scope
  * @property {number} definedLocals The `localBit` of each local that exists on every path that has reached this instruction so far.
@@ -71,7 +73,8 @@ export class CodeCache {
         const statement = this.runtime.program.statements[statementIndex];
         this.runtime.quota.addCodeUnits(statement.cycles);
         const cycles = statement.command.staticCycles ?? statement.cycles;
-        const instruction = {execute: null, cost: cycles + STATEMENT_FRACTION, cycles, statement, scope, definedLocals};
+        const workUnits = 1 + Math.floor(cycles / NODES_PER_WORK_UNIT);
+        const instruction = {execute: null, cost: cycles + workUnits * COST_PER_WORK_UNIT, cycles, workUnits, statement, scope, definedLocals};
         this.deferCompilation(instruction);
         scope.instructions.set(statementIndex, instruction);
         return instruction;

@@ -1,8 +1,8 @@
+import {BasicError, ErrorCode} from '../BasicError';
 import {NodeKind} from '../parser/nodes';
 import {createStackOverflowError} from '../runtime/CallStack';
 import {compileArgument} from './arguments';
 import {compileElementRead, compileElementReference} from './elements';
-import {addGuards} from './guards';
 import {compileFunctionRun, compileStatementRun} from './invokers';
 import {createConstant, createOperand} from './operand';
 import {compileBinary, compileUnary} from './operators';
@@ -20,6 +20,15 @@ import {compileScalarRead, compileScalarReference} from './scalars';
  * @property {() => number} locate Creates or checks the variable, and evaluates its indices.
  * @property {Float32Array | string[] | null} cell If set, the value is always `cell[0]` and `locate` need not be called.
  */
+
+function forbidInHandler(state, name, execute) {
+    return () => {
+        if (state.interruptedInstruction !== null) {
+            throw new BasicError(ErrorCode.NOT_ALLOWED_IN_HANDLER, {name});
+        }
+        return execute();
+    };
+}
 
 /** Compiles one statement for one scope. Operands must be compiled in their order of evaluation, since each may prove that a local exists. */
 export class StatementCompiler {
@@ -40,7 +49,7 @@ export class StatementCompiler {
     compileStatement() {
         const {command, args} = this.statement;
         const execute = command.compile ? command.compile(this, ...args) : compileStatementRun(this, command, this.compileArguments(command, args));
-        return addGuards(this.runtime, this.statement, execute);
+        return command.isForbiddenInHandler ? forbidInHandler(this.runtime.state, command.name, execute) : execute;
     }
 
     /**

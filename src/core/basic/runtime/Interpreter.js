@@ -110,7 +110,7 @@ export class Interpreter {
         state.instruction = this.runtime.callStack.push(handler);
     }
 
-    // A statement costs at least a cycle, so a slice of n static cycles exceeds neither n cycles nor n units of work before its last statement.
+    // A statement has no more units of work than cycles, so a slice of n static cycles exceeds neither n cycles nor n units before its last statement.
     runStatements() {
         const {state, meter, observer} = this;
         const isResuming = state.isSuspended;
@@ -147,7 +147,7 @@ export class Interpreter {
             const previousCycles = cycles;
             canSuspend = true;
             meter.cycles = cycles + instruction.cycles;
-            meter.work++;
+            meter.work += instruction.workUnits;
             // A jump to itself spends the whole slice at once.
             meter.dispatcher.setSliceLimit(isWatched ? 0 : CYCLES_PER_FRAME - cycles);
             instruction = instruction.execute();

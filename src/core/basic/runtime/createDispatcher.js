@@ -1,8 +1,8 @@
 /**
- * An instruction's cost is its static cycles plus this fraction, so one sum counts both cycles and statements.
- * A slice has fewer than 2^20 statements, so the fractions never add up to a cycle.
+ * An instruction's cost is its static cycles plus this fraction for each unit of work, so one sum counts both.
+ * A slice has fewer than 2^20 units, so the fractions never add up to a cycle.
  */
-export const STATEMENT_FRACTION = 2 ** -20;
+export const COST_PER_WORK_UNIT = 2 ** -20;
 
 /**
  * The dispatch loop. It runs a slice: the statements up to a limit of static cycles, which a running statement may lower.
@@ -27,7 +27,7 @@ export function createDispatcher(state, meter) {
                 const cycles = cost | 0;
                 state.instruction = instruction;
                 meter.cycles += cycles;
-                meter.work += (cost - cycles) / STATEMENT_FRACTION;
+                meter.work += (cost - cycles) / COST_PER_WORK_UNIT;
             }
         },
         getSliceLimit: () => sliceLimit,
