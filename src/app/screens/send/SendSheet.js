@@ -26,15 +26,17 @@ export function SendSheet({programId, visible, onClose}) {
     const {programStore, fileSharer, apiBaseUrl} = useServices();
     const isPublished = Boolean(useProgramSummary(programId)?.publishedItemId);
     const {showToast} = useToast();
-    const checkLinkSize = useCallback(
-        async () => visible && encodeProgramLink(await programStore.loadProgram(programId)) === null,
+    const loadLink = useCallback(
+        async () => (visible ? encodeProgramLink(await programStore.loadProgram(programId)) : undefined),
         [programId, programStore, visible],
     );
-    const isTooLargeForLink = useAsyncResult(checkLinkSize).value;
+    const {value: link} = useAsyncResult(loadLink);
+    const isTooLargeForLink = link === null;
 
     const shareArchive = (program) => fileSharer.shareFile({fileName: `${program.name}.dotcade`, mimeType: MIME_TYPE, bytes: encodeArchive(program)});
     const shareNxFile = (program) => fileSharer.shareFile({fileName: `${program.name}.nx`, mimeType: MIME_TYPE, bytes: encodeUtf8(formatNxText(program))});
-    const shareLink = (program) => fileSharer.shareLink(encodeProgramLink(program));
+    // `link` is undefined while `loadLink` is pending and after it has failed.
+    const shareLink = (program) => fileSharer.shareLink(link ?? encodeProgramLink(program));
     const shareGalleryLink = (program) => fileSharer.shareLink(buildGalleryLink(apiBaseUrl, program.publishedItemId));
 
     async function sendProgram(shareProgram) {
