@@ -1,6 +1,17 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {Image, PixelRatio, StyleSheet, View} from 'react-native';
+import {useAsyncResult} from 'app/hooks/useAsyncResult';
 import {useServices} from 'app/providers/ServicesProvider';
+
+function EnlargedImage({uri, pixelWidth, resizeMode, fallback}) {
+    const {imageScaler} = useServices();
+    const {value: enlargedUri, error} = useAsyncResult(useCallback(() => imageScaler.enlargeImage(uri, pixelWidth), [imageScaler, pixelWidth, uri]));
+
+    if (error) {
+        return fallback;
+    }
+    return enlargedUri && <Image source={{uri: enlargedUri}} resizeMode={resizeMode} fadeDuration={0} style={StyleSheet.absoluteFill} />;
+}
 
 /**
  * Shows pixel art without smoothing, centred in the box that `style` gives it.
@@ -12,32 +23,20 @@ import {useServices} from 'app/providers/ServicesProvider';
  * @param {import('react').ReactNode} [props.fallback] Shown if the picture cannot be loaded.
  */
 export function PixelImage({uri, label, resizeMode = 'contain', fallback, style}) {
-    const {imageScaler} = useServices();
     const [pixelWidth, setPixelWidth] = useState(0);
-    const [result, setResult] = useState({});
 
-    useEffect(() => {
-        let isCurrent = true;
-        if (pixelWidth > 0) {
-            imageScaler.enlargeImage(uri, pixelWidth).then(
-                (enlargedUri) => isCurrent && setResult({enlargedUri}),
-                (error) => isCurrent && setResult({error}),
-            );
+    // A hidden screen reports a width of 0, and keeps its picture.
+    function handleLayout({nativeEvent: {layout}}) {
+        if (layout.width > 0) {
+            setPixelWidth(PixelRatio.getPixelSizeForLayoutSize(layout.width));
         }
-        return () => {
-            isCurrent = false;
-        };
-    }, [imageScaler, pixelWidth, uri]);
+    }
 
     const accessibilityProps = label ? {accessible: true, role: 'img', 'aria-label': label} : {'aria-hidden': true};
 
     return (
-        <View
-            style={[styles.box, style]}
-            onLayout={({nativeEvent}) => setPixelWidth(PixelRatio.getPixelSizeForLayoutSize(nativeEvent.layout.width))}
-            {...accessibilityProps}>
-            {result.enlargedUri && <Image source={{uri: result.enlargedUri}} resizeMode={resizeMode} fadeDuration={0} style={StyleSheet.absoluteFill} />}
-            {result.error && fallback}
+        <View style={[styles.box, style]} onLayout={handleLayout} {...accessibilityProps}>
+            {pixelWidth > 0 && <EnlargedImage uri={uri} pixelWidth={pixelWidth} resizeMode={resizeMode} fallback={fallback} />}
         </View>
     );
 }
