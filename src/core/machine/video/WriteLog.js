@@ -41,6 +41,7 @@ export class WriteLog {
         this.entries = [];
         this.entryCount = 0;
         this.previousEntryCount = 0;
+        /** Whether each entry so far has the line and span of the previous frame's entry at its index. */
         this.hasSameSpans = false;
         this.areOverwriteLinesValid = false;
         /** The lines above this one may differ from the previous frame. */
@@ -50,6 +51,7 @@ export class WriteLog {
     /** Records the words of memory from index `start` up to `end`, which lie in one block. A full log is replayed first. */
     append(line, start, end) {
         if (this.entryCount === MAX_ENTRY_COUNT) {
+            // Neither part of a split frame can be compared with the previous frame.
             this.discardHistory();
             this.replay();
             this.discardHistory();
@@ -137,13 +139,14 @@ export class WriteLog {
         return SCREEN_HEIGHT;
     }
 
-    /** Visits the entries of the next frame and of this one backwards, so each one is preceded by the entry that overwrites it. */
+    /** Sets each entry's `overwriteLine`. The first pass covers the next frame, which overwrites the last entry of each span. */
     findOverwriteLines() {
         const linesBySpan = new Map();
         for (const frameStartLine of [SCREEN_HEIGHT, 0]) {
             for (let index = this.entryCount - 1; index >= 0; index--) {
                 const entry = this.entries[index];
-                const spanKey = entry.start * MAX_ENTRY_WORDS + entry.end - entry.start;
+                // A span has from 0 to MAX_ENTRY_WORDS words.
+                const spanKey = entry.start * (MAX_ENTRY_WORDS + 1) + entry.end - entry.start;
                 entry.overwriteLine = linesBySpan.get(spanKey);
                 linesBySpan.set(spanKey, frameStartLine + entry.line);
             }

@@ -9,13 +9,27 @@ const STILL_RASTER_EFFECT = `
     SUB SHEAR: SCROLL 0,RASTER,0: END SUB`;
 const SETTLING_FRAME_COUNT = 5;
 
-function createSettledEmulator() {
-    const emulator = new Emulator({sourceCode: STILL_RASTER_EFFECT});
+function createSettledEmulator(sourceCode = STILL_RASTER_EFFECT) {
+    const emulator = new Emulator({sourceCode});
     while (emulator.frameCount < SETTLING_FRAME_COUNT) {
         emulator.runFrame();
     }
     return emulator;
 }
+
+it('redraws a whole row that is followed by an empty write to its second word', () => {
+    const emulator = createSettledEmulator(`
+        ON RASTER CALL WRITENOTHING
+        DO: BG FILL 0,5 TO 31,5 CHAR 225+TIMER: WAIT VBL: LOOP
+        SUB WRITENOTHING
+            IF RASTER=8 THEN TEXT 2,5,CHR$(1)+CHR$(1)+CHR$(1)+CHR$(1)
+        END SUB`);
+    const previousColors = convertFrameToColors(emulator.frame);
+
+    emulator.runFrame();
+
+    expect(convertFrameToColors(emulator.frame)).not.toEqual(previousColors);
+});
 
 describe('a raster effect that repeats in every frame', () => {
     it('draws nothing', () => {
