@@ -31,8 +31,8 @@ const defaultConfig = getDefaultConfig(__dirname);
 const ignoredPatterns = IGNORED_DIRECTORIES.map((directory) => new RegExp(`^${escapeStringRegexp(path.join(__dirname, directory, path.sep))}`));
 
 module.exports = mergeConfig(defaultConfig, {
-    // A cached transform depends on the variable that Babel inlines and on Babel's configuration, and Metro tracks neither.
-    cacheVersion: JSON.stringify([process.env.DOTCADE_API_URL, require('./babel.config')]),
+    // A cached transform depends on the variable that Babel inlines, on Babel's configuration and on our plugin, and Metro tracks none of them.
+    cacheVersion: JSON.stringify([process.env.DOTCADE_API_URL, require('./babel.config'), String(require('./scripts/bindImportsOnce'))]),
     resolver: {blockList: [defaultConfig.resolver.blockList, ignoredPatterns].flat()},
     transformer: {getTransformOptions},
 });

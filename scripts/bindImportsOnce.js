@@ -15,7 +15,8 @@ module.exports = function bindImportsOnce({template, types}) {
                         specifier.local = program.scope.generateUidIdentifier(local.name);
                         return template.statement.ast`const ${local} = ${types.cloneNode(specifier.local)};`;
                     });
-                program.node.body.unshift(...constants);
+                const lastImportIndex = declarations.at(-1)?.key ?? -1;
+                program.node.body.splice(lastImportIndex + 1, 0, ...constants);
                 program.scope.crawl();
             },
         },
