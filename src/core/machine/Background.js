@@ -57,11 +57,11 @@ export class Background {
         const {plane, attributes} = this.state;
         const {cells} = this.memory;
         const address = getCellAddress(plane, x, y);
-        const previousCell = cells[address / 2];
+        const previousCell = cells[address / CELL_BYTES];
         const cell = (character === undefined ? previousCell & CHARACTER_MASK : character) | (attributes << 8);
         if (cell !== previousCell) {
-            cells[address / 2] = cell;
-            this.memory.dirtyBlocks.addSpan(address, address + 2);
+            cells[address / CELL_BYTES] = cell;
+            this.memory.dirtyBlocks.addSpan(address, address + CELL_BYTES);
         }
     };
 

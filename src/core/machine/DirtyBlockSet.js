@@ -24,7 +24,7 @@ export class DirtyBlockSet {
         this.hasColorWrite = false;
         /** Covers the display register and the scroll registers. */
         this.hasDisplayWrite = false;
-        /** The address after the highest one that was added since start-up. It outlasts `clear`. */
+        /** No sprite register from this address on has been written. It outlasts `clear`. */
         this.writtenEnd = 0;
         this.blocks = new Array(COLORS_START >> SPRITE_BLOCK_SHIFT).fill(null);
         this.createBlocks(CHARACTERS_START, WORKING_RAM_START, GRAPHICS_BLOCK_BYTES);

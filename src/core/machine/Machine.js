@@ -56,7 +56,7 @@ export class Machine {
         this.diskDrive = new DiskDrive(memory, rom, {attachedDisk, isToolRun, onDiskSave, onDiskFull});
         this.audio = new AudioChip(memory);
         this.video = new VideoChip(memory);
-        // The video chip has marked all of its memory, although start-up writes no sprite.
+        // VideoChip's constructor marks all video memory. No sprite has been written yet, so CollisionDetector can skip them all.
         memory.dirtyBlocks.writtenEnd = SPRITES_START;
 
         // All mutable state outside memory. Each record holds only primitives and immutable values, so a shallow copy preserves it.

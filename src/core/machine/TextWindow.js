@@ -62,8 +62,10 @@ export class TextWindow {
         if (signCount > 0) {
             setCell(x, y, (characterOffset + MINUS_CODE) & 0xff);
         }
-        for (let index = Math.min(digitCount, PLANE_SIDE) - 1, rest = Math.abs(value); index >= 0; index--, rest = (rest / 10) | 0) {
-            setCell(x + signCount + index, y, (characterOffset + ZERO_CODE + (rest % 10)) & 0xff);
+        let remainingValue = Math.abs(value);
+        for (let index = Math.min(digitCount, PLANE_SIDE) - 1; index >= 0; index--) {
+            setCell(x + signCount + index, y, (characterOffset + ZERO_CODE + (remainingValue % 10)) & 0xff);
+            remainingValue = (remainingValue / 10) | 0;
         }
         return digitCount * CELL_CYCLES;
     }

@@ -38,8 +38,13 @@ describe('an expression', () => {
         expect(runProgram('DIM A(1,2,3): I=8: TRACE A(0,I,9)').error.parameters).toEqual({name: 'A', index: '8', max: 2});
     });
 
-    it('raises 2 to whole, fractional, negative and large powers', () => {
-        expect(runProgram('FOR I=1 TO 4: READ N: TRACE 2^N: NEXT: DATA 7,0.5,-1,20').output).toEqual(['128', '1.414214', '0.5', '1048576']);
+    it.each([
+        [7, '128'],
+        [0.5, '1.414214'],
+        [-1, '0.5'],
+        [20, '1048576'],
+    ])('raises 2 to the power of %d', (exponent, expected) => {
+        expect(runProgram(`N=${exponent}: TRACE 2^N`).output).toEqual([expected]);
     });
 
     it.each([-1, 0, 9, 2147483520])('draws the same random number for a constant and a variable maximum of %i', (max) => {

@@ -57,7 +57,7 @@ function compileValueArgument(compiler, node, {cell}) {
     return {bind, cell};
 }
 
-/** Returns the `cell` that the argument always passes, or null, and `bind`, which does the rest of passing it to `parameter`, or null. */
+/** Returns `cell`, the storage that the argument always passes or null if that varies, and `bind`, which runs on each call or is null if the cell suffices. */
 function compileCallArgument(compiler, {node, isReference}, parameter) {
     if (node.kind === NodeKind.ARRAY) {
         return compileArrayArgument(compiler, node, parameter);

@@ -6,6 +6,8 @@ import {createConstant, createOperand, MAX_EXACT_INTEGER, specialize, specialize
 /** @typedef {import('./operand').Operand} Operand */
 
 const {fround} = Math;
+// Only the integers from 0 to 15 are unchanged by this mask.
+const SMALL_EXPONENT_MASK = 15;
 
 /** @type {Object<string, import('./operand').Shapes>} */
 const SHAPES = {
@@ -74,7 +76,7 @@ function raiseToPower(base, exponent) {
 function compilePowerOfTwo({evaluate}) {
     return () => {
         const exponent = evaluate();
-        return (exponent & 15) === exponent ? 1 << exponent : fround(2 ** exponent);
+        return (exponent & SMALL_EXPONENT_MASK) === exponent ? 1 << exponent : fround(2 ** exponent);
     };
 }
 
@@ -186,6 +188,7 @@ export function compileBinary(runtime, node, left, right) {
         return compileConcatenation(runtime, left.evaluate, right.evaluate);
     }
     const result = compileArithmetic(node, left, right);
+    // A right operand of magnitude below 1 may be a zero divisor, whose error must be raised at run time.
     const isFoldable = left.constant !== undefined && Math.abs(right.constant) >= 1;
     return isFoldable ? createConstant(result.evaluate()) : result;
 }

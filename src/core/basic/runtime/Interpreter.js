@@ -110,7 +110,7 @@ export class Interpreter {
         state.instruction = this.runtime.callStack.push(handler);
     }
 
-    // A statement has no more units of work than cycles, so a slice of n static cycles exceeds neither n cycles nor n units before its last statement.
+    // Apart from INPUT, which yields, a statement has no more units of work than cycles. So a slice of n static cycles starts no statement beyond n of either.
     runStatements() {
         const {state, meter, observer} = this;
         const isResuming = state.isSuspended;

@@ -14,7 +14,7 @@ export class Scope {
     /** @param {import('./MemoryQuota').MemoryQuota} quota */
     constructor(quota) {
         this.isActive = false;
-        /** The argument of the latest `bindCells`, while its effect lasts. */
+        /** The cells of the latest `bindCells` call, or null after `releaseVariables`. */
         this.boundCells = null;
         /** @type {Variable[]} */
         this.locals = [];

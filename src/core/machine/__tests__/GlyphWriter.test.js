@@ -28,7 +28,7 @@ describe('after a text has been cached', () => {
         ['it in a narrower window', 'GAME OVER', ({text}) => text.setWindow(0, 0, 5, 5, 0)],
         ['it in another palette', 'GAME OVER', ({background}) => background.setAttributes(7, 3)],
         ['it in another font', 'GAME OVER', ({text}) => text.setFontBase(200)],
-    ])('printing %s gives what it gives on a new machine', (_, text, configure) => {
+    ])('printing %s produces the same memory and picture as on a new machine', (_, text, configure) => {
         const machines = [createMachineWithCachedText(0, 'GAME OVER'), new Machine()];
         machines.forEach(configure);
 

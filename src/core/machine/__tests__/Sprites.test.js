@@ -34,7 +34,7 @@ describe('Sprites', () => {
         expect([sprites.checkCollision(0, 0, 63), sprites.state.lastHit]).toEqual([true, 2]);
     });
 
-    it('finds the last sprite when a memory command has placed it', () => {
+    it('finds the last sprite when a memory command has written its registers', () => {
         const {memory, sprites} = new Machine();
         memory.writeByte(CHARACTERS_START + DOT * CHARACTER_BYTES, 0x80);
         sprites.set(0, 5, 5, DOT);

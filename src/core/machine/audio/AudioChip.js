@@ -21,9 +21,9 @@ export class AudioChip {
             addToLeft(index, levelChange, slopeChange);
             addToRight(index, levelChange, slopeChange);
         };
-        this.stereoOutputs = [discardChange, addToLeft, addToRight, addToBoth];
+        this.stereoOutputsByMix = [discardChange, addToLeft, addToRight, addToBoth];
         /** If no voice is panned, only the left channel is drawn, and the right one is a copy. */
-        this.monoOutputs = [discardChange, null, null, addToLeft];
+        this.monoOutputsByMix = [discardChange, null, null, addToLeft];
         /** Whether a voice has ever been active. Until then the channels are silent, and most programs never play a note. */
         this.hasStarted = false;
     }
@@ -40,7 +40,7 @@ export class AudioChip {
             isStereo = voices[index].isPanned();
         }
         for (let index = 0; index < VOICE_COUNT; index++) {
-            voices[index].renderFrame(isStereo ? this.stereoOutputs : this.monoOutputs);
+            voices[index].renderFrame(isStereo ? this.stereoOutputsByMix : this.monoOutputsByMix);
         }
         leftChannel.renderSamples();
         if (isStereo) {

@@ -19,12 +19,12 @@ const FREQUENCY_DEPTHS = [0, 1, 2, 4, 6, 9, 12, 17, 24, 34, 48, 67, 93, 131, 183
  * Phases and levels are fixed-point integers below 2^28, because Hermes allocates to store any other number in a property.
  * @typedef {object} VoiceState
  * @property {number} phase The oscillator's phase.
- * @property {number} noiseIndex The oscillator's position in SHIFT_REGISTER_SEQUENCE.
+ * @property {number} noiseIndex The oscillator's index in SHIFT_REGISTER_SEQUENCE.
  * @property {number} stage An `EnvelopeStage`.
  * @property {number} level The envelope's level.
  * @property {number} remainingFrames Frames until the timeout closes the gate.
  * @property {number} lfoPhase
- * @property {number} lfoNoiseIndex The LFO's position in it.
+ * @property {number} lfoNoiseIndex The LFO's index in SHIFT_REGISTER_SEQUENCE.
  * @property {boolean} isLfoFinished Whether a one-shot LFO has reached its end.
  */
 

@@ -36,7 +36,7 @@ export class PixelPipeline {
      * Applies the words from index `start` up to `end` of memory from `line` on. Word `index` is `source[index + offset]`.
      * The words are part of one block of `DirtyBlockSet`, or the two from DISPLAY_WORD on.
      */
-    applyWords = (line, start, end, source, offset) => {
+    applyWords(line, start, end, source, offset) {
         if (start >= DISPLAY_WORD) {
             this.applyDisplayRegisters(line, source[start + offset] & ~this.hiddenLayers, source[start + offset + 1]);
             return;
@@ -52,7 +52,7 @@ export class PixelPipeline {
                 return;
             }
         }
-    };
+    }
 
     /** Leaves the lines from `top` up to `bottom` as the previous frame drew them. */
     skipLines(top, bottom) {

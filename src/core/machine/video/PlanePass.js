@@ -53,7 +53,7 @@ export class PlanePass {
         }
     }
 
-    /** A row's revision may wrap while a line is not visited, so the line's keys are discarded. */
+    /** A row's revision may wrap while a line is skipped. Discarding the line's front key forces its next redraw. */
     skipLines(top, bottom) {
         this.scheduler.skipTo(bottom);
         this.frontKeys.fill(NO_KEY, top, bottom);

@@ -74,7 +74,8 @@ describe('AudioChip', () => {
 
         audio.renderFrame();
 
-        expect([computeRms(audio.left) > 0.05, audio.right]).toEqual([true, audio.left]);
+        expect(computeRms(audio.left)).toBeGreaterThan(0.05);
+        expect(audio.right).toEqual(audio.left);
     });
 
     it.each([A4, HIGHEST_PITCH])('keeps clocking the noise of pitch %i while its volume is 0', (pitch) => {
