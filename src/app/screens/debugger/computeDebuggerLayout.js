@@ -8,6 +8,8 @@ const PAD_MARGIN = 2;
 const MIN_PAD_SIZE = 70;
 const MIN_PAD_SHARE = 0.2;
 const MAX_PAD_SIZE = 150;
+// At this height, A and B are each 44 points across.
+const MIN_ACTION_BUTTONS_HEIGHT = 100;
 const MAX_KEYBOARD_HEIGHT = 248;
 const KEYBOARD_HEIGHT_SHARES = {portrait: 0.32, landscape: 0.53};
 const LANDSCAPE_DEVICE_SHARE = 0.42;
@@ -19,12 +21,17 @@ function computeScreenRect(area, pixelRatio) {
     return {...size, left: roundToPixel(area.left + (area.width - size.width) / 2, pixelRatio), top: roundToPixel(area.top + BEZEL, pixelRatio)};
 }
 
+function centerRect(area, width, height) {
+    return {left: Math.round(area.left + (area.width - width) / 2), top: Math.round(area.top + (area.height - height) / 2), width, height};
+}
+
 /** Centres the d-pad in `area`, and A and B in its copy at `rightAreaLeft`. */
 function computePadRects(area, rightAreaLeft) {
     const size = Math.floor(Math.min(area.width - 2 * PAD_MARGIN, area.height, MAX_PAD_SIZE));
-    const pad = {top: Math.round(area.top + (area.height - size) / 2), width: size, height: size};
-    const inset = (area.width - size) / 2;
-    return {dpad: {...pad, left: Math.round(area.left + inset)}, actionButtons: {...pad, left: Math.round(rightAreaLeft + inset)}};
+    return {
+        dpad: centerRect(area, size, size),
+        actionButtons: centerRect({...area, left: rightAreaLeft}, size, Math.max(size, MIN_ACTION_BUTTONS_HEIGHT)),
+    };
 }
 
 function computePortraitLayout({width, height, insets, pixelRatio, controls}) {

@@ -29,7 +29,7 @@ export function Gamepad({layout, input, latchedBits = 0, isVisible, isPlaying, o
                 <DPad key={controlKey} size={dpad.width} input={input} latchedBits={latchedBits} />
             </SlidingView>
             <SlidingView rect={actionButtons} isVisible={isVisible}>
-                <ActionButtons key={controlKey} size={actionButtons.width} input={input} latchedBits={latchedBits} />
+                <ActionButtons key={controlKey} width={actionButtons.width} height={actionButtons.height} input={input} latchedBits={latchedBits} />
             </SlidingView>
             {speaker && (
                 <SlidingView rect={speaker} isVisible={isVisible}>
