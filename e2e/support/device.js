@@ -33,3 +33,27 @@ export async function receiveSharedFile(page, button) {
 export function setFileWritesFailing(page, shouldFail) {
     return page.evaluate((value) => (window.shouldFailFileWrites = value), shouldFail);
 }
+
+/**
+ * Leaves every later read of the file system pending, so that a screen stays in its loading state.
+ * @param {Page} page
+ */
+export function blockFileReads(page) {
+    return page.evaluate(() => {
+        window.fileReadBarrier = new Promise(() => {});
+    });
+}
+
+/**
+ * Multiplies the size of the text now in the page by `fontScale`, as the phone's text size setting would.
+ * @param {Page} page
+ * @param {number} fontScale
+ */
+export function scaleText(page, fontScale) {
+    return page.locator('[dir=auto]').evaluateAll((elements, scale) => {
+        for (const element of elements) {
+            const {fontSize, lineHeight} = window.getComputedStyle(element);
+            Object.assign(element.style, {fontSize: `calc(${fontSize} * ${scale})`, lineHeight: `calc(${lineHeight} * ${scale})`});
+        }
+    }, fontScale);
+}

@@ -4,6 +4,7 @@ import {InMemoryFileSystem} from 'test/storage/InMemoryFileSystem';
 /**
  * Keeps files in IndexedDB, with a copy in memory because `getFileUri` is synchronous.
  * While `window.shouldFailFileWrites` is true, each write fails as on a full disk; `window.shouldFailFileReads` does the same for reads.
+ * Each read first awaits `window.fileReadBarrier`, if that is a promise.
  * @returns {import('core/ports/fileSystem').FileSystem}
  */
 export function createBrowserFileSystem() {
@@ -19,6 +20,7 @@ export function createBrowserFileSystem() {
 
         async readFile(path) {
             await cacheLoaded;
+            await window.fileReadBarrier;
             if (window.shouldFailFileReads) {
                 throw new Error(`EIO: i/o error, read '${path}'`);
             }
