@@ -1,4 +1,4 @@
-import {setFileWritesFailing} from '../support/device';
+import {blockFileReads, setFileWritesFailing} from '../support/device';
 import {chooseEditorMenuItem, createProgram, getCodeField, pasteText, toggleBreakpoint} from '../support/editor';
 import {getProgramCards, receiveProgram, waitForImportToastToClose} from '../support/library';
 import {getButton, pressSheetButton} from '../support/locators';
@@ -109,6 +109,15 @@ test('a failed save and the longest names', {tag: '@layout'}, async ({page, capt
 test('a read-only program', {tag: '@layout'}, async ({page, captureScreen}) => {
     await openExampleSource(page);
     await captureScreen('editor-read-only');
+});
+
+test('a program that is loading', async ({page, captureScreen}) => {
+    await receiveProgram(page, {name: 'Hop Hill'});
+    await waitForImportToastToClose(page);
+    await blockFileReads(page);
+    await getProgramCards(page).getByText('Hop Hill').click();
+    await page.getByText('Opening…').waitFor();
+    await captureScreen('editor-loading');
 });
 
 test('a program whose files are damaged', async ({page, captureScreen}) => {

@@ -1,9 +1,9 @@
 import {buildPng, buildSheetEntry, Color} from 'test/assets/assetBuilders';
 import {buildEntry} from 'test/storage/programBuilders';
 import {getConsoleScreen, tapConsole, waitForTicks} from '../support/console';
-import {chooseFile} from '../support/device';
+import {blockFileReads, chooseFile} from '../support/device';
 import {chooseEditorMenuItem, runProgram} from '../support/editor';
-import {readExample, receiveProgram, waitForImportToastToClose} from '../support/library';
+import {getProgramCards, readExample, receiveProgram, waitForImportToastToClose} from '../support/library';
 import {getButton, pressSheetButton} from '../support/locators';
 import {expect, test} from '../support/test';
 import {BYTE_TOOL, Control, createAssetPack, expectToolText, openAddSheet, openProgram} from './support';
@@ -144,6 +144,15 @@ test('empty pack and pictures', async ({page, captureScreen}) => {
     await waitForSheet(page, 'Replace entry 2?');
     await page.getByText(/^Added/).waitFor({state: 'hidden'});
     await captureScreen('data-replace');
+});
+
+test('a pack that is loading', async ({page, captureScreen}) => {
+    await receiveProgram(page, MEADOW_TILES);
+    await waitForImportToastToClose(page);
+    await blockFileReads(page);
+    await getProgramCards(page).getByText(MEADOW_TILES.name).click();
+    await page.getByText('Opening…').waitFor();
+    await captureScreen('data-loading');
 });
 
 test('a disk that exceeds ROM', async ({page, captureScreen}) => {

@@ -4,6 +4,7 @@ import {useState, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BottomBar, Button, ButtonRow, Header, IconButton, LoadStateView, Screen, ScrollContent, StateView} from 'app/components';
 import {useServices} from 'app/providers/ServicesProvider';
+import {UnloadedProgramHeader} from 'app/screens/library/UnloadedProgramHeader';
 import {DataSheets} from './DataSheets';
 import {DiskSection} from './DiskSection';
 import {ToolCards} from './ToolCards';
@@ -71,7 +72,7 @@ export function ProgramDataScreen({route}) {
     }
     return (
         <Screen>
-            <Header />
+            <UnloadedProgramHeader programId={route.params.programId} isLoading={!error} />
             {isDeleted ? (
                 <DeletedState />
             ) : (

@@ -1,7 +1,8 @@
 import {FileX} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
 import {getProgramKey} from 'core/program/programRef';
-import {Header, LoadStateView, Screen} from 'app/components';
+import {LoadStateView, Screen} from 'app/components';
+import {UnloadedProgramHeader} from 'app/screens/library/UnloadedProgramHeader';
 import {EditorWorkspace} from './EditorWorkspace';
 import {useOpenProgram} from './hooks/useOpenProgram';
 
@@ -14,7 +15,7 @@ function ProgramEditor({programRef}) {
     }
     return (
         <Screen>
-            <Header />
+            <UnloadedProgramHeader programId={programRef.id} isLoading={!error} />
             <LoadStateView
                 error={error}
                 icon={FileX}
