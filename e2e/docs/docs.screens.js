@@ -1,3 +1,4 @@
+import {scaleText} from '../support/device';
 import {getButton, getHeading, selectTab} from '../support/locators';
 import {test} from '../support/test';
 import {finishChapters, getResults, openByTitle, searchDocs} from './support';
@@ -23,6 +24,12 @@ test('tabs @layout', async ({page, captureScreen}) => {
     await captureScreen('docs-reference');
     await selectTab(page, 'Examples');
     await captureScreen('docs-examples');
+});
+
+test('large text @layout', async ({page, captureScreen}) => {
+    await getHeading(page, 'Docs').waitFor();
+    await scaleText(page, 1.3);
+    await captureScreen('docs-large-text');
 });
 
 test('search and command @layout', async ({page, captureScreen}) => {

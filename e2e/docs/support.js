@@ -16,7 +16,7 @@ export function getResults(page) {
  * @param {string} query
  */
 export function searchDocs(page, query) {
-    return page.getByRole('searchbox', {name: 'Search commands and lessons'}).fill(query);
+    return page.getByRole('searchbox', {name: 'Search the Docs'}).fill(query);
 }
 
 /**
