@@ -1,5 +1,5 @@
 import {expectConsoleText} from '../support/console';
-import {setFileWritesFailing} from '../support/device';
+import {scaleText, setFileWritesFailing} from '../support/device';
 import {expectEditorText, runProgram, setEditorText} from '../support/editor';
 import {chooseProgramAction, getProgramCards} from '../support/library';
 import {getButton, pressSheetButton} from '../support/locators';
@@ -114,6 +114,21 @@ test.describe('an edit that arrives while the Editor is open', {tag: '@sync'}, (
 
         await expect(getConflictDialog(page)).toBeVisible();
     });
+});
+
+test('the conflict dialog shows its dates under a notice at 320 points and 130% text size', {tag: '@sync'}, async ({page}) => {
+    await page.setViewportSize({width: 320, height: 548}); // 568 without the status bar.
+    await editOfflineOnBoth({page, otherPage, name: NAME}, 'PRINT "THIS"', 'PRINT "OTHER"');
+    await getConflictDialog(page).waitFor();
+    await editProgram(otherPage, NAME, 'PRINT "AGAIN"');
+    await expectBadge(otherPage, NAME, 'Synced');
+    await returnToApp(page);
+    await page.getByText('changed it again').waitFor();
+
+    await scaleText(page, 1.3);
+
+    const dates = getConflictDialog(page).getByText(/\d\d:\d\d$/);
+    await expect(dates.last()).toBeInViewport({ratio: 1});
 });
 
 test('a deletion says that it goes from all devices, and does', {tag: '@sync'}, async ({page}) => {

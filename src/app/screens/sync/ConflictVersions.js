@@ -58,7 +58,8 @@ export function ConflictVersions({conflict: {local, remote}}) {
 
 const styles = StyleSheet.create({
     versions: {flexDirection: 'row', gap: 12},
-    version: {flex: 1, padding: 6},
+    // The details are above the thumbnail, so that with large text the sheet's footer does not cut off the date.
+    version: {flex: 1, flexDirection: 'column-reverse', padding: 6},
     landscapeVersion: {flexDirection: 'row', alignItems: 'center', gap: 6},
     thumbnail: {borderRadius: 10},
     landscapeThumbnail: {width: 90},
