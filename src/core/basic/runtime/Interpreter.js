@@ -137,6 +137,7 @@ export class Interpreter {
         let {instruction} = state;
         let {cycles} = meter;
         let canSuspend = !isResuming;
+        meter.dispatcher.setSliceLimit(0);
         while (!state.hasYielded && cycles < CYCLES_PER_FRAME && meter.work < MAX_WORK_PER_FRAME) {
             const {index} = instruction.statement;
             const isWatched = watchFlags[index];
@@ -148,11 +149,14 @@ export class Interpreter {
             canSuspend = true;
             meter.cycles = cycles + instruction.cycles;
             meter.work += instruction.workUnits;
-            // A jump to itself spends the whole slice at once.
-            meter.dispatcher.setSliceLimit(isWatched ? 0 : CYCLES_PER_FRAME - cycles);
-            instruction = instruction.execute();
-            state.instruction = instruction;
+            const nextInstruction = instruction.execute();
             cycles = meter.cycles;
+            if (nextInstruction === instruction && !isWatched) {
+                // A jump to itself spends the whole slice at once.
+                meter.dispatcher.setSliceLimit(CYCLES_PER_FRAME - cycles);
+            }
+            instruction = nextInstruction;
+            state.instruction = instruction;
             statementCycles[index] += cycles - previousCycles;
         }
     }
