@@ -21,7 +21,7 @@ describe('a loop without WAIT', () => {
         ['waits for the timer', 'WHILE TIMER<5: WEND: DO: N=N+1: LOOP'],
         ['discards a key', 'REPEAT: UNTIL INKEY$="B"'],
         ['stores each key', 'N=0: DO: K$=INKEY$: IF K$<>"" THEN N=N+1\nLOOP'],
-        ['draws random numbers', 'REPEAT: UNTIL RND>2 OR TIMER=5: N=RND'],
+        ['generates random numbers', 'REPEAT: UNTIL RND>2 OR TIMER=5: N=RND'],
     ])('runs as it does statement by statement when it %s', (_, sourceCode) => {
         expect(recordFrames(sourceCode, {isObserved: false})).toEqual(recordFrames(sourceCode, {isObserved: true}));
     });

@@ -47,7 +47,7 @@ describe('an expression', () => {
         expect(runProgram(`N=${exponent}: TRACE 2^N`).output).toEqual([expected]);
     });
 
-    it.each([-1, 0, 9, 2147483520])('draws the same random number for a constant and a variable maximum of %i', (max) => {
+    it.each([-1, 0, 9, 2147483520])('generates the same random number for a constant and a variable maximum of %i', (max) => {
         expect(runProgram(`M=${max}: RANDOMIZE 5: A=RND(M): RANDOMIZE 5: TRACE A=RND(${max})`).output).toEqual(['-1']);
     });
 

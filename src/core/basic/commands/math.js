@@ -62,7 +62,7 @@ export const MATH_COMMANDS = {
     functions: [
         {syntax: 'PI', isReadOnly: true, constant: fround(Math.PI)},
         {syntax: 'RND[(max:trunc)]', compile: compileRandom},
-        {syntax: 'SGN(x)', isInteger: true, isReadOnly: true, bind: () => (x) => (x > 0 ? 1 : x < 0 ? -1 : 0)},
+        {syntax: 'SGN(x)', isInteger: true, isReadOnly: true, bind: () => (x) => (x > 0) - (x < 0)},
         {syntax: 'MIN(a, b)', isReadOnly: true, bind: () => (a, b) => (a < b ? a : b)},
         {syntax: 'MAX(a, b)', isReadOnly: true, bind: () => (a, b) => (a > b ? a : b)},
         defineExactFunction('ABS', Math.abs),

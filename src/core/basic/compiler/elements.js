@@ -43,6 +43,15 @@ function compileGeneralOffset(node, variable, indices) {
     };
 }
 
+function compileElementOffset(compiler, node, variable) {
+    const indices = compileIndices(compiler, node, variable);
+    if (hasFixedSizes(compiler, node, variable)) {
+        const {start, subscripts} = foldConstantIndices(node, variable, indices);
+        return subscripts.length > 0 ? compileOffset(start, subscripts) : () => start;
+    }
+    return indices.length === 1 ? compileVectorOffset(node, variable, indices[0]) : compileGeneralOffset(node, variable, indices);
+}
+
 /**
  * @param {StatementCompiler} compiler
  * @param {Expression} node
@@ -50,16 +59,7 @@ function compileGeneralOffset(node, variable, indices) {
  */
 export function compileElementReference(compiler, node) {
     const variable = compiler.resolveVariable(node.value, true);
-    const indices = compileIndices(compiler, node, variable);
-    if (hasFixedSizes(compiler, node, variable)) {
-        const {start, subscripts} = foldConstantIndices(node, variable, indices);
-        return {variable, cell: null, locate: subscripts.length > 0 ? compileOffset(start, subscripts) : () => start};
-    }
-    return {
-        variable,
-        cell: null,
-        locate: indices.length === 1 ? compileVectorOffset(node, variable, indices[0]) : compileGeneralOffset(node, variable, indices),
-    };
+    return {variable, cell: null, locate: compileElementOffset(compiler, node, variable)};
 }
 
 /**
@@ -74,7 +74,7 @@ export function compileElementRead(compiler, node) {
         const {start, subscripts} = foldConstantIndices(node, variable, compileIndices(compiler, node, variable));
         return createOperand(subscripts.length > 0 ? compileSubscriptedRead(values, start, subscripts) : () => values[start]);
     }
-    const {locate} = compileElementReference(compiler, node);
+    const locate = compileElementOffset(compiler, node, variable);
     return createOperand(() => variable.values[locate()]);
 }
 

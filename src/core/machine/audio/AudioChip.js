@@ -52,10 +52,11 @@ export class AudioChip {
 
     isAnyVoiceActive() {
         const {voices} = this;
-        let isActive = false;
-        for (let index = 0; index < VOICE_COUNT && !isActive; index++) {
-            isActive = voices[index].isActive();
+        for (let index = 0; index < VOICE_COUNT; index++) {
+            if (voices[index].isActive()) {
+                return true;
+            }
         }
-        return isActive;
+        return false;
     }
 }
